@@ -1,0 +1,2 @@
+export * from './effectCatalog'
+export * from './parameters'

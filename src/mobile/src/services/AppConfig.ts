@@ -1,0 +1,7 @@
+/** Values fixed when the app is built. */
+export interface AppConfig {
+  platform: 'ios' | 'android' | 'web'
+  appVersion: string
+  /** Base URL of the backend; null disables analytics and receipt verification. */
+  backendUrl: string | null
+}

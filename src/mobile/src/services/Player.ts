@@ -1,0 +1,23 @@
+import type { EventSource } from './EventSource'
+
+export interface PlayerEvents {
+  /** Emitted by the platform at 2–10 Hz during playback. */
+  progress(positionMs: number): void
+  /** Emitted by the platform, also with JavaScript timers stopped. */
+  ended(): void
+  failed(error: Error): void
+}
+
+/** Streams one source at a time. The caller awaits each call before the next. */
+export interface Player {
+  /**
+   * Replaces the current source, paused at position 0.
+   * @param source A path relative to app storage, or the track id for a streaming player.
+   */
+  load(source: string): Promise<{ durationMs: number }>
+  play(): Promise<void>
+  pause(): Promise<void>
+  seek(positionMs: number): Promise<void>
+  unload(): Promise<void>
+  events: EventSource<PlayerEvents>
+}

@@ -1,0 +1,14 @@
+import { fileURLToPath } from 'node:url'
+import { defineConfig } from 'vitest/config'
+
+export default defineConfig({
+  resolve: {
+    alias: { '@': fileURLToPath(new URL('src/mobile/src', import.meta.url)) },
+  },
+  test: {
+    include: ['{src,dev,bin}/**/*.test.ts'],
+    exclude: ['**/node_modules/**', '**/build/**', '**/*.native.test.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+})
