@@ -1,0 +1,22 @@
+#pragma once
+
+#include <stdbool.h>
+
+// Engine controls for Swift and Kotlin. Callable from any thread, with or without JavaScript.
+
+#ifdef __cplusplus
+extern "C" {
+#endif
+
+/** Silences all output from the next render quantum, until it is called with false. Lock-free. */
+void BelterSetRouteMuted(bool isMuted);
+
+/**
+ * Fades the voice out at once and releases the input stream on the engine's control thread. Does
+ * not block. Has no effect if the mic is closed.
+ */
+void BelterCloseMic(void);
+
+#ifdef __cplusplus
+}
+#endif
