@@ -1,3 +1,4 @@
+// Vite's configuration loads this file, and does not resolve the `@/` alias.
 import { OnnxGraph } from '../../src/mobile/src/features/vocal-removal/pipeline/OnnxGraph'
 import {
   FFT_SIZE,
