@@ -1,0 +1,97 @@
+import pg from 'pg'
+import { afterAll, expect, onTestFinished, test } from 'vitest'
+import { createTestDatabase } from '../../../dev/backend/createTestDatabase'
+import {
+  createEvent,
+  postBody,
+  postEvents,
+} from '../../../dev/backend/requests'
+import { spawnBackend } from '../../../dev/backend/spawnBackend'
+import { startDatabaseProxy } from '../../../dev/backend/startDatabaseProxy'
+
+const POLL_OPTIONS = { timeout: 20_000 }
+
+const database = await createTestDatabase()
+afterAll(database.drop)
+
+test('a missing DATABASE_URL gives one line', async () => {
+  expect(await spawnBackend({}).waitForExit()).toEqual({
+    exitCode: 1,
+    output: expect.stringMatching(/^DATABASE_URL: must be set.*\n$/),
+  })
+})
+
+test('an unreachable DATABASE_URL gives one line', async () => {
+  const proxy = await startDatabaseProxy(database.url)
+  onTestFinished(proxy.close)
+  proxy.setMode('disconnected')
+
+  expect(await spawnBackend({ DATABASE_URL: proxy.url }).waitForExit()).toEqual(
+    {
+      exitCode: 1,
+      output: expect.stringMatching(/^DATABASE_URL: cannot connect.*\n$/),
+    }
+  )
+})
+
+test('no client address is logged, whatever the response', async () => {
+  const proxy = await startDatabaseProxy(database.url)
+  onTestFinished(proxy.close)
+  const backend = spawnBackend({
+    DATABASE_URL: proxy.url,
+    TRUSTED_PROXIES: '127.0.0.1',
+    RATE_LIMIT_PER_MINUTE: '3',
+  })
+  onTestFinished(() => void backend.terminate())
+  const url = await backend.waitForUrl()
+  const headers = { 'x-forwarded-for': '192.0.2.77' }
+
+  await postEvents(url, [createEvent()], headers)
+  await postEvents(url, [], headers)
+  await postBody(`${url}/unknown`, '{}', headers)
+  proxy.setMode('disconnect-on-response')
+  await postEvents(url, [createEvent()], headers)
+  await postEvents(url, [createEvent()], headers)
+  const { output } = await backend.terminate()
+
+  expect(output.match(/(?<="statusCode":)\d+/g)?.map(Number)).toEqual([
+    200, 400, 404, 503, 429,
+  ])
+  expect(output.replace(url, '')).not.toMatch(/192\.0\.2\.77|127\.0\.0\.1/)
+})
+
+test('SIGTERM lets a request in progress finish', async () => {
+  const backend = spawnBackend({ DATABASE_URL: database.url })
+  onTestFinished(() => void backend.terminate())
+  const url = await backend.waitForUrl()
+  const lockClient = new pg.Client(database.url)
+  await lockClient.connect()
+  onTestFinished(() => lockClient.end())
+  await lockClient.query('BEGIN; LOCK TABLE events')
+
+  const response = postEvents(url, [createEvent()])
+  await expect
+    .poll(
+      () =>
+        database.queryRows(
+          `SELECT 1 FROM pg_locks WHERE relation = 'events'::regclass AND NOT granted`
+        ),
+      POLL_OPTIONS
+    )
+    .toHaveLength(1)
+  const exit = backend.terminate()
+  await expect
+    .poll(
+      () =>
+        fetch(`${url}/health`).then(
+          ({ ok }) => ok,
+          () => false
+        ),
+      POLL_OPTIONS
+    )
+    .toBe(false)
+  await lockClient.query('COMMIT')
+
+  expect(await response).toEqual({ status: 200, body: { insertedCount: 1 } })
+  expect((await exit).exitCode).toBe(0)
+})
