@@ -1,0 +1,8 @@
+import * as Sentry from '@sentry/react-native'
+import { createSentryReporter } from '@/native/crash-reporting/createSentryReporter'
+import type { CrashReporter } from '@/services/Device'
+
+/** Without a `dsn`, the SDK is never initialised. */
+export function createCrashReporter(dsn: string | undefined): CrashReporter {
+  return createSentryReporter(Sentry, dsn)
+}
