@@ -1,2 +1,5 @@
+export * from './abi'
 export * from './effectCatalog'
+export * from './gainTaper'
+export * from './measurements'
 export * from './parameters'

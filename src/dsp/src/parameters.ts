@@ -1,7 +1,5 @@
-import type { EffectId } from './effectCatalog'
-
-/** Mic gain slider position that gives 0 dB. */
-export const UNITY_MIC_GAIN = 70
+import { MAX_ROUND_TRIP_LATENCY_MS, ParameterId } from './abi'
+import { EFFECT_IDS, type EffectId } from './effectCatalog'
 
 export interface DspParameters {
   /** Slider position, 0 (silence) to 100 (+18 dB). */
@@ -16,4 +14,89 @@ export interface DspParameters {
   effectIntensity: number
   /** As the operating system reports it; 0 if unknown. */
   roundTripLatencyMs: number
+}
+
+/** Adds the parameters that the audio engine sets itself and does not offer to features. */
+export interface DspHostParameters extends DspParameters {
+  /** Initially false. A change fades the voice in or out over `MIC_FADE_MS`. */
+  isMicOpen: boolean
+  /** Initially true. Only offline rendering disables it. */
+  isFeedbackControlEnabled: boolean
+}
+
+export type EncodedParameter = [id: ParameterId, value: number]
+
+type ValueEncoder = (name: string, value: unknown) => number
+
+/** Returns `value`, or throws a `RangeError` that names the parameter. */
+export function requireInRange(
+  name: string,
+  value: unknown,
+  minimum: number,
+  maximum: number
+): number {
+  if (typeof value === 'number' && value >= minimum && value <= maximum) {
+    return value
+  }
+  throw new RangeError(
+    `${name} must be in [${minimum}, ${maximum}], got ${formatValue(value)}`
+  )
+}
+
+function formatValue(value: unknown): string {
+  return typeof value === 'string' ? JSON.stringify(value) : String(value)
+}
+
+const encodePosition: ValueEncoder = (name, value) =>
+  requireInRange(name, value, 0, 100)
+
+// An unusually slow route is not the caller's error, so the latency is clamped and not refused.
+const encodeLatency: ValueEncoder = (name, value) =>
+  Math.min(requireInRange(name, value, 0, Infinity), MAX_ROUND_TRIP_LATENCY_MS)
+
+const encodeBoolean: ValueEncoder = (name, value) => {
+  if (typeof value === 'boolean') return Number(value)
+  throw new TypeError(`${name} must be a boolean, got ${formatValue(value)}`)
+}
+
+const encodeEffectId: ValueEncoder = (name, value) => {
+  const effectIds: unknown[] = ['none', ...EFFECT_IDS]
+  if (effectIds.includes(value)) return effectIds.indexOf(value)
+  throw new RangeError(
+    `${name} must be one of ${effectIds.join(', ')}, got ${formatValue(value)}`
+  )
+}
+
+const ENCODINGS: Record<keyof DspHostParameters, [ParameterId, ValueEncoder]> =
+  {
+    micGain: [ParameterId.MicGain, encodePosition],
+    musicVolume: [ParameterId.MusicVolume, encodePosition],
+    masterVolume: [ParameterId.MasterVolume, encodePosition],
+    isMuted: [ParameterId.IsMuted, encodeBoolean],
+    effectId: [ParameterId.EffectNumber, encodeEffectId],
+    effectIntensity: [ParameterId.EffectIntensity, encodePosition],
+    roundTripLatencyMs: [ParameterId.RoundTripLatencyMs, encodeLatency],
+    isMicOpen: [ParameterId.IsMicOpen, encodeBoolean],
+    isFeedbackControlEnabled: [
+      ParameterId.IsFeedbackControlEnabled,
+      encodeBoolean,
+    ],
+  }
+
+/**
+ * Validates `parameters` and returns the arguments of one `setParameter` call for each defined
+ * value. An invalid value throws, so a host applies either all of the values or none.
+ */
+export function encodeParameters(
+  parameters: Partial<DspHostParameters>
+): EncodedParameter[] {
+  return Object.entries(parameters)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => {
+      if (!Object.keys(ENCODINGS).includes(name)) {
+        throw new RangeError(`unknown DSP parameter ${formatValue(name)}`)
+      }
+      const [id, encodeValue] = ENCODINGS[name as keyof DspHostParameters]
+      return [id, encodeValue(name, value)]
+    })
 }

@@ -4,7 +4,19 @@
  * intensity smoothing, the bypass at intensity 0, and the crossfade between effects.
  */
 export abstract class Effect {
-  /** Clears all signal state. Called on the audio thread before the effect becomes audible. */
+  /**
+   * False for a linear effect, whose input the host then leaves unscaled: it needs no reference
+   * level, and a changing scale would modulate its tail.
+   */
+  isLevelDependent: bool = true
+
+  /** A stereo effect writes (left − right) / 2 here, and (left + right) / 2 to `samples`. */
+  sideSamples: StaticArray<f32> | null = null
+
+  /**
+   * Clears all signal state. Called on the audio thread at a control-block boundary, after
+   * `setIntensity` and before the effect becomes audible.
+   */
   abstract reset(): void
 
   /** @param intensity In [0, 1]. Called at control-block boundaries, only when the value changes. */

@@ -1,0 +1,103 @@
+import { NOMINAL_SPEECH_RMS } from '../constants'
+import { createEffects } from '../effects/createEffects'
+import { getControlRate } from '../primitives/ControlClock'
+import { convertMsToFrames } from '../primitives/math'
+import { SlidingMinimum } from '../primitives/SlidingMinimum'
+import { EffectSlot } from './EffectSlot'
+import { SpeechLevelEstimator } from './SpeechLevelEstimator'
+import { StereoBuffer } from './StereoBuffer'
+
+const BYPASS_NUMBER = 0
+
+/**
+ * Longest time that a sample spends inside a level-dependent effect. The restoring gain is the
+ * lowest of this period, so a sample that was scaled up before the estimate rose is not scaled
+ * up a second time.
+ */
+const MAX_EFFECT_DELAY_MS: f32 = 20
+
+/** Runs the selected effect at the nominal speech level, and crossfades when the selection changes. */
+export class EffectHost {
+  private readonly slots: EffectSlot[]
+  private readonly speechLevel: SpeechLevelEstimator
+  private readonly minimumRestoringGain: SlidingMinimum
+  private activeSlot: EffectSlot | null = null
+  private outgoingSlot: EffectSlot | null = null
+  private effectNumber: i32 = BYPASS_NUMBER
+  private intensity: f32 = 0
+
+  constructor(sampleRate: f32) {
+    const effects = createEffects(sampleRate)
+    const slots = [new EffectSlot(sampleRate, null)]
+    for (let index = 0; index < effects.length; index++) {
+      slots.push(new EffectSlot(sampleRate, effects[index]))
+    }
+    this.slots = slots
+    this.speechLevel = new SpeechLevelEstimator(sampleRate)
+    this.minimumRestoringGain = new SlidingMinimum(
+      convertMsToFrames(MAX_EFFECT_DELAY_MS, getControlRate(sampleRate))
+    )
+  }
+
+  /** Discards the effects' tails. The speech level is kept: the talker is probably the same. */
+  reset(): void {
+    this.activeSlot = null
+    this.outgoingSlot = null
+  }
+
+  /** A number beyond the last effect selects the bypass. */
+  selectEffect(effectNumber: i32): void {
+    this.effectNumber =
+      effectNumber < this.slots.length ? effectNumber : BYPASS_NUMBER
+  }
+
+  setIntensity(intensity: f32): void {
+    this.intensity = intensity
+  }
+
+  updateControl(): void {
+    this.updateSelection()
+    const speechLevel = this.speechLevel
+    speechLevel.updateControl()
+    const inputGain = NOMINAL_SPEECH_RMS / speechLevel.speechRms
+    const restoringGain = this.minimumRestoringGain.pushValue(1 / inputGain)
+    this.activeSlot!.updateControl(
+      inputGain,
+      restoringGain,
+      speechLevel.isSpeechActive
+    )
+    const outgoingSlot = this.outgoingSlot
+    if (outgoingSlot != null)
+      outgoingSlot.updateControl(inputGain, restoringGain, false)
+  }
+
+  /** Adds the processed `drySamples` to `output`. */
+  processBlock(
+    drySamples: StaticArray<f32>,
+    output: StereoBuffer,
+    frameCount: i32
+  ): void {
+    this.speechLevel.analyzeBlock(drySamples, frameCount)
+    this.activeSlot!.mixBlock(drySamples, output, frameCount)
+    const outgoingSlot = this.outgoingSlot
+    if (outgoingSlot != null)
+      outgoingSlot.mixBlock(drySamples, output, frameCount)
+  }
+
+  /** At most two effects run at once, which bounds the cost of a block. */
+  private updateSelection(): void {
+    const activeSlot = this.activeSlot
+    if (activeSlot != null && activeSlot.isFading) return
+    this.outgoingSlot = null
+    const selectedSlot =
+      this.slots[this.intensity > 0 ? this.effectNumber : BYPASS_NUMBER]
+    if (selectedSlot == activeSlot) {
+      selectedSlot.intensity.setTarget(this.intensity)
+      return
+    }
+    if (activeSlot != null) activeSlot.startFadeOut()
+    selectedSlot.startFadeIn(this.intensity)
+    this.outgoingSlot = activeSlot
+    this.activeSlot = selectedSlot
+  }
+}

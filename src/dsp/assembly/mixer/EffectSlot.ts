@@ -1,0 +1,150 @@
+import { Effect } from '../effects/Effect'
+import { createControlBlock, getControlRate } from '../primitives/ControlClock'
+import { ControlSignal } from '../primitives/ControlSignal'
+import { applySmoothstep, convertMsToFrames } from '../primitives/math'
+import { Ramp } from '../primitives/Ramp'
+import { LoudnessMatcher } from './LoudnessMatcher'
+import { StereoBuffer } from './StereoBuffer'
+
+/** A change that arrives during a crossfade waits for it, and still completes within 50 ms. */
+const CROSSFADE_MS: f32 = 22
+/** The input fades in too, or a delay line would replay its abrupt start after the crossfade. */
+const INPUT_FADE_FRACTION: f32 = 0.4
+const INTENSITY_RAMP_MS: f32 = 120
+/** An intensity change of 0.25 leaves 1/e of the weight of earlier loudness measurements. */
+const HISTORY_DECAY_PER_INTENSITY: f32 = 4
+
+/** One effect, or the bypass if `effect` is null, with its scaling, make-up gain and fades. */
+export class EffectSlot {
+  readonly intensity: Ramp
+  private readonly samples: StaticArray<f32> = createControlBlock()
+  private readonly inputGain: ControlSignal = new ControlSignal()
+  private readonly restoringGain: ControlSignal = new ControlSignal()
+  private readonly makeUpGain: ControlSignal = new ControlSignal()
+  private readonly loudnessMatcher: LoudnessMatcher
+  private readonly crossfadeFrames: i32
+  private remainingFadeFrames: i32 = 0
+  private isFadingOut: bool = false
+  private appliedIntensity: f32 = -1
+
+  constructor(
+    sampleRate: f32,
+    private readonly effect: Effect | null
+  ) {
+    this.intensity = new Ramp(getControlRate(sampleRate), INTENSITY_RAMP_MS, 0)
+    this.loudnessMatcher = new LoudnessMatcher(sampleRate)
+    this.crossfadeFrames = convertMsToFrames(CROSSFADE_MS, sampleRate)
+  }
+
+  get isFading(): bool {
+    return this.remainingFadeFrames > 0
+  }
+
+  startFadeIn(intensity: f32): void {
+    this.isFadingOut = false
+    this.remainingFadeFrames = this.crossfadeFrames
+    const effect = this.effect
+    if (effect == null) return
+    this.intensity.setTarget(intensity)
+    this.intensity.jumpToTarget()
+    this.applyIntensity(effect, intensity)
+    effect.reset()
+    this.loudnessMatcher.reset()
+    this.inputGain.jumpToValue(0)
+    this.restoringGain.jumpToValue(0)
+    this.makeUpGain.jumpToValue(1)
+  }
+
+  startFadeOut(): void {
+    this.isFadingOut = true
+    this.remainingFadeFrames = this.crossfadeFrames
+  }
+
+  updateControl(
+    inputGain: f32,
+    restoringGain: f32,
+    isSpeechActive: bool
+  ): void {
+    const effect = this.effect
+    if (effect == null) return
+    this.applyIntensity(effect, this.intensity.advanceValue())
+    if (isSpeechActive) this.loudnessMatcher.adaptGain()
+    this.inputGain.setTarget(effect.isLevelDependent ? inputGain : 1)
+    this.restoringGain.setTarget(effect.isLevelDependent ? restoringGain : 1)
+    this.makeUpGain.setTarget(this.loudnessMatcher.gain)
+  }
+
+  /** Adds the processed `drySamples` to `output`. */
+  mixBlock(
+    drySamples: StaticArray<f32>,
+    output: StereoBuffer,
+    frameCount: i32
+  ): void {
+    const effect = this.effect
+    if (effect != null) this.mixEffect(effect, drySamples, output, frameCount)
+    else this.mixBypass(drySamples, output, frameCount)
+    this.remainingFadeFrames = max(0, this.remainingFadeFrames - frameCount)
+  }
+
+  private mixBypass(
+    drySamples: StaticArray<f32>,
+    output: StereoBuffer,
+    frameCount: i32
+  ): void {
+    for (let index = 0; index < frameCount; index++) {
+      const sample = drySamples[index] * this.getFadeGain(index, 1)
+      output.left[index] += sample
+      output.right[index] += sample
+    }
+  }
+
+  private mixEffect(
+    effect: Effect,
+    drySamples: StaticArray<f32>,
+    output: StereoBuffer,
+    frameCount: i32
+  ): void {
+    const samples = this.samples
+    for (let index = 0; index < frameCount; index++) {
+      const fadeGain: f32 = this.isFadingOut
+        ? 1
+        : this.getFadeGain(index, INPUT_FADE_FRACTION)
+      samples[index] =
+        drySamples[index] * fadeGain * this.inputGain.advanceValue()
+    }
+    effect.processBlock(samples, frameCount)
+    const sideSamples = effect.sideSamples
+    for (let index = 0; index < frameCount; index++) {
+      const restoringGain = this.restoringGain.advanceValue()
+      const side: f32 = sideSamples != null ? sideSamples[index] : 0
+      const left = (samples[index] + side) * restoringGain
+      const right = (samples[index] - side) * restoringGain
+      this.loudnessMatcher.analyzeFrame(drySamples[index], left)
+      const gain = this.makeUpGain.advanceValue() * this.getFadeGain(index, 1)
+      output.left[index] += left * gain
+      output.right[index] += right * gain
+    }
+  }
+
+  /** Gain at `index` of the current block, for a fade over `durationFraction` of the crossfade. */
+  @inline
+  private getFadeGain(index: i32, durationFraction: f32): f32 {
+    if (this.remainingFadeFrames == 0) return this.isFadingOut ? 0 : 1
+    const elapsedFrames =
+      this.crossfadeFrames - this.remainingFadeFrames + index
+    const gain = applySmoothstep(
+      f32(elapsedFrames) / (durationFraction * f32(this.crossfadeFrames))
+    )
+    return this.isFadingOut ? 1 - gain : gain
+  }
+
+  private applyIntensity(effect: Effect, intensity: f32): void {
+    if (intensity == this.appliedIntensity) return
+    const change = Mathf.abs(intensity - this.appliedIntensity)
+    this.loudnessMatcher.scaleHistory(
+      Mathf.exp(-HISTORY_DECAY_PER_INTENSITY * change)
+    )
+    this.appliedIntensity = intensity
+    effect.setIntensity(intensity)
+  }
+}

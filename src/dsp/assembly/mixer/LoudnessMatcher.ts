@@ -1,0 +1,120 @@
+import { Biquad, BUTTERWORTH_Q } from '../primitives/Biquad'
+import { getControlRate } from '../primitives/ControlClock'
+import {
+  clampValue,
+  convertDbToGain,
+  convertGainToDb,
+} from '../primitives/math'
+import { OnePole } from '../primitives/OnePole'
+
+const SHORT_TERM_MS: f32 = 30
+const AVERAGING_SECONDS: f32 = 3
+const MAX_GAIN_DB: f32 = 10
+/** −20 dB. Input that the effect rejects by more is out of its band, and must not raise the gain. */
+const MIN_POWER_RATIO: f32 = 0.01
+/** Until the effect's delay has passed, its output is missing and the ratio means nothing. */
+const WARM_UP_SECONDS: f32 = 0.08
+const INITIAL_SLEW_DB_PER_SECOND: f32 = 20
+/** Too slow to undo a compressor or to be heard as pumping. */
+const SETTLED_SLEW_DB_PER_SECOND: f32 = 2
+const SETTLING_SECONDS: f32 = 0.8
+
+/** Short-term mean square behind the K-weighting filter of ITU-R BS.1770. */
+class LoudnessDetector {
+  readonly meanSquare: OnePole
+  private readonly shelfFilter: Biquad
+  private readonly highpassFilter: Biquad
+
+  constructor(sampleRate: f32) {
+    this.meanSquare = new OnePole(sampleRate)
+    this.shelfFilter = new Biquad(sampleRate)
+    this.highpassFilter = new Biquad(sampleRate)
+    this.meanSquare.setTimeConstant(SHORT_TERM_MS)
+    this.shelfFilter.setHighShelf(1500, BUTTERWORTH_Q, 4)
+    this.highpassFilter.setHighpass(38, 0.5)
+  }
+
+  reset(): void {
+    this.meanSquare.reset()
+    this.shelfFilter.reset()
+    this.highpassFilter.reset()
+  }
+
+  @inline
+  analyzeSample(sample: f32): void {
+    const weighted = this.highpassFilter.processSample(
+      this.shelfFilter.processSample(sample)
+    )
+    this.meanSquare.processLowpass(weighted * weighted)
+  }
+}
+
+/**
+ * Finds the make-up gain that gives an effect's output the K-weighted loudness of its input.
+ * No fixed gain can: a telephone band removes most of a bass voice and little of a soprano.
+ */
+export class LoudnessMatcher {
+  gain: f32 = 1
+  private readonly dryDetector: LoudnessDetector
+  private readonly wetDetector: LoudnessDetector
+  private readonly stepSeconds: f32
+  private gainDb: f32 = 0
+  private dryPower: f32 = 0
+  private wetPower: f32 = 0
+  private measuredSeconds: f32 = 0
+
+  constructor(sampleRate: f32) {
+    this.dryDetector = new LoudnessDetector(sampleRate)
+    this.wetDetector = new LoudnessDetector(sampleRate)
+    this.stepSeconds = 1 / getControlRate(sampleRate)
+  }
+
+  reset(): void {
+    this.dryDetector.reset()
+    this.wetDetector.reset()
+    this.gain = 1
+    this.gainDb = 0
+    this.scaleHistory(0)
+  }
+
+  /** Weights the measurements so far by `weight` in [0, 1], so that the gain adapts sooner. */
+  scaleHistory(weight: f32): void {
+    this.dryPower *= weight
+    this.wetPower *= weight
+    this.measuredSeconds *= weight
+  }
+
+  @inline
+  analyzeFrame(drySample: f32, wetSample: f32): void {
+    this.dryDetector.analyzeSample(drySample)
+    this.wetDetector.analyzeSample(wetSample)
+  }
+
+  /** Call once per control block of active speech. */
+  adaptGain(): void {
+    const dryPower = this.dryDetector.meanSquare.value
+    const wetPower = this.wetDetector.meanSquare.value
+    if (wetPower < MIN_POWER_RATIO * dryPower) return
+    const coefficient = this.stepSeconds / AVERAGING_SECONDS
+    this.dryPower += coefficient * (dryPower - this.dryPower)
+    this.wetPower += coefficient * (wetPower - this.wetPower)
+    this.measuredSeconds = Mathf.min(
+      this.measuredSeconds + this.stepSeconds,
+      AVERAGING_SECONDS
+    )
+    if (this.measuredSeconds < WARM_UP_SECONDS) return
+
+    const targetDb = clampValue(
+      convertGainToDb(this.dryPower / this.wetPower) / 2,
+      -MAX_GAIN_DB,
+      MAX_GAIN_DB
+    )
+    const maxStepDb =
+      this.stepSeconds *
+      (this.measuredSeconds < SETTLING_SECONDS
+        ? INITIAL_SLEW_DB_PER_SECOND
+        : SETTLED_SLEW_DB_PER_SECOND)
+    this.gainDb += clampValue(targetDb - this.gainDb, -maxStepDb, maxStepDb)
+    this.gain = convertDbToGain(this.gainDb)
+  }
+}

@@ -1,0 +1,145 @@
+import {
+  MAX_BLOCK_FRAMES,
+  MAX_ROUND_TRIP_LATENCY_MS,
+  ParameterId,
+} from '../../src/abi'
+import { convertMicGainToGain, convertVolumeToGain } from '../../src/gainTaper'
+import { GAIN_RAMP_MS } from '../constants'
+import { ControlClock } from '../primitives/ControlClock'
+import { clampValue } from '../primitives/math'
+import { Ramp } from '../primitives/Ramp'
+import { CrossfadingDelay } from './CrossfadingDelay'
+import { Limiter } from './Limiter'
+import { MAX_INPUT_MAGNITUDE, sanitizeSample } from './sanitizeSample'
+import { StereoBuffer } from './StereoBuffer'
+import { VoiceChannel } from './VoiceChannel'
+
+/**
+ * Mixes the voice and the music to two buses:
+ *
+ *     output    = limiter(master volume × (voice + music))
+ *     recording = limiter(voice + music delayed by the round-trip latency)
+ *
+ * The singer follows music that is one round trip old, so that delay aligns the two in a recording.
+ */
+export class Mixer {
+  readonly micInput: StaticArray<f32> = new StaticArray<f32>(MAX_BLOCK_FRAMES)
+  readonly musicInput: StereoBuffer = new StereoBuffer(MAX_BLOCK_FRAMES)
+  readonly output: StereoBuffer = new StereoBuffer(MAX_BLOCK_FRAMES)
+  readonly recording: StereoBuffer = new StereoBuffer(MAX_BLOCK_FRAMES)
+  readonly voiceChannel: VoiceChannel
+  private readonly clock: ControlClock = new ControlClock()
+  private readonly musicGain: Ramp
+  private readonly masterGain: Ramp
+  private readonly leftMusicDelay: CrossfadingDelay
+  private readonly rightMusicDelay: CrossfadingDelay
+  private readonly outputLimiter: Limiter
+  private readonly recordingLimiter: Limiter
+  private hasStarted: bool = false
+
+  constructor(sampleRate: f32) {
+    const maxDelayMs = f32(MAX_ROUND_TRIP_LATENCY_MS)
+    this.voiceChannel = new VoiceChannel(sampleRate)
+    this.musicGain = new Ramp(sampleRate, GAIN_RAMP_MS, 1)
+    this.masterGain = new Ramp(sampleRate, GAIN_RAMP_MS, 1)
+    this.leftMusicDelay = new CrossfadingDelay(sampleRate, maxDelayMs)
+    this.rightMusicDelay = new CrossfadingDelay(sampleRate, maxDelayMs)
+    this.outputLimiter = new Limiter(sampleRate)
+    this.recordingLimiter = new Limiter(sampleRate)
+  }
+
+  setParameter(id: i32, value: f32): void {
+    const voiceChannel = this.voiceChannel
+    const position = clampValue(value, 0, 100)
+    switch (id) {
+      case ParameterId.MicGain:
+        voiceChannel.micGain.setTarget(f32(convertMicGainToGain(position)))
+        break
+      case ParameterId.MusicVolume:
+        this.musicGain.setTarget(f32(convertVolumeToGain(position)))
+        break
+      case ParameterId.MasterVolume:
+        this.masterGain.setTarget(f32(convertVolumeToGain(position)))
+        break
+      case ParameterId.IsMuted:
+        voiceChannel.muteGain.setTarget(value == 0 ? 1 : 0)
+        break
+      case ParameterId.EffectNumber:
+        voiceChannel.effectHost.selectEffect(i32(position))
+        break
+      case ParameterId.EffectIntensity:
+        voiceChannel.effectHost.setIntensity(position / 100)
+        break
+      case ParameterId.RoundTripLatencyMs:
+        this.setRoundTripLatencyMs(
+          clampValue(value, 0, f32(MAX_ROUND_TRIP_LATENCY_MS))
+        )
+        break
+      case ParameterId.IsMicOpen:
+        voiceChannel.isMicOpen = value != 0
+        break
+      case ParameterId.IsFeedbackControlEnabled:
+        voiceChannel.isFeedbackControlEnabled = value != 0
+        break
+    }
+  }
+
+  processBlock(frameCount: i32): void {
+    if (!this.hasStarted && frameCount > 0) this.applyInitialParameters()
+    for (let offset = 0; offset < frameCount;) {
+      const chunkFrames = min(frameCount - offset, this.clock.remainingFrames)
+      if (this.clock.advanceFrames(chunkFrames))
+        this.voiceChannel.updateControl()
+      this.voiceChannel.processChunk(this.micInput, offset, chunkFrames)
+      this.mixChunk(offset, chunkFrames)
+      this.voiceChannel.pushFeedbackReference(this.output, offset, chunkFrames)
+      offset += chunkFrames
+    }
+  }
+
+  /** A new instance must not ramp down from its default gains to the host's settings. */
+  private applyInitialParameters(): void {
+    this.hasStarted = true
+    this.voiceChannel.micGain.jumpToTarget()
+    this.voiceChannel.muteGain.jumpToTarget()
+    this.musicGain.jumpToTarget()
+    this.masterGain.jumpToTarget()
+    this.leftMusicDelay.jumpToTarget()
+    this.rightMusicDelay.jumpToTarget()
+  }
+
+  private setRoundTripLatencyMs(latencyMs: f32): void {
+    this.voiceChannel.setRoundTripLatencyMs(latencyMs)
+    this.leftMusicDelay.setDelayMs(latencyMs)
+    this.rightMusicDelay.setDelayMs(latencyMs)
+  }
+
+  private mixChunk(offset: i32, frameCount: i32): void {
+    const voice = this.voiceChannel.output
+    for (let index = 0; index < frameCount; index++) {
+      const blockIndex = offset + index
+      const musicGain = this.musicGain.advanceValue()
+      const masterGain = this.masterGain.advanceValue()
+      const leftMusic =
+        musicGain *
+        sanitizeSample(this.musicInput.left[blockIndex], MAX_INPUT_MAGNITUDE)
+      const rightMusic =
+        musicGain *
+        sanitizeSample(this.musicInput.right[blockIndex], MAX_INPUT_MAGNITUDE)
+      const leftVoice = voice.left[index]
+      const rightVoice = voice.right[index]
+      this.outputLimiter.processFrame(
+        masterGain * (leftVoice + leftMusic),
+        masterGain * (rightVoice + rightMusic),
+        this.output,
+        blockIndex
+      )
+      this.recordingLimiter.processFrame(
+        leftVoice + this.leftMusicDelay.processSample(leftMusic),
+        rightVoice + this.rightMusicDelay.processSample(rightMusic),
+        this.recording,
+        blockIndex
+      )
+    }
+  }
+}

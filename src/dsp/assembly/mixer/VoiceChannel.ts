@@ -1,0 +1,133 @@
+import { MeasurementId, MIC_FADE_MS } from '../../src/abi'
+import { CONTROL_BLOCK_FRAMES, GAIN_RAMP_MS } from '../constants'
+import { FeedbackControl } from './FeedbackBypass'
+import { createControlBlock } from '../primitives/ControlClock'
+import { Ramp } from '../primitives/Ramp'
+import { EffectHost } from './EffectHost'
+import { LevelMeter } from './LevelMeter'
+import { MicInput } from './MicInput'
+import { StereoBuffer } from './StereoBuffer'
+
+/** The fade starts at a control-block boundary and passes the limiter, within `MIC_FADE_MS`. */
+const FADE_MARGIN_MS: f32 = 4
+
+/**
+ * mic → feedback control → meter → effect → mic gain, mute and fade.
+ * While the mic is closed the channel does no work, and it reopens with no earlier tail.
+ */
+export class VoiceChannel {
+  /** The latest chunk. */
+  readonly output: StereoBuffer = new StereoBuffer(CONTROL_BLOCK_FRAMES)
+  readonly effectHost: EffectHost
+  readonly micGain: Ramp
+  readonly muteGain: Ramp
+  isMicOpen: bool = false
+  isFeedbackControlEnabled: bool = true
+  private readonly samples: StaticArray<f32> = createControlBlock()
+  private readonly micInput: MicInput
+  private readonly feedbackControl: FeedbackControl
+  private readonly meter: LevelMeter
+  private readonly fadeGain: Ramp
+  private isRunning: bool = false
+  private isFeedbackControlRunning: bool = false
+
+  constructor(sampleRate: f32) {
+    this.effectHost = new EffectHost(sampleRate)
+    this.micGain = new Ramp(sampleRate, GAIN_RAMP_MS, 1)
+    this.muteGain = new Ramp(sampleRate, GAIN_RAMP_MS, 1)
+    this.micInput = new MicInput(sampleRate)
+    this.feedbackControl = new FeedbackControl(sampleRate)
+    this.meter = new LevelMeter(sampleRate)
+    this.fadeGain = new Ramp(sampleRate, f32(MIC_FADE_MS) - FADE_MARGIN_MS, 0)
+  }
+
+  setRoundTripLatencyMs(latencyMs: f32): void {
+    this.feedbackControl.setRoundTripLatencyMs(latencyMs)
+  }
+
+  reportDiscontinuity(frameCount: i32): void {
+    if (this.isFeedbackControlRunning)
+      this.feedbackControl.shiftReference(frameCount)
+  }
+
+  getMeasurement(id: i32): f32 {
+    if (!this.isRunning) return 0
+    switch (id) {
+      case MeasurementId.Level:
+        return this.meter.level
+      case MeasurementId.PeakLevel:
+        return this.meter.peakLevel
+      case MeasurementId.IsClipping:
+        return this.micInput.isClipping ? 1 : 0
+      case MeasurementId.IsHowling:
+        return this.isFeedbackControlRunning && this.feedbackControl.isHowling
+          ? 1
+          : 0
+      case MeasurementId.ZeroInputMs:
+        return this.micInput.zeroInputMs
+      default:
+        return 0
+    }
+  }
+
+  /** Stages start and stop only here, which keeps their own frame counts on the control grid. */
+  updateControl(): void {
+    const shouldRun = this.isMicOpen || this.fadeGain.value > 0
+    const shouldRunFeedbackControl = shouldRun && this.isFeedbackControlEnabled
+    if (shouldRun && !this.isRunning) {
+      this.micInput.reset()
+      this.meter.reset()
+      this.effectHost.reset()
+    }
+    if (shouldRunFeedbackControl && !this.isFeedbackControlRunning)
+      this.feedbackControl.reset()
+    this.isRunning = shouldRun
+    this.isFeedbackControlRunning = shouldRunFeedbackControl
+    if (!shouldRun) return
+    this.fadeGain.setTarget(this.isMicOpen ? 1 : 0)
+    this.meter.updateControl(this.micGain.value)
+    this.effectHost.updateControl()
+  }
+
+  processChunk(
+    micSamples: StaticArray<f32>,
+    offset: i32,
+    frameCount: i32
+  ): void {
+    const samples = this.samples
+    const output = this.output
+    output.clearSamples()
+    if (this.isRunning) {
+      for (let index = 0; index < frameCount; index++) {
+        samples[index] = this.micInput.processSample(micSamples[offset + index])
+      }
+      if (this.isFeedbackControlRunning)
+        this.feedbackControl.processMicBlock(samples, frameCount)
+      this.meter.analyzeBlock(samples, frameCount)
+      this.effectHost.processBlock(samples, output, frameCount)
+    }
+    for (let index = 0; index < frameCount; index++) {
+      const gain =
+        this.micGain.advanceValue() *
+        this.muteGain.advanceValue() *
+        this.fadeGain.advanceValue()
+      output.left[index] *= gain
+      output.right[index] *= gain
+    }
+  }
+
+  /** Gives the feedback canceller what the loudspeaker will play for the chunk just processed. */
+  pushFeedbackReference(
+    finalOutput: StereoBuffer,
+    offset: i32,
+    frameCount: i32
+  ): void {
+    if (!this.isFeedbackControlRunning) return
+    for (let index = 0; index < frameCount; index++) {
+      this.samples[index] =
+        0.5 *
+        (finalOutput.left[offset + index] + finalOutput.right[offset + index])
+    }
+    this.feedbackControl.pushOutputBlock(this.samples, frameCount)
+  }
+}

@@ -1,0 +1,38 @@
+// Compiled both as TypeScript and as AssemblyScript, so the module and its hosts share these values.
+
+export const MIN_SAMPLE_RATE = 16000
+export const MAX_SAMPLE_RATE = 96000
+
+/** Length of each of the module's sample buffers. */
+export const MAX_BLOCK_FRAMES = 4096
+
+/** A longer reported latency is treated as this value. */
+export const MAX_ROUND_TRIP_LATENCY_MS = 2400
+
+/** Duration of the voice fade that follows a change of `ParameterId.IsMicOpen`. */
+export const MIC_FADE_MS = 50
+
+/** Booleans are encoded as 0 and 1. */
+export enum ParameterId {
+  MicGain,
+  MusicVolume,
+  MasterVolume,
+  IsMuted,
+  /** Index in `EFFECTS` plus one; 0 is no effect. */
+  EffectNumber,
+  EffectIntensity,
+  RoundTripLatencyMs,
+  IsMicOpen,
+  IsFeedbackControlEnabled,
+}
+export const PARAMETER_COUNT = 9
+
+/** Booleans are encoded as 0 and 1. */
+export enum MeasurementId {
+  Level,
+  PeakLevel,
+  IsClipping,
+  IsHowling,
+  ZeroInputMs,
+}
+export const MEASUREMENT_COUNT = 5
