@@ -1,0 +1,102 @@
+import { registerAacEncoder } from '@mediabunny/aac-encoder'
+import {
+  AudioSample,
+  AudioSampleSource,
+  Mp4OutputFormat,
+  Output,
+  Quality,
+  StreamTarget,
+  type StreamTargetChunk,
+} from 'mediabunny'
+import { CODEC_SAMPLE_RATE } from '@/services/AudioCodec'
+import type { DiskQuota } from '../../files/DiskQuota'
+import { getFileHandle } from '../../files/opfs'
+
+const BITRATE = 192_000
+
+/** Bounds both the audio that a killed page loses and the encoded data held in memory. */
+const FRAGMENT_SECONDS = 0.5
+
+// Chromium on Linux has no AAC encoder.
+registerAacEncoder()
+
+export interface AacWriter {
+  /** @param samples Interleaved stereo at `CODEC_SAMPLE_RATE`. */
+  writeSamples(samples: Float32Array): Promise<void>
+  /** Releases the file and the encoder, also if it rejects. */
+  close(): Promise<void>
+}
+
+/**
+ * Writes fragmented MP4 through a synchronous access handle, so every complete fragment is on disk
+ * and playable without finalisation. A writable stream would commit nothing until it is closed.
+ */
+export async function openAacWriter(
+  path: string,
+  diskQuota: DiskQuota
+): Promise<AacWriter> {
+  const fileHandle = await getFileHandle(path, { create: true })
+  const file = await fileHandle.createSyncAccessHandle()
+  diskQuota.releaseBytes(file.getSize())
+  file.truncate(0)
+
+  // mediabunny would report a failed write only after one more fragment.
+  let writeError: unknown
+  const stream = new WritableStream<StreamTargetChunk>({
+    write({ data, position }) {
+      try {
+        diskQuota.reserveBytes(
+          Math.max(0, position + data.length - file.getSize())
+        )
+        file.write(data, { at: position })
+      } catch (error) {
+        throw (writeError = error)
+      }
+    },
+  })
+  const output = new Output({
+    format: new Mp4OutputFormat({
+      fastStart: 'fragmented',
+      minimumFragmentDuration: FRAGMENT_SECONDS,
+    }),
+    target: new StreamTarget(stream),
+  })
+  const source = new AudioSampleSource({
+    codec: 'aac',
+    quality: new Quality({ bitrate: BITRATE }),
+  })
+  output.addAudioTrack(source)
+  await output.start()
+  let frameCount = 0
+
+  return {
+    async writeSamples(samples) {
+      if (samples.length === 0) return
+      const sample = new AudioSample({
+        data: samples,
+        format: 'f32',
+        numberOfChannels: 2,
+        sampleRate: CODEC_SAMPLE_RATE,
+        timestamp: frameCount / CODEC_SAMPLE_RATE,
+      })
+      frameCount += sample.numberOfFrames
+      try {
+        await source.add(sample)
+        if (writeError) throw writeError
+      } catch (error) {
+        await output.cancel()
+        throw error
+      } finally {
+        sample.close()
+      }
+    },
+
+    async close() {
+      try {
+        if (output.state === 'started') await output.finalize()
+      } finally {
+        file.close()
+      }
+    },
+  }
+}
