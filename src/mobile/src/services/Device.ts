@@ -30,3 +30,9 @@ export interface CrashReporter {
   stop(): void
   captureError(error: unknown, tags: { feature: string; code: string }): void
 }
+
+export interface DeviceLocale {
+  /** BCP 47. */
+  languageTag: string
+  uses24HourClock: boolean
+}

@@ -1,4 +1,5 @@
-import type { Emitter, EventsMap } from 'nanoevents'
-
-/** The subscribing half of an emitter. `on` returns the function that unsubscribes. */
-export type EventSource<Events extends EventsMap> = Pick<Emitter<Events>, 'on'>
+/** The subscribing half of a nanoevents emitter. */
+export interface EventSource<Events> {
+  /** Returns the function that unsubscribes. */
+  on<Name extends keyof Events>(name: Name, listener: Events[Name]): () => void
+}

@@ -1,0 +1,50 @@
+import { createNanoEvents } from 'nanoevents'
+import { createStore } from 'zustand'
+import type {
+  SystemCommand,
+  SystemControls,
+  SystemControlsEvents,
+  SystemControlsState,
+} from '@/services/SystemControls'
+
+/** @param closeMic What a native Stop does before it informs JavaScript. */
+export function createFakeSystemControls(closeMic: () => void) {
+  const events = createNanoEvents<SystemControlsEvents>()
+  const store = createStore(() => ({
+    published: { state: 'idle', startedAtMs: null } as SystemControlsState,
+    level: 0,
+    isWatchReachable: true,
+    foregroundRequestCount: 0,
+  }))
+  const commands: SystemCommand[] = []
+
+  const systemControls: SystemControls = {
+    events,
+    publishState: async (published) => store.setState({ published, level: 0 }),
+    publishLevel: (level) => store.setState({ level }),
+    isWatchReachable: () => store.getState().isWatchReachable,
+    takeCommands: async () => commands.splice(0),
+    requestForeground: async () =>
+      store.setState((state) => ({
+        foregroundRequestCount: state.foregroundRequestCount + 1,
+      })),
+  }
+
+  return {
+    ...systemControls,
+    store,
+    sendCommand(
+      action: SystemCommand['action'],
+      overrides?: Partial<SystemCommand>
+    ) {
+      if (action === 'stop') closeMic()
+      commands.push({
+        id: crypto.randomUUID(),
+        action,
+        issuedAtMs: Date.now(),
+        ...overrides,
+      })
+      events.emit('commandQueued')
+    },
+  }
+}

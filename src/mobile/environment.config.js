@@ -1,0 +1,2 @@
+/** Names of the environment variables that are inlined into the JavaScript bundle. */
+module.exports = ['BELTER_BACKEND_URL', 'BELTER_SENTRY_DSN']

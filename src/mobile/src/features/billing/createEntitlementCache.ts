@@ -1,0 +1,74 @@
+import { createStore } from 'zustand'
+import type { CoreContext } from '@/features/core/createCore'
+import type { StoreEntitlement } from '@/services/Billing'
+import {
+  createEntitlement,
+  entitlementFormat,
+  isEntitlementActive,
+  isSubscription,
+} from './entitlement'
+import { verifyReceipt } from './verifyReceipt'
+
+export interface BillingContext extends CoreContext {
+  /** False while the user's opt-out forbids requests to the backend. */
+  isBackendAllowed(): boolean
+}
+
+/** The last entitlement that the store confirmed. A failed or slow lookup never changes it. */
+export async function createEntitlementCache({
+  services,
+  core,
+  isBackendAllowed,
+}: BillingContext) {
+  const cache = await core.openStore(entitlementFormat)
+  const store = createStore(evaluateEntitlement)
+  let lastSequenceNumber = 0
+  let appliedSequenceNumber = 0
+
+  function evaluateEntitlement() {
+    const entitlement = cache.getState()
+    const isPro = isEntitlementActive(entitlement, new Date())
+    return { isPro, productId: isPro ? entitlement.productId : null }
+  }
+
+  /** Ignores the answer to a lookup that began before the one already applied. */
+  function saveEntitlement(result: StoreEntitlement, sequenceNumber: number) {
+    if (sequenceNumber < appliedSequenceNumber) return
+    appliedSequenceNumber = sequenceNumber
+    void cache.updateState(createEntitlement(result, new Date()))
+    store.setState(evaluateEntitlement())
+  }
+
+  function applyStoreResult(
+    result: StoreEntitlement,
+    sequenceNumber = ++lastSequenceNumber
+  ) {
+    saveEntitlement(result, sequenceNumber)
+    const { backendUrl, platform } = services.config
+    const { productId, receipt } = result
+    if (!isSubscription(productId) || !receipt || platform === 'web') return
+    if (!backendUrl || !isBackendAllowed()) return
+    verifyReceipt(backendUrl, { platform, productId, receipt }).then(
+      (verdict) => verdict && saveEntitlement(verdict, sequenceNumber),
+      (error) => core.reportError('billing', 'verification-failed', error)
+    )
+  }
+
+  async function refreshEntitlement() {
+    store.setState(evaluateEntitlement())
+    const sequenceNumber = ++lastSequenceNumber
+    try {
+      applyStoreResult(await services.billing.getEntitlement(), sequenceNumber)
+    } catch (error) {
+      core.reportError('billing', 'store-failed', error)
+    }
+  }
+
+  services.billing.events.on('updated', refreshEntitlement)
+  services.appLifecycle.events.on('foregroundChanged', (isForeground) => {
+    if (isForeground) void refreshEntitlement()
+  })
+  void refreshEntitlement()
+
+  return { store, applyStoreResult }
+}

@@ -1,0 +1,36 @@
+import type { Services } from '@/services/Services'
+import { createBilling } from './billing/createBilling'
+import { createCore } from './core/createCore'
+import { createEffects } from './effects/createEffects'
+import { createMusic } from './music/createMusic'
+import { createPlaylists } from './playlists/createPlaylists'
+import { createRecordings } from './recordings/createRecordings'
+import { createSession } from './session/createSession'
+import { createSettings } from './settings/createSettings'
+import { connectSystemControls } from './system-controls/connectSystemControls'
+import { createVocalRemoval } from './vocal-removal/createVocalRemoval'
+
+/** Builds the whole app, without its screens, once the stored data is loaded. */
+export async function createFeatures(services: Services) {
+  const base = { services, core: createCore(services) }
+  const settings = await createSettings(base)
+  const [billing, session] = await Promise.all([
+    createBilling({
+      ...base,
+      isBackendAllowed: () => !settings.getState().analyticsOptOut,
+    }),
+    createSession({ ...base, settings }),
+  ])
+  const effects = createEffects({ ...base, settings, billing })
+  const music = await createMusic({ ...base, settings, session })
+  const context = { ...base, settings, billing, session, effects, music }
+  const [playlists, recordings, vocalRemoval] = await Promise.all([
+    createPlaylists(context),
+    createRecordings(context),
+    createVocalRemoval(context),
+  ])
+  connectSystemControls(context)
+  return { ...context, playlists, recordings, vocalRemoval }
+}
+
+export type Features = Awaited<ReturnType<typeof createFeatures>>
