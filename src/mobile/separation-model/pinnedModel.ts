@@ -7,6 +7,7 @@ import {
 } from './verifiedFile'
 
 const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url))
+const DEFAULT_CACHE_DIRECTORY = '.cache/separation-model'
 
 /** Deezer's Spleeter 2-stems (MIT), in sherpa-onnx's ONNX export. */
 const DEFAULT_BASE_URL =
@@ -27,15 +28,28 @@ export const PINNED_MODEL_FILES = {
 
 /** Reads `file` from SEPARATION_MODEL_DIRECTORY if that is set, and otherwise downloads it once. */
 export function readPinnedModelFile(file: PinnedFile): Promise<Buffer> {
-  const { SEPARATION_MODEL_DIRECTORY, SEPARATION_MODEL_URL } = process.env
-  return SEPARATION_MODEL_DIRECTORY
-    ? readVerifiedFile(
-        file,
-        resolve(REPOSITORY_DIRECTORY, SEPARATION_MODEL_DIRECTORY)
-      )
-    : downloadVerifiedFile(
-        file,
-        SEPARATION_MODEL_URL || DEFAULT_BASE_URL,
-        resolve(REPOSITORY_DIRECTORY, '.cache/separation-model')
-      )
+  const {
+    SEPARATION_MODEL_DIRECTORY,
+    SEPARATION_MODEL_URL,
+    SEPARATION_MODEL_CACHE,
+  } = process.env
+  if (SEPARATION_MODEL_DIRECTORY) {
+    return readVerifiedFile(
+      file,
+      resolve(REPOSITORY_DIRECTORY, SEPARATION_MODEL_DIRECTORY)
+    )
+  }
+  return downloadVerifiedFile(
+    file,
+    SEPARATION_MODEL_URL || DEFAULT_BASE_URL,
+    resolve(
+      REPOSITORY_DIRECTORY,
+      SEPARATION_MODEL_CACHE || DEFAULT_CACHE_DIRECTORY
+    )
+  ).catch((cause: Error) => {
+    throw new Error(
+      `${cause.message}; set SEPARATION_MODEL_DIRECTORY to use a local copy`,
+      { cause }
+    )
+  })
 }
