@@ -10,11 +10,10 @@ export type NativeRoute = {
 
 export type NativeRoutingState = {
   currentRoute: NativeRoute
-  /** May repeat a route, and may omit `currentRoute`. */
+  /** May omit `currentRoute`. */
   routes: NativeRoute[]
   /** Zero if the system reports none. */
   roundTripLatencyMs: number
-  /** May repeat a pattern. */
   micPatterns: string[]
 }
 
@@ -36,6 +35,7 @@ export interface Spec extends TurboModule {
 
   readonly onRoutingChanged: CodegenTypes.EventEmitter<NativeRoutingState>
   readonly onRouteLost: CodegenTypes.EventEmitter<NativeRouteLoss>
+  /** Also follows a restart by the audio library on the same output, which leaves it muted. */
   readonly onStreamsInvalidated: CodegenTypes.EventEmitter<void>
   /** True when an interruption begins, false when it ends. */
   readonly onInterruptionChanged: CodegenTypes.EventEmitter<boolean>
