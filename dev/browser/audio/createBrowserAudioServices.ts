@@ -15,6 +15,8 @@ export type { OutputCapture }
 export interface BrowserAudioControls extends EngineControls {
   /** Resolves after `durationMs` of audio. Rejects if the graph is replaced meanwhile. */
   captureOutput(durationMs: number): Promise<OutputCapture>
+  /** For its clock and playback statistics. */
+  getAudioContext(): Promise<AudioContext>
 }
 
 /**
@@ -27,6 +29,7 @@ export function createBrowserAudioServices(fileServices: BrowserFileServices) {
   const controls: BrowserAudioControls = {
     ...engineControls,
     captureOutput: (durationMs) => captureOutput(device, durationMs),
+    getAudioContext: async () => (await device.getGraph()).context,
   }
   return {
     audioEngine,

@@ -35,8 +35,8 @@ function createSharedArray(length: number): Float32Array {
  */
 export class AudioDevice {
   readonly events = createNanoEvents<AudioDeviceEvents>()
-  /** The rate of the next graph. Undefined selects the rate of the real output device. */
-  hardwareSampleRate: number | undefined
+  /** The simulated phone's rate, for the next graph. The browser converts to its devices' rates. */
+  hardwareSampleRate = 48_000
 
   private readonly clients = new Set<GraphClient>()
   private readonly sharedState: SharedDspState = {
@@ -100,8 +100,7 @@ export class AudioDevice {
   async applyHardwareSampleRate(): Promise<boolean> {
     const previousGraph = this.graph
     const { sampleRate } = (await this.getGraph()).context
-    if (sampleRate !== (this.hardwareSampleRate ?? sampleRate))
-      this.replaceGraph()
+    if (sampleRate !== this.hardwareSampleRate) this.replaceGraph()
     await this.graph
     return this.graph !== previousGraph
   }

@@ -1,4 +1,3 @@
-import { MAX_SAMPLE_RATE, MIN_SAMPLE_RATE } from '@belter/dsp'
 import dspModuleUrl from '@belter/dsp/dsp.wasm?url'
 import {
   DSP_PROCESSOR_NAME,
@@ -11,30 +10,16 @@ import workletUrl from '../worklet/registerProcessors.ts?worker&url'
 
 const MUTE_TIME_CONSTANT_SECONDS = 0.002
 
-function createContext(sampleRate: number | undefined): AudioContext {
-  const context = new AudioContext({ latencyHint: 'interactive', sampleRate })
-  const supportedRate = Math.min(
-    Math.max(context.sampleRate, MIN_SAMPLE_RATE),
-    MAX_SAMPLE_RATE
-  )
-  if (supportedRate === context.sampleRate) return context
-  // Unlike a phone's, a computer's output can run at 192 kHz.
-  void context.close()
-  return createContext(supportedRate)
-}
-
 /**
  *     musicInput → splitter ═ 0, 1 ═╗
  *                                   merger → dspNode → output (route mute) → destination
  *     micInput ─────────────── 2 ───╜
- *
- * @param sampleRate Undefined selects the rate of the output device.
  */
 export async function createAudioGraph(
-  sampleRate: number | undefined,
+  sampleRate: number,
   sharedState: SharedDspState
 ) {
-  const context = createContext(sampleRate)
+  const context = new AudioContext({ latencyHint: 'interactive', sampleRate })
   const [module] = await Promise.all([
     WebAssembly.compileStreaming(fetch(dspModuleUrl)),
     context.audioWorklet.addModule(workletUrl),
