@@ -49,6 +49,12 @@ export function createFakeAudioRouting(muteEngine: () => void) {
     }
   }
 
+  store.subscribe(({ hasMicPatterns }, previous) => {
+    if (hasMicPatterns !== previous.hasMicPatterns) {
+      events.emit('changed', getRoutingState())
+    }
+  })
+
   const audioRouting = {
     events,
     getState: async () => getRoutingState(),
@@ -70,10 +76,6 @@ export function createFakeAudioRouting(muteEngine: () => void) {
       muteEngine()
       store.setState({ currentType: 'builtin', disconnectedType: currentType })
       events.emit('routeLost', createRoute(currentType), getRoutingState())
-    },
-    setHasMicPatterns(hasMicPatterns: boolean) {
-      store.setState({ hasMicPatterns })
-      events.emit('changed', getRoutingState())
     },
   }
 }

@@ -1,7 +1,9 @@
 import { createNanoEvents } from 'nanoevents'
 import type { Player, PlayerEvents } from '@/services/Player'
 
-/** A silent player whose clock advances only through `advanceTime`. */
+const CLOCK_INTERVAL_MS = 500
+
+/** A silent player. Its position advances through `advanceTime`, or after `startClock`. */
 export function createFakePlayer(getDurationMs: (source: string) => number) {
   const events = createNanoEvents<PlayerEvents>()
   const emptyState = {
@@ -28,15 +30,19 @@ export function createFakePlayer(getDurationMs: (source: string) => number) {
     unload: () => updateState(emptyState),
   } satisfies Player
 
+  function advanceTime(elapsedMs: number) {
+    if (!state.isPlaying) return
+    state.positionMs += elapsedMs
+    state.isPlaying = state.positionMs < state.durationMs
+    if (state.isPlaying) events.emit('progress', state.positionMs)
+    else events.emit('ended')
+  }
+
   return {
     ...player,
     state,
-    advanceTime(elapsedMs: number) {
-      if (!state.isPlaying) return
-      state.positionMs += elapsedMs
-      state.isPlaying = state.positionMs < state.durationMs
-      if (state.isPlaying) events.emit('progress', state.positionMs)
-      else events.emit('ended')
-    },
+    advanceTime,
+    startClock: () =>
+      setInterval(() => advanceTime(CLOCK_INTERVAL_MS), CLOCK_INTERVAL_MS),
   }
 }

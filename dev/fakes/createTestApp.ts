@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises'
 import { createFeatures } from '@/features/createFeatures'
 import type { AudioFileInfo } from '@/services/AudioCodec'
 import { createAudioFile } from './createFakeFiles'
-import { createFakeServices } from './createFakeServices'
+import { createFakeServices, type FakeServices } from './createFakeServices'
 
 /** Resolves after every pending promise callback. It does not depend on timers. */
 export const flushPromises = () => setImmediate()
@@ -41,4 +41,12 @@ export async function createTestApp({
       return songs.slice(0, titles.length).reverse()
     },
   }
+}
+
+/** Starts a second app on a copy of the storage, as after a kill. */
+export async function relaunchTestApp(app: { services: FakeServices }) {
+  await flushPromises()
+  const services = createFakeServices(new Map(app.services.storedValues))
+  for (const entry of app.services.disk.files) services.disk.files.set(...entry)
+  return createTestApp({ services })
 }

@@ -1,4 +1,5 @@
 import type { Services } from '@/services/Services'
+import { createAnalytics } from './analytics/createAnalytics'
 import { createBilling } from './billing/createBilling'
 import { createCore } from './core/createCore'
 import { createEffects } from './effects/createEffects'
@@ -28,6 +29,7 @@ export async function createFeatures(services: Services) {
     createPlaylists(context),
     createRecordings(context),
     createVocalRemoval(context),
+    createAnalytics(context),
   ])
   connectSystemControls(context)
   return { ...context, playlists, recordings, vocalRemoval }

@@ -49,7 +49,11 @@ export async function createEntitlementCache({
     if (!isSubscription(productId) || !receipt || platform === 'web') return
     if (!backendUrl || !isBackendAllowed()) return
     verifyReceipt(backendUrl, { platform, productId, receipt }).then(
-      (verdict) => verdict && saveEntitlement(verdict, sequenceNumber),
+      (verdict) => {
+        // A signed transaction is a snapshot: only StoreKit knows of a billing grace period.
+        if (!verdict || (platform === 'ios' && !verdict.isPro)) return
+        saveEntitlement(verdict, sequenceNumber)
+      },
       (error) => core.reportError('billing', 'verification-failed', error)
     )
   }

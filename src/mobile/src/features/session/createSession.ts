@@ -7,6 +7,7 @@ import { createMicPermission } from './createMicPermission'
 import { createRouting } from './createRouting'
 import { createSessionMachine } from './createSessionMachine'
 import { getInputHint, type InputHint } from './getInputHint'
+import { isMicRequested } from './reduceSession'
 
 interface SessionEvents {
   /** The route was lost, an interruption began or the engine failed; also while the mic is idle. */
@@ -67,7 +68,8 @@ export async function createSession(
       micGain,
       musicVolume,
       masterVolume,
-      isMuted,
+      // Ending a muted session must not unmute the voice during its fade-out.
+      isMuted: isMuted || !isMicRequested(store.getState()),
       roundTripLatencyMs: routing.store.getState().roundTripLatencyMs ?? 0,
     })
     if (isWakeLockEnabled !== (isLocked || (keepAwake && isLive()))) {
@@ -121,6 +123,8 @@ export async function createSession(
     isSpeakerWarningRequired,
     startSession,
     stopSession,
+    toggleSession: () =>
+      isMicRequested(store.getState()) ? stopSession() : startSession(),
     toggleMute: () => dispatchEvent({ type: 'muteToggled' }),
     setLocked(isLocked: boolean) {
       dispatchEvent({ type: 'lockChanged', isLocked })

@@ -1,0 +1,64 @@
+import { fileURLToPath } from 'node:url'
+import type { InlineConfig } from 'vite'
+import { rnw } from 'vite-plugin-rnw'
+import { serveSeparationModel } from '../separation/serveSeparationModel'
+import { compileWorklets } from './compileWorklets'
+
+const resolvePath = (path: string) =>
+  fileURLToPath(new URL(path, import.meta.url))
+
+interface ViteOptions {
+  port: number
+  /** Target of the `/v1` proxy. */
+  backendUrl: string
+  useGeneratedModel: boolean
+}
+
+export function createViteConfig({
+  port,
+  backendUrl,
+  useGeneratedModel,
+}: ViteOptions): InlineConfig {
+  const serverOptions = {
+    port,
+    strictPort: true,
+    proxy: { '/v1': backendUrl },
+    // SharedArrayBuffer needs cross-origin isolation.
+    headers: {
+      'Cross-Origin-Opener-Policy': 'same-origin',
+      'Cross-Origin-Embedder-Policy': 'require-corp',
+    },
+  }
+  return {
+    configFile: false,
+    root: resolvePath('.'),
+    plugins: [
+      compileWorklets(),
+      rnw(),
+      // rnw() defines `global` as `window`, which workers and audio worklets lack.
+      {
+        name: 'define-global',
+        config: () => ({ define: { global: 'globalThis' } }),
+      },
+      serveSeparationModel({ useGeneratedModel }),
+    ],
+    resolve: { alias: { '@': resolvePath('../../src/mobile/src') } },
+    optimizeDeps: {
+      // Vite does not scan workers, and reloads the page when it discovers a dependency later.
+      include: [
+        'mediabunny',
+        '@mediabunny/aac-encoder',
+        '@alexanderolsen/libsamplerate-js',
+      ],
+      rolldownOptions: { plugins: [compileWorklets()] },
+    },
+    build: {
+      outDir: resolvePath(`../../build/browser-${port}`),
+      emptyOutDir: true,
+      chunkSizeWarningLimit: Infinity,
+      reportCompressedSize: false,
+    },
+    server: serverOptions,
+    preview: serverOptions,
+  }
+}

@@ -1,0 +1,16 @@
+import { createRoot } from 'react-dom/client'
+import { createApp } from '../../src/mobile/App'
+import { createBrowserServices } from './createBrowserServices'
+import { loadFonts } from './loadFonts'
+import './page.css'
+import { DeveloperPanel } from './panel/DeveloperPanel'
+
+const services = createBrowserServices()
+window.services = services
+const App = createApp(services)
+
+await loadFonts()
+createRoot(document.getElementById('phone')!).render(<App />)
+createRoot(document.getElementById('panel')!).render(
+  <DeveloperPanel services={services} />
+)

@@ -1,0 +1,32 @@
+import { createServer } from 'vite'
+import { readConfig } from '../src/backend/src/config'
+import { describeError } from '../src/backend/src/errors'
+import { startServer } from '../src/backend/src/startServer'
+import { startAnalyticsStandIn } from './backend/startAnalyticsStandIn'
+import { createViteConfig } from './browser/createViteConfig'
+
+const APP_PORT = 5173
+
+try {
+  const hasDatabase = Boolean(process.env.DATABASE_URL)
+  const backend = hasDatabase
+    ? await startServer(readConfig({ PORT: '0', ...process.env }))
+    : await startAnalyticsStandIn({ port: 0 })
+  const server = await createServer(
+    createViteConfig({
+      port: APP_PORT,
+      backendUrl: backend.url,
+      useGeneratedModel: false,
+    })
+  )
+  await server.listen()
+  console.log(`Belter: http://localhost:${APP_PORT}`)
+  console.log(
+    hasDatabase
+      ? `Backend: ${backend.url}`
+      : `Analytics stand-in (DATABASE_URL is not set): ${backend.url}/v1/events`
+  )
+} catch (error) {
+  console.error(describeError(error))
+  process.exit(1)
+}

@@ -1,0 +1,27 @@
+import { defineConfig } from '@playwright/test'
+import { CHROMIUM_LAUNCH_OPTIONS } from './dev/chromiumLaunchOptions'
+
+const port = Number(process.env.E2E_PORT ?? 4173)
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: `test-results/${port}`,
+  reporter: 'list',
+  // Audio renders in real time, and a second browser would make it miss its deadline.
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 1200, height: 900 },
+    launchOptions: CHROMIUM_LAUNCH_OPTIONS,
+    screenshot: 'only-on-failure',
+    actionTimeout: 20_000,
+  },
+  webServer: {
+    command: `tsx e2e/support/serveApp.ts ${port}`,
+    port,
+    reuseExistingServer: 'E2E_PORT' in process.env,
+    timeout: 300_000,
+  },
+})

@@ -1,0 +1,53 @@
+import { useEffect } from 'react'
+import { StatusBar } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { createStore, useStore } from 'zustand'
+import { createFeatures, type Features } from '@/features/createFeatures'
+import { FeaturesContext } from '@/features/FeaturesContext'
+import { AppNavigator } from '@/navigation/AppNavigator'
+import { LaunchFailureScreen } from '@/screens/LaunchFailureScreen'
+import { ConfirmationHost } from '@/screens/shared/ConfirmationHost'
+import { ToastHost } from '@/screens/shared/ToastHost'
+import type { Services } from '@/services/Services'
+
+/**
+ * Returns the root component. The features are created here and not on mount, because the session
+ * must outlive the UI: Android destroys the activity while the mic stays live.
+ */
+export function createApp(services: Services) {
+  const launchStore = createStore<{ features?: Features; error?: unknown }>(
+    () => ({})
+  )
+  createFeatures(services).then(
+    (features) => launchStore.setState({ features }),
+    (error) => {
+      console.error(error)
+      launchStore.setState({ error })
+    }
+  )
+
+  return function App() {
+    const { features, error } = useStore(launchStore)
+    useEffect(() => {
+      if (features || error) void services.appLifecycle.hideSplashScreen()
+    }, [features, error])
+
+    return (
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <StatusBar barStyle="dark-content" />
+          {features && (
+            <FeaturesContext value={features}>
+              <ConfirmationHost>
+                <AppNavigator />
+              </ConfirmationHost>
+              <ToastHost />
+            </FeaturesContext>
+          )}
+          {Boolean(error) && <LaunchFailureScreen />}
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    )
+  }
+}

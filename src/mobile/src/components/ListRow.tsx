@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Icon, IconBadge, type IconName } from './Icon'
+import { Column, Row } from './Layout'
+import { cardStyle, selectedCardStyle, spacing } from './tokens'
+import { TouchTarget, type TouchTargetProps } from './TouchTarget'
+import { Typography } from './Typography'
+
+export interface ListRowProps extends TouchTargetProps {
+  title: string
+  subtitle?: string
+  icon?: IconName
+  isHighlighted?: boolean
+  /** Limits user-supplied text, which can be of any length. */
+  maxLineCount?: number
+  /** Shown at the end of the row, inside its touch target. */
+  trailing?: ReactNode
+  /** Controls of their own, beside the row's touch target. */
+  actions?: ReactNode
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  isHighlighted,
+  maxLineCount,
+  trailing,
+  actions,
+  style,
+  ...props
+}: ListRowProps) {
+  const content = (
+    <>
+      {icon && (
+        <IconBadge
+          name={icon}
+          color={isHighlighted ? 'onAccent' : 'accent'}
+          backgroundColor={isHighlighted ? 'accent' : 'accentContainer'}
+        />
+      )}
+      <Column isFlexible>
+        <Typography variant="label" numberOfLines={maxLineCount}>
+          {title}
+        </Typography>
+        {subtitle ? (
+          <Typography variant="caption" numberOfLines={maxLineCount}>
+            {subtitle}
+          </Typography>
+        ) : null}
+      </Column>
+      {trailing}
+    </>
+  )
+  return (
+    <Row style={[cardStyle, isHighlighted && selectedCardStyle, style]}>
+      {props.onPress ? (
+        <TouchTarget {...props} style={styles.content}>
+          {content}
+        </TouchTarget>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {actions}
+    </Row>
+  )
+}
+
+/** A row that leads to another screen. */
+export function LinkRow(props: ListRowProps) {
+  return (
+    <ListRow
+      {...props}
+      trailing={<Icon name="chevron-right" color="onSurfaceVariant" />}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+})

@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native'
+import { Icon } from './Icon'
+import { Row } from './Layout'
+import { palette, radius, spacing } from './tokens'
+import { Typography } from './Typography'
+
+export function Notice({
+  message,
+  isWarning,
+}: {
+  message: string
+  isWarning?: boolean
+}) {
+  const color = isWarning ? 'onWarningContainer' : 'accent'
+  const backgroundColor =
+    palette[isWarning ? 'warningContainer' : 'accentContainer']
+  return (
+    <Row
+      gap="sm"
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor }]}
+    >
+      <Icon
+        name={isWarning ? 'triangle-alert' : 'info'}
+        size={18}
+        color={color}
+      />
+      <Typography variant="labelSmall" color={color}>
+        {message}
+      </Typography>
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+  },
+})

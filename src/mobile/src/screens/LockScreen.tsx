@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next'
+import { StatusBar, StyleSheet } from 'react-native'
+import { Icon } from '@/components/Icon'
+import { Row } from '@/components/Layout'
+import { Screen, ScrollContent } from '@/components/Screen'
+import { spacing } from '@/components/tokens'
+import { Typography } from '@/components/Typography'
+import { useHardwareBack } from '@/components/useHardwareBack'
+import { useFeatures } from '@/features/FeaturesContext'
+import { UnlockSlider } from './lock/UnlockSlider'
+import { SessionMeter } from './shared/SessionMeter'
+import { SessionStatus } from './shared/SessionStatus'
+
+export function LockScreen() {
+  const { t } = useTranslation()
+  const { session } = useFeatures()
+  useHardwareBack()
+  return (
+    <Screen backgroundColor="darkBackground">
+      <StatusBar barStyle="light-content" />
+      <Row gap="sm" style={styles.header}>
+        <Icon name="lock" size={18} color="onDarkVariant" />
+        <Typography role="heading" color="onDarkVariant">
+          {t('lock.title')}
+        </Typography>
+      </Row>
+      <ScrollContent tabIndex={0} contentContainerStyle={styles.content}>
+        <SessionMeter size={272} />
+        <SessionStatus />
+      </ScrollContent>
+      <UnlockSlider onUnlock={() => session.setLocked(false)} />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { justifyContent: 'center', padding: spacing.xl },
+  content: { justifyContent: 'center' },
+})

@@ -1,0 +1,117 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useDerivedValue, withTiming } from 'react-native-reanimated'
+import { Button } from '@/components/Button'
+import { Header } from '@/components/Header'
+import { IconBadge } from '@/components/Icon'
+import { Column, Row } from '@/components/Layout'
+import { LevelMeter } from '@/components/LevelMeter'
+import { Screen, ScrollContent } from '@/components/Screen'
+import { palette, radius, spacing } from '@/components/tokens'
+import { Typography } from '@/components/Typography'
+import { useFeatures } from '@/features/FeaturesContext'
+
+const PANELS = [
+  { key: 'live', icon: 'mic' },
+  { key: 'karaoke', icon: 'music' },
+  { key: 'effects', icon: 'sparkles' },
+] as const
+
+export function OnboardingScreen() {
+  const { t } = useTranslation()
+  const { session, settings } = useFeatures()
+  const [panelIndex, setPanelIndex] = useState(0)
+  const panel = PANELS[panelIndex] ?? PANELS[0]
+  const isLastPanel = panelIndex === PANELS.length - 1
+  const progress = useDerivedValue(() =>
+    withTiming((panelIndex + 1) / (PANELS.length + 0.5))
+  )
+  const levels = useDerivedValue(() => ({
+    level: progress.get(),
+    peakLevel: 0,
+  }))
+
+  async function finishOnboarding() {
+    await session.micPermission.requestPermission()
+    await settings.updateState({ onboardingDone: true })
+  }
+
+  return (
+    <Screen>
+      <Header title={t('common.appName')}>
+        {!isLastPanel && (
+          <Button
+            isCompact
+            variant="text"
+            label={t('onboarding.skip')}
+            onPress={finishOnboarding}
+          />
+        )}
+      </Header>
+      <ScrollContent>
+        <Column gap="md" style={styles.panel}>
+          <LevelMeter
+            label={t('onboarding.step', {
+              stepNumber: panelIndex + 1,
+              stepCount: PANELS.length,
+            })}
+            size={212}
+            levels={levels}
+            trackColor="outline"
+          >
+            <IconBadge
+              name={panel.icon}
+              size={140}
+              color="onAccent"
+              backgroundColor="accent"
+            />
+          </LevelMeter>
+          <Typography role="heading" variant="display" isCentered>
+            {t(`onboarding.${panel.key}.title`)}
+          </Typography>
+          <Typography
+            color="onSurfaceVariant"
+            isCentered
+            style={styles.message}
+          >
+            {t(`onboarding.${panel.key}.message`)}
+          </Typography>
+        </Column>
+        <Row gap="sm" style={styles.footer}>
+          {isLastPanel ? (
+            <Typography variant="caption" isCentered>
+              {t('onboarding.permissionNote')}
+            </Typography>
+          ) : (
+            PANELS.map(({ key }) => (
+              <View
+                key={key}
+                style={[styles.dot, key === panel.key && styles.currentDot]}
+              />
+            ))
+          )}
+        </Row>
+        <Button
+          label={t(isLastPanel ? 'onboarding.finish' : 'onboarding.next')}
+          onPress={
+            isLastPanel ? finishOnboarding : () => setPanelIndex(panelIndex + 1)
+          }
+        />
+      </ScrollContent>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1, justifyContent: 'center' },
+  message: { minHeight: 68, paddingHorizontal: spacing.sm },
+  footer: { justifyContent: 'center', minHeight: 36 },
+  dot: {
+    width: spacing.sm,
+    height: spacing.sm,
+    borderRadius: radius.full,
+    backgroundColor: palette.outline,
+  },
+  currentDot: { width: spacing.xl, backgroundColor: palette.accent },
+})

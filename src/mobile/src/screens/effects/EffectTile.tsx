@@ -1,0 +1,89 @@
+import type { EffectDefinition } from '@belter/dsp'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+import { LockBadge } from '@/components/Icon'
+import { Slider } from '@/components/Slider'
+import {
+  cardStyle,
+  MIN_TOUCH_SIZE,
+  selectedCardStyle,
+  spacing,
+} from '@/components/tokens'
+import { TouchTarget } from '@/components/TouchTarget'
+import { Typography } from '@/components/Typography'
+import { useFeatures } from '@/features/FeaturesContext'
+import { useIsPro } from '../shared/useIsPro'
+import { EffectIcon } from './EffectIcon'
+
+export function EffectTile({
+  effect: { id, tier },
+}: {
+  effect: EffectDefinition
+}) {
+  const { t } = useTranslation()
+  const { effects } = useFeatures()
+  const isLocked = !useIsPro() && tier === 'pro'
+  const isSelected = useStore(
+    effects.store,
+    (state) => state.activeEffectId === id
+  )
+  const intensity = useStore(effects.store, (state) => state.intensities[id])
+  // The slider keeps its own position, so a refused drag is undone by remounting it.
+  const [refusedDragCount, setRefusedDragCount] = useState(0)
+  const name = t(`effects.names.${id}`)
+
+  return (
+    <View style={[styles.tile, isSelected && selectedCardStyle]}>
+      <TouchTarget
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={isLocked ? t('common.lockedLabel', { name }) : name}
+        onPress={() => effects.selectEffect(id)}
+        style={styles.selector}
+      >
+        <EffectIcon
+          effectId={id}
+          intensity={intensity}
+          isSelected={isSelected}
+        />
+        <Typography variant="labelSmall" numberOfLines={1}>
+          {name}
+        </Typography>
+      </TouchTarget>
+      <View style={styles.slider}>
+        <Slider
+          key={refusedDragCount}
+          label={t('effects.intensity', { name })}
+          value={intensity}
+          color={isSelected ? 'accent' : 'accentMuted'}
+          onValueChange={(value) =>
+            !isLocked && effects.setIntensity(id, value)
+          }
+          onSlidingComplete={() => {
+            effects.selectEffect(id)
+            if (isLocked) setRefusedDragCount(refusedDragCount + 1)
+          }}
+        />
+      </View>
+      {isLocked && <LockBadge inset={spacing.sm} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  tile: { ...cardStyle, paddingBottom: MIN_TOUCH_SIZE - spacing.xs },
+  selector: {
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+  // Out of the flow, because the slider's measured width would keep the tile from shrinking.
+  slider: {
+    position: 'absolute',
+    bottom: 0,
+    left: spacing.sm,
+    right: spacing.sm,
+  },
+})

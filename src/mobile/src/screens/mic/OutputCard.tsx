@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+import { ListRow } from '@/components/ListRow'
+import { Typography } from '@/components/Typography'
+import { useFeatures } from '@/features/FeaturesContext'
+import { isWirelessRoute } from '@/features/session/routeRules'
+import { ROUTE_ICONS } from '../shared/routeIcons'
+
+export function OutputCard() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { routing } = useFeatures().session
+  const { currentRoute, roundTripLatencyMs } = useStore(routing.store)
+
+  function getNote() {
+    if (currentRoute.type === 'builtin') return t('output.builtinNote')
+    if (!isWirelessRoute(currentRoute)) return t('output.lowDelay')
+    return roundTripLatencyMs
+      ? t('output.knownDelay', { latencyMs: Math.round(roundTripLatencyMs) })
+      : t('output.someDelay')
+  }
+
+  const note = getNote()
+  return (
+    <ListRow
+      aria-label={t('output.changeLabel', { name: currentRoute.name, note })}
+      icon={ROUTE_ICONS[currentRoute.type]}
+      title={currentRoute.name}
+      subtitle={note}
+      maxLineCount={1}
+      trailing={
+        <Typography variant="labelSmall" color="accent">
+          {t('output.change')}
+        </Typography>
+      }
+      onPress={() => navigation.navigate('Output')}
+    />
+  )
+}

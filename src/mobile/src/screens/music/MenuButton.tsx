@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next'
+import { IconButton } from '@/components/Button'
+
+export function MenuButton({
+  name,
+  onPress,
+}: {
+  name: string
+  onPress(): void
+}) {
+  const { t } = useTranslation()
+  return (
+    <IconButton
+      icon="ellipsis-vertical"
+      color="onSurfaceVariant"
+      label={t('common.moreOptions', { name })}
+      onPress={onPress}
+    />
+  )
+}

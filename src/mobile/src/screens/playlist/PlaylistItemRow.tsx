@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import type { RenderItemParams } from 'react-native-draggable-flatlist'
+import { IconButton } from '@/components/Button'
+import { spacing } from '@/components/tokens'
+import { useFeatures } from '@/features/FeaturesContext'
+import type { Track } from '@/features/music/track'
+import { TrackRow } from '../shared/TrackRow'
+
+export function PlaylistItemRow({
+  playlistId,
+  item,
+  getIndex,
+  drag,
+  isActive,
+}: RenderItemParams<Track> & { playlistId: string }) {
+  const { t } = useTranslation()
+  const { playlists, music } = useFeatures()
+  const name = music.playback.describeTrack(item).title
+
+  function moveItem(offset: number) {
+    const index = getIndex() ?? 0
+    void playlists.moveItem(playlistId, index, index + offset)
+  }
+
+  return (
+    <View style={styles.row}>
+      <TrackRow
+        track={item}
+        isHighlighted={isActive}
+        onPlay={() => playlists.playPlaylist(playlistId, getIndex())}
+        actions={
+          <>
+            <IconButton
+              icon="circle-minus"
+              color="onSurfaceVariant"
+              label={t('playlists.remove', { name })}
+              onPress={() => playlists.removeItem(playlistId, item.id)}
+            />
+            <IconButton
+              testID="drag-handle"
+              icon="grip-vertical"
+              color="onSurfaceVariant"
+              label={t('playlists.reorder', { name })}
+              onPressIn={drag}
+              accessibilityActions={[
+                { name: 'moveUp', label: t('playlists.moveUp') },
+                { name: 'moveDown', label: t('playlists.moveDown') },
+              ]}
+              onAccessibilityAction={({ nativeEvent }) =>
+                moveItem(nativeEvent.actionName === 'moveUp' ? -1 : 1)
+              }
+            />
+          </>
+        }
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+})

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { useStore } from 'zustand'
+import { Button } from '@/components/Button'
+import { ButtonRow, Column } from '@/components/Layout'
+import { Notice } from '@/components/Notice'
+import { Typography } from '@/components/Typography'
+import { useElapsedTime } from '@/components/useElapsedTime'
+import { useFeatures } from '@/features/FeaturesContext'
+
+/** The session state in words, with what the user can do about it. */
+export function SessionStatus() {
+  const { t } = useTranslation()
+  const { session } = useFeatures()
+  const { state, startedAtMs, errorCause, isMuted, isLocked } = useStore(
+    session.store
+  )
+  const hint = useStore(session.hintStore, (hintState) => hintState.hint)
+  const duration = useElapsedTime(startedAtMs)
+
+  const title = {
+    idle: t(isLocked ? 'session.off' : 'session.idle'),
+    starting: t('session.starting'),
+    live: t(isMuted ? 'session.muted' : 'session.live', { duration }),
+    interrupted: t('session.interrupted'),
+    error: t(`session.errors.${errorCause ?? 'engine-failed'}`),
+  }[state]
+  const unlockedColor = state === 'live' ? 'live' : 'onSurface'
+  const unlockedState = isLocked ? null : state
+
+  return (
+    <Column gap="xs" style={styles.status}>
+      <Typography
+        variant="title"
+        color={isLocked ? 'onDark' : unlockedColor}
+        isCentered
+      >
+        {title}
+      </Typography>
+      {hint && <Notice isWarning message={t(`session.hints.${hint}`)} />}
+      {(unlockedState === 'idle' || unlockedState === 'error') && (
+        <Typography variant="caption" isCentered>
+          {t(state === 'idle' ? 'session.off' : 'session.errorHint')}
+        </Typography>
+      )}
+      {unlockedState === 'interrupted' && (
+        <ButtonRow>
+          <Button
+            isCompact
+            label={t('session.resume')}
+            onPress={session.startSession}
+          />
+          <Button
+            isCompact
+            variant="tonal"
+            label={t('session.end')}
+            onPress={session.stopSession}
+          />
+        </ButtonRow>
+      )}
+    </Column>
+  )
+}
+
+const styles = StyleSheet.create({
+  status: { alignItems: 'center', minHeight: 52 },
+})
