@@ -1,3 +1,4 @@
+export * from './estimateDelayMs'
 export * from './levels'
 export * from './pitch'
 export * from './random'

@@ -10,6 +10,12 @@ export abstract class Effect {
    */
   isLevelDependent: bool = true
 
+  /**
+   * Input RMS below which the talker is pausing. The host keeps it above the room noise, and
+   * updates it at control-block boundaries.
+   */
+  pauseThreshold: f32 = 0
+
   /** A stereo effect writes (left − right) / 2 here, and (left + right) / 2 to `samples`. */
   sideSamples: StaticArray<f32> | null = null
 

@@ -10,11 +10,11 @@ import { StereoBuffer } from './StereoBuffer'
 const BYPASS_NUMBER = 0
 
 /**
- * Longest time that a sample spends inside a level-dependent effect. The restoring gain is the
+ * Longest delay of the direct sound in a level-dependent effect. The restoring gain is the
  * lowest of this period, so a sample that was scaled up before the estimate rose is not scaled
  * up a second time.
  */
-const MAX_EFFECT_DELAY_MS: f32 = 20
+const MAX_EFFECT_DELAY_MS: f32 = 8
 
 /** Runs the selected effect at the nominal speech level, and crossfades when the selection changes. */
 export class EffectHost {
@@ -59,16 +59,13 @@ export class EffectHost {
     this.updateSelection()
     const speechLevel = this.speechLevel
     speechLevel.updateControl()
-    const inputGain = NOMINAL_SPEECH_RMS / speechLevel.speechRms
-    const restoringGain = this.minimumRestoringGain.pushValue(1 / inputGain)
-    this.activeSlot!.updateControl(
-      inputGain,
-      restoringGain,
-      speechLevel.isSpeechActive
+    const restoringGain = this.minimumRestoringGain.pushValue(
+      speechLevel.speechRms / NOMINAL_SPEECH_RMS
     )
+    this.activeSlot!.updateControl(speechLevel, restoringGain)
     const outgoingSlot = this.outgoingSlot
     if (outgoingSlot != null)
-      outgoingSlot.updateControl(inputGain, restoringGain, false)
+      outgoingSlot.updateControl(speechLevel, restoringGain)
   }
 
   /** Adds the processed `drySamples` to `output`. */

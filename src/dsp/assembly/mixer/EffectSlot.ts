@@ -1,9 +1,11 @@
+import { NOMINAL_SPEECH_RMS } from '../constants'
 import { Effect } from '../effects/Effect'
 import { createControlBlock, getControlRate } from '../primitives/ControlClock'
 import { ControlSignal } from '../primitives/ControlSignal'
 import { applySmoothstep, convertMsToFrames } from '../primitives/math'
 import { Ramp } from '../primitives/Ramp'
 import { LoudnessMatcher } from './LoudnessMatcher'
+import { SpeechLevelEstimator } from './SpeechLevelEstimator'
 import { StereoBuffer } from './StereoBuffer'
 
 /** A change that arrives during a crossfade waits for it, and still completes within 50 ms. */
@@ -60,16 +62,17 @@ export class EffectSlot {
     this.remainingFadeFrames = this.crossfadeFrames
   }
 
-  updateControl(
-    inputGain: f32,
-    restoringGain: f32,
-    isSpeechActive: bool
-  ): void {
+  updateControl(speechLevel: SpeechLevelEstimator, restoringGain: f32): void {
     const effect = this.effect
     if (effect == null) return
     this.applyIntensity(effect, this.intensity.advanceValue())
-    if (isSpeechActive) this.loudnessMatcher.adaptGain()
-    this.inputGain.setTarget(effect.isLevelDependent ? inputGain : 1)
+    if (speechLevel.isTrackingSpeech) this.loudnessMatcher.adaptGain()
+    const inputGain: f32 = effect.isLevelDependent
+      ? NOMINAL_SPEECH_RMS / speechLevel.speechRms
+      : 1
+    effect.pauseThreshold =
+      inputGain * speechLevel.speechRms * speechLevel.relativePauseThreshold
+    this.inputGain.setTarget(inputGain)
     this.restoringGain.setTarget(effect.isLevelDependent ? restoringGain : 1)
     this.makeUpGain.setTarget(this.loudnessMatcher.gain)
   }

@@ -22,3 +22,11 @@ export class NoiseGenerator {
     return f32(i32(state)) / 2147483648
   }
 }
+
+/** Gain that gives `NoiseGenerator` an RMS of 1 within any band that is `bandwidthHz` wide. */
+export function computeNoiseNormalization(
+  sampleRate: f32,
+  bandwidthHz: f32
+): f32 {
+  return Mathf.sqrt((1.5 * sampleRate) / bandwidthHz)
+}

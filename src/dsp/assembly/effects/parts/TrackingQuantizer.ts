@@ -1,0 +1,37 @@
+import { NOMINAL_SPEECH_RMS } from '../../constants'
+import { EnvelopeFollower } from '../../primitives/EnvelopeFollower'
+import { clampValue } from '../../primitives/math'
+import { Quantizer } from '../../primitives/SampleAndHold'
+
+const ATTACK_MS: f32 = 0.2
+/** Slower than a syllable's decay, which therefore ends in the coarse steps of an old sampler. */
+const RELEASE_MS: f32 = 160
+const HEADROOM: f32 = 1.5
+/** Room noise stays below half a step, and so becomes silence. */
+const MIN_FULL_SCALE: f32 = 0.5 * NOMINAL_SPEECH_RMS
+
+/** Uniform mid-tread quantiser whose full scale follows the peak level, so quiet words keep their bits. */
+export class TrackingQuantizer extends Quantizer {
+  readonly peakEnvelope: EnvelopeFollower
+  private maxCode: f32 = 1
+
+  constructor(sampleRate: f32) {
+    super()
+    this.peakEnvelope = new EnvelopeFollower(sampleRate, ATTACK_MS, RELEASE_MS)
+  }
+
+  /** `bitCount` includes the sign and may be fractional. */
+  setBitCount(bitCount: f32): void {
+    this.maxCode = Mathf.pow(2, bitCount - 1)
+  }
+
+  quantizeSample(sample: f32): f32 {
+    const step =
+      Mathf.max(HEADROOM * this.peakEnvelope.value, MIN_FULL_SCALE) /
+      this.maxCode
+    return (
+      step *
+      clampValue(nearest<f32>(sample / step), -this.maxCode, this.maxCode)
+    )
+  }
+}

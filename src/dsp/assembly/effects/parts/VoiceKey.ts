@@ -1,0 +1,56 @@
+import { NOMINAL_SPEECH_RMS } from '../../constants'
+import { getControlRate } from '../../primitives/ControlClock'
+
+/** −16 dB relative to speech: a breath does not key the radio. */
+const MIN_OPEN_RMS: f32 = 0.16 * NOMINAL_SPEECH_RMS
+const HYSTERESIS: f32 = 1.5
+const OPEN_DELAY_MS: f32 = 25
+/** Longer than a gap between words, and shorter than a pause between phrases. */
+const HANG_MS: f32 = 360
+/** −8 dB relative to speech. */
+const PHRASE_RMS: f32 = 0.4 * NOMINAL_SPEECH_RMS
+const MIN_PHRASE_MS: f32 = 50
+
+export enum KeyEvent {
+  None,
+  Opened,
+  /** Not raised if the key was opened by something fainter than speech, such as its own burst. */
+  PhraseEnded,
+}
+
+/** Voice-operated transmit switch. */
+export class VoiceKey {
+  isOpen: bool = false
+  private readonly stepMs: f32
+  /** For how long the input has called for the other state. */
+  private pendingMs: f32 = 0
+  private phraseMs: f32 = 0
+
+  constructor(sampleRate: f32) {
+    this.stepMs = 1000 / getControlRate(sampleRate)
+  }
+
+  reset(): void {
+    this.isOpen = false
+    this.pendingMs = 0
+    this.phraseMs = 0
+  }
+
+  /** Call once per control block. */
+  updateState(inputRms: f32, pauseThreshold: f32): KeyEvent {
+    const isChangePending = this.isOpen
+      ? inputRms < pauseThreshold
+      : inputRms > Mathf.max(MIN_OPEN_RMS, HYSTERESIS * pauseThreshold)
+    this.pendingMs = isChangePending ? this.pendingMs + this.stepMs : 0
+    if (this.isOpen && inputRms > PHRASE_RMS) this.phraseMs += this.stepMs
+    if (this.pendingMs < (this.isOpen ? HANG_MS : OPEN_DELAY_MS))
+      return KeyEvent.None
+
+    const wasOpen = this.isOpen
+    const hadPhrase = this.phraseMs >= MIN_PHRASE_MS
+    this.reset()
+    this.isOpen = !wasOpen
+    if (this.isOpen) return KeyEvent.Opened
+    return hadPhrase ? KeyEvent.PhraseEnded : KeyEvent.None
+  }
+}
