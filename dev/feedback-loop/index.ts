@@ -1,0 +1,4 @@
+export * from './createRoomResponse'
+export * from './measureFidelity'
+export * from './schedules'
+export * from './simulateLoop'

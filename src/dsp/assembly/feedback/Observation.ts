@@ -1,0 +1,125 @@
+import {
+  BAND_EDGE,
+  BIN_COUNT,
+  createSpectrum,
+  getBinWeight,
+  MIN_BIN_POWER,
+  WINDOW_SAMPLES,
+} from './dimensions'
+
+/** Share of each neighbouring bin in the estimate of the voice's power. */
+const NEIGHBOR_WEIGHT: f32 = 0.14
+const NOISE_SCALE: f32 = 1.5
+/** Bounds the weight of one bin in the broadband regressions. */
+const MIN_RELATIVE_ERROR_POWER: f32 = 0.03
+/** Pulls a broadband regression to zero while few bins carry feedback. */
+const REGRESSION_PRIOR: f32 = 30
+
+const EDGE_BIN: i32 = i32(BAND_EDGE * f32(WINDOW_SAMPLES))
+
+/** The spectra of one analysis window, and the statistics that steer adaptation. */
+export class Observation {
+  readonly micSpectrum: StaticArray<f32> = createSpectrum()
+  /** Mic minus the prediction that was made before the filter had seen this window. */
+  readonly priorErrorSpectrum: StaticArray<f32> = createSpectrum()
+  /** Mic minus the prediction of the current filter. */
+  readonly errorSpectrum: StaticArray<f32> = createSpectrum()
+  /** Uncancelled feedback that the filter's variances predict. Summed over the partitions. */
+  readonly residualPowers: StaticArray<f32> = new StaticArray<f32>(BIN_COUNT)
+  /** The reference filtered by the mean of recent updates. Summed over the partitions. */
+  readonly trendSpectrum: StaticArray<f32> = createSpectrum()
+  /** Reciprocal of each bin's innovation variance. */
+  readonly precisions: StaticArray<f32> = new StaticArray<f32>(BIN_COUNT)
+  /** Near 0 while the filter keeps up with the path, and toward 1 while its updates lag. */
+  trendCorrelation: f32 = 0
+  /** Relative amount by which the whole path is louder than the filter. */
+  gainError: f32 = 0
+  /** Time by which the whole path is later than the filter. */
+  delayErrorSamples: f32 = 0
+
+  /** From −1 to 1: how much the prediction lowers the mic's power, over the bins that are not tonal. */
+  measureCancellation(tonalityPenalties: StaticArray<f32>): f32 {
+    const micSpectrum = this.micSpectrum
+    const priorErrorSpectrum = this.priorErrorSpectrum
+    let cancellation: f32 = 0
+    for (let bin = 0; bin < EDGE_BIN; bin++) {
+      const micPower = computeBinPower(micSpectrum, bin)
+      const errorPower = computeBinPower(priorErrorSpectrum, bin)
+      cancellation +=
+        (getBinWeight(bin) * (micPower - errorPower)) /
+        (tonalityPenalties[bin] * (micPower + errorPower + MIN_BIN_POWER))
+    }
+    return cancellation
+  }
+
+  /** Call it after every partition has added to `residualPowers` and `trendSpectrum`. */
+  computeStatistics(tonalityPenalties: StaticArray<f32>): void {
+    const micSpectrum = this.micSpectrum
+    const errorSpectrum = this.errorSpectrum
+    const trendSpectrum = this.trendSpectrum
+    const residualPowers = this.residualPowers
+    const precisions = this.precisions
+    let trendCorrelation: f32 = 0
+    let gainSum: f32 = 0
+    let gainNorm = REGRESSION_PRIOR
+    let delaySum: f32 = 0
+    let delayNorm = REGRESSION_PRIOR
+    let lowerPower: f32 = 0
+    let errorPower = computeBinPower(errorSpectrum, 0)
+    for (let bin = 0; bin < BIN_COUNT; bin++) {
+      const upperPower = computeBinPower(
+        errorSpectrum,
+        min(bin + 1, BIN_COUNT - 1)
+      )
+      const voicePower =
+        errorPower +
+        NEIGHBOR_WEIGHT * (lowerPower + upperPower - 2 * errorPower)
+      const noisePower = tonalityPenalties[bin] * voicePower + MIN_BIN_POWER
+      precisions[bin] = 1 / (residualPowers[bin] + NOISE_SCALE * noisePower)
+
+      const errorReal = errorSpectrum[2 * bin]
+      const errorImag = errorSpectrum[2 * bin + 1]
+      const trendReal = f64(trendSpectrum[2 * bin])
+      const trendImag = f64(trendSpectrum[2 * bin + 1])
+      const trendPower =
+        trendReal * trendReal + trendImag * trendImag + 1e-6 * MIN_BIN_POWER
+      trendCorrelation +=
+        getBinWeight(bin) *
+        f32(
+          (trendReal * errorReal + trendImag * errorImag) /
+            Math.sqrt(trendPower * (errorPower + MIN_BIN_POWER))
+        )
+
+      if (bin < EDGE_BIN) {
+        const feedbackReal = micSpectrum[2 * bin] - errorReal
+        const feedbackImag = micSpectrum[2 * bin + 1] - errorImag
+        const feedbackPower =
+          feedbackReal * feedbackReal + feedbackImag * feedbackImag
+        const weight: f32 =
+          1 / (noisePower + MIN_RELATIVE_ERROR_POWER * feedbackPower)
+        const radiansPerSample =
+          f32(bin) * ((2 * Mathf.PI) / f32(WINDOW_SAMPLES))
+        gainSum +=
+          weight * (feedbackReal * errorReal + feedbackImag * errorImag)
+        gainNorm += weight * feedbackPower
+        delaySum +=
+          weight *
+          radiansPerSample *
+          (feedbackImag * errorReal - feedbackReal * errorImag)
+        delayNorm +=
+          weight * radiansPerSample * radiansPerSample * feedbackPower
+      }
+      lowerPower = errorPower
+      errorPower = upperPower
+    }
+    this.trendCorrelation = trendCorrelation
+    this.gainError = gainSum / gainNorm
+    this.delayErrorSamples = delaySum / delayNorm
+  }
+}
+
+export function computeBinPower(spectrum: StaticArray<f32>, bin: i32): f32 {
+  const real = spectrum[2 * bin]
+  const imag = spectrum[2 * bin + 1]
+  return real * real + imag * imag
+}

@@ -1,0 +1,184 @@
+import { BATCH_COUNT, DelayEstimator, LAG_SAMPLES } from './DelayEstimator'
+import {
+  createSpectrum,
+  HOP_SAMPLES,
+  KERNEL_TAPS,
+  PARTITION_COUNT,
+  STEP_SAMPLES,
+  WINDOW_SAMPLES,
+} from './dimensions'
+import { FeedbackDetector } from './FeedbackDetector'
+import { Observation } from './Observation'
+import { PathEstimator } from './PathEstimator'
+import { PathFilter } from './PathFilter'
+import { ReferenceSignal } from './ReferenceSignal'
+import { SampleHistory } from './SampleHistory'
+import { TonalityTracker } from './TonalityTracker'
+import { WindowedTransform } from './WindowedTransform'
+
+// The first step of each stage. A hop has 32 steps.
+const MIC_STEP: i32 = WINDOW_SAMPLES / HOP_SAMPLES
+const TONALITY_STEP: i32 = MIC_STEP + 1
+const OUTPUT_STEP: i32 = TONALITY_STEP + 1
+const REFERENCE_STEP: i32 = OUTPUT_STEP + 1
+const RESIDUAL_STEP: i32 = REFERENCE_STEP + 1
+const STATISTICS_STEP: i32 = RESIDUAL_STEP + PARTITION_COUNT / 2
+const ADAPTATION_STEP: i32 = STATISTICS_STEP + 1
+const DELAY_STEP: i32 = ADAPTATION_STEP + PARTITION_COUNT
+const IDLE_STEP: i32 = DELAY_STEP + BATCH_COUNT / 2
+
+/** Analyses each hop's window and adapts the path filter, a step at a time during the next hop. */
+export class PathTracker {
+  readonly estimator: PathEstimator
+  readonly detector: FeedbackDetector = new FeedbackDetector()
+  readonly delayEstimator: DelayEstimator = new DelayEstimator()
+  readonly tonality: TonalityTracker = new TonalityTracker()
+  private readonly transform: WindowedTransform
+  private readonly observation: Observation
+  private readonly micHistory: SampleHistory = new SampleHistory(
+    2 * WINDOW_SAMPLES
+  )
+  private readonly priorErrors: SampleHistory = new SampleHistory(
+    2 * WINDOW_SAMPLES
+  )
+  private readonly errors: SampleHistory = new SampleHistory(WINDOW_SAMPLES)
+  private readonly outputSpectrum: StaticArray<f32> = createSpectrum()
+  private validSampleCount: i32 = 0
+  private isWindowValid: bool = false
+
+  constructor(
+    private readonly filter: PathFilter,
+    private readonly reference: ReferenceSignal
+  ) {
+    const transform = new WindowedTransform()
+    const observation = new Observation()
+    this.transform = transform
+    this.observation = observation
+    this.estimator = new PathEstimator(
+      filter,
+      reference,
+      observation,
+      transform
+    )
+  }
+
+  reset(): void {
+    this.micHistory.reset()
+    this.priorErrors.reset()
+    this.tonality.reset()
+    this.detector.reset()
+    this.delayEstimator.reset()
+    this.estimator.dynamics.reset()
+    this.estimator.restart(0)
+    this.validSampleCount = WINDOW_SAMPLES
+    this.isWindowValid = false
+  }
+
+  /** Excludes every window that holds an earlier sample or one of the next `sampleCount`. */
+  invalidateSamples(sampleCount: i32): void {
+    this.validSampleCount = min(
+      this.validSampleCount,
+      -sampleCount - KERNEL_TAPS
+    )
+    this.isWindowValid = false
+  }
+
+  @inline
+  pushSample(sampleIndex: i32, micSample: f32, predictedSample: f32): void {
+    this.micHistory.setSample(sampleIndex, micSample)
+    this.priorErrors.setSample(sampleIndex, micSample - predictedSample)
+    if (this.validSampleCount < WINDOW_SAMPLES) this.validSampleCount++
+  }
+
+  /**
+   * Call it every `STEP_SAMPLES`. Returns whether the delay estimator has a new result.
+   *
+   * @param slipSamples How far the mic stream's index is ahead of the reference's.
+   */
+  runStep(sampleIndex: i32, slipSamples: i32): bool {
+    const endIndex = sampleIndex & ~(HOP_SAMPLES - 1)
+    const step = (sampleIndex - endIndex) / STEP_SAMPLES
+    if (step == 0) this.isWindowValid = this.validSampleCount >= WINDOW_SAMPLES
+    if (!this.isWindowValid || step >= IDLE_STEP) return false
+    if (step >= DELAY_STEP)
+      return this.runDelayStep(endIndex, step - DELAY_STEP)
+
+    const estimator = this.estimator
+    const observation = this.observation
+    const transform = this.transform
+    if (step < MIC_STEP) {
+      this.recomputeErrors(endIndex - WINDOW_SAMPLES + step * HOP_SAMPLES)
+    } else if (step == MIC_STEP) {
+      transform.computeSpectrum(
+        this.micHistory,
+        endIndex,
+        observation.micSpectrum
+      )
+      transform.computeSpectrum(
+        this.errors,
+        endIndex,
+        observation.errorSpectrum
+      )
+    } else if (step == TONALITY_STEP) {
+      transform.computeSpectrum(
+        this.priorErrors,
+        endIndex,
+        observation.priorErrorSpectrum
+      )
+      this.tonality.analyzeSpectrum(observation.priorErrorSpectrum)
+    } else if (step == OUTPUT_STEP) {
+      transform.computeSpectrum(
+        this.reference.undelayed,
+        endIndex - slipSamples,
+        this.outputSpectrum
+      )
+      this.detector.analyzeHop(
+        observation.measureCancellation(this.tonality.penalties),
+        estimator.meanPower / estimator.dynamics.priorScale
+      )
+    } else if (step == REFERENCE_STEP) {
+      estimator.beginWindow(
+        endIndex,
+        this.outputSpectrum,
+        f32(this.reference.lagSamples - f64(slipSamples))
+      )
+    } else if (step < STATISTICS_STEP) {
+      estimator.predictResidual(endIndex, 2 * (step - RESIDUAL_STEP))
+      estimator.predictResidual(endIndex, 2 * (step - RESIDUAL_STEP) + 1)
+    } else if (step == STATISTICS_STEP) {
+      observation.computeStatistics(this.tonality.penalties)
+      estimator.dynamics.analyzeObservation(
+        observation,
+        this.detector.hasFeedback
+      )
+    } else {
+      estimator.adaptPartition(endIndex, step - ADAPTATION_STEP)
+    }
+    return false
+  }
+
+  /** The filter has changed since these samples arrived, and stale errors would be corrected twice. */
+  private recomputeErrors(startIndex: i32): void {
+    const errors = this.errors
+    const micHistory = this.micHistory
+    this.filter.predictHop(startIndex, errors)
+    for (let index = startIndex; index != startIndex + HOP_SAMPLES; index++)
+      errors.setSample(
+        index,
+        micHistory.getSample(index) - errors.getSample(index)
+      )
+  }
+
+  /** One pass of the delay estimator spans two hops. */
+  private runDelayStep(endIndex: i32, stepOffset: i32): bool {
+    const batchIndex =
+      stepOffset + (endIndex % LAG_SAMPLES == 0 ? 0 : BATCH_COUNT / 2)
+    if (batchIndex == 0)
+      this.delayEstimator.pushWindows(
+        this.observation.micSpectrum,
+        this.outputSpectrum,
+        this.tonality.penalties
+      )
+    return this.delayEstimator.correlateBatch(batchIndex)
+  }
+}
