@@ -12,8 +12,8 @@ extern "C" {
 void BelterSetRouteMuted(bool isMuted);
 
 /**
- * Fades the voice out at once and releases the input stream on the engine's control thread. Does
- * not block. Has no effect if the mic is closed.
+ * Fades the voice out and releases the input stream, on the engine's control thread. Does not
+ * block. Has no effect if the mic is closed.
  */
 void BelterCloseMic(void);
 
