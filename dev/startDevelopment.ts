@@ -1,3 +1,4 @@
+import { parseArgs } from 'node:util'
 import { createServer } from 'vite'
 import { readConfig } from '../src/backend/src/config'
 import { describeError } from '../src/backend/src/errors'
@@ -5,22 +6,23 @@ import { startServer } from '../src/backend/src/startServer'
 import { startAnalyticsStandIn } from './backend/startAnalyticsStandIn'
 import { createViteConfig } from './browser/createViteConfig'
 
-const APP_PORT = 5173
-
 try {
+  const { values } = parseArgs({
+    options: { port: { type: 'string', default: '5173' } },
+  })
   const hasDatabase = Boolean(process.env.DATABASE_URL)
   const backend = hasDatabase
     ? await startServer(readConfig({ PORT: '0', ...process.env }))
     : await startAnalyticsStandIn({ port: 0 })
   const server = await createServer(
     createViteConfig({
-      port: APP_PORT,
+      port: Number(values.port),
       backendUrl: backend.url,
       useGeneratedModel: false,
     })
   )
   await server.listen()
-  console.log(`Belter: http://localhost:${APP_PORT}`)
+  console.log(`Belter: ${server.resolvedUrls?.local[0]}`)
   console.log(
     hasDatabase
       ? `Backend: ${backend.url}`

@@ -35,22 +35,24 @@ export class AppDriver {
       )
     }
     if (settings || storedData) {
-      await this.page.evaluate(
-        (changesByKey) => {
-          for (const [key, changes] of Object.entries(changesByKey)) {
-            const data = {
-              ...JSON.parse(localStorage.getItem(key) ?? '{}').data,
-              ...changes,
-            }
-            localStorage.setItem(key, JSON.stringify({ version: 1, data }))
-          }
-        },
-        { settings, ...storedData }
-      )
+      await this.storeData({ settings, ...storedData })
       await this.page.reload()
     }
     await expect(this.getButton('Go live')).toBeVisible()
     if (isPro) await expect(this.getButton('Upgrade')).toBeHidden()
+  }
+
+  /** Merges fields into the stored values. The app reads them at its next launch. */
+  async storeData(fieldsByKey: Record<string, object | undefined>) {
+    await this.page.evaluate((entries) => {
+      for (const [key, fields] of entries) {
+        const { data } = JSON.parse(localStorage.getItem(key) ?? '{}')
+        localStorage.setItem(
+          key,
+          JSON.stringify({ version: 1, data: { ...data, ...fields } })
+        )
+      }
+    }, Object.entries(fieldsByKey))
   }
 
   getButton(name: string | RegExp): Locator {
@@ -115,6 +117,31 @@ export class AppDriver {
     })
     await this.page.waitForTimeout(200)
     await mouse.up()
+  }
+
+  async slideToUnlock(fraction = 1) {
+    const thumb = this.phone.getByTestId('unlock-thumb')
+    const trackBox = (await this.getButton('Slide to unlock').boundingBox())!
+    const thumbBox = (await thumb.boundingBox())!
+    const travel =
+      trackBox.width - thumbBox.width - 2 * (thumbBox.x - trackBox.x)
+    await this.dragBy(thumb, travel * fraction, 0)
+  }
+
+  /** From Mic, as a paid user. */
+  async saveRecording() {
+    await this.tapButtons('Record')
+    await expect(this.getText(/^Recording · (?!0:00)/)).toBeVisible()
+    await this.tapButtons('Stop recording')
+    await expect(this.getButton('Record')).toBeEnabled()
+  }
+
+  async tapPanelButton(name: string) {
+    await this.panel.getByRole('button', { name, exact: true }).click()
+  }
+
+  async selectPanelOption(label: string, option: string) {
+    await this.panel.getByRole('combobox', { name: label }).selectOption(option)
   }
 
   /** Returns no paths for a directory that does not exist. */
