@@ -39,7 +39,7 @@ export class FighterPilot extends Effect {
 
   constructor(sampleRate: f32) {
     super()
-    this.micFilter = new BandLimitFilter(sampleRate, 2, 2)
+    this.micFilter = new BandLimitFilter(sampleRate, 2, 4)
     this.maskCavity = new CombResonator(
       sampleRate,
       MASK_ROUND_TRIP_MS,
@@ -73,7 +73,10 @@ export class FighterPilot extends Effect {
   setIntensity(intensity: f32): void {
     this.compressor.ratio = interpolateExponential(1.5, 16, intensity)
     this.compressor.pauseGainDb = -16 * intensity
-    this.micFilter.setBand(interpolateLinear(100, 560, intensity), 5500)
+    this.micFilter.setBand(
+      interpolateLinear(100, 560, intensity),
+      interpolateExponential(7500, 4000, intensity)
+    )
     this.maskCavity.feedback = 0.45 * intensity
     this.maskResonances.sections[0].setPeak(950, 2, 5 * intensity)
     this.maskResonances.sections[1].setPeak(2300, 1.2, 11 * intensity)

@@ -31,7 +31,7 @@ export class Megaphone extends Effect {
 
   constructor(sampleRate: f32) {
     super()
-    this.micFilter = new BandLimitFilter(sampleRate, 2, 2)
+    this.micFilter = new BandLimitFilter(sampleRate, 2, 4)
     this.compressor = new Compressor(sampleRate, COMPRESSOR_RELEASE_MS)
     this.driver = new Saturator(sampleRate)
     this.hornTube = new CombResonator(
@@ -56,7 +56,10 @@ export class Megaphone extends Effect {
 
   setIntensity(intensity: f32): void {
     // Bass is removed before the driver, or the fundamental would modulate every formant.
-    this.micFilter.setBand(interpolateLinear(120, 650, intensity), 6500)
+    this.micFilter.setBand(
+      interpolateLinear(120, 650, intensity),
+      interpolateExponential(7500, 4800, intensity)
+    )
     this.compressor.ratio = interpolateLinear(1, 2, intensity)
     this.compressor.pauseGainDb = -12 * intensity
     this.driver.setCurve(

@@ -66,7 +66,8 @@ export class EffectSlot {
     const effect = this.effect
     if (effect == null) return
     this.applyIntensity(effect, this.intensity.advanceValue())
-    if (speechLevel.isTrackingSpeech) this.loudnessMatcher.adaptGain()
+    if (speechLevel.isTrackingSpeech)
+      this.loudnessMatcher.adaptGain(speechLevel.speechRms)
     const inputGain: f32 = effect.isLevelDependent
       ? NOMINAL_SPEECH_RMS / speechLevel.speechRms
       : 1

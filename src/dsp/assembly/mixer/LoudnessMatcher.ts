@@ -91,9 +91,11 @@ export class LoudnessMatcher {
   }
 
   /** Call once per control block of active speech. */
-  adaptGain(): void {
-    const dryPower = this.dryDetector.meanSquare.value
-    const wetPower = this.wetDetector.meanSquare.value
+  adaptGain(speechRms: f32): void {
+    // Without the normalisation, one loud passage would dominate the averages long after it ended.
+    const speechPower = speechRms * speechRms
+    const dryPower = this.dryDetector.meanSquare.value / speechPower
+    const wetPower = this.wetDetector.meanSquare.value / speechPower
     if (wetPower < MIN_POWER_RATIO * dryPower) return
     const coefficient = this.stepSeconds / AVERAGING_SECONDS
     this.dryPower += coefficient * (dryPower - this.dryPower)

@@ -89,7 +89,7 @@ export class Mixer {
     for (let offset = 0; offset < frameCount;) {
       const chunkFrames = min(frameCount - offset, this.clock.remainingFrames)
       if (this.clock.advanceFrames(chunkFrames))
-        this.voiceChannel.updateControl()
+        this.voiceChannel.updateControl(this.masterGain.value)
       this.voiceChannel.processChunk(this.micInput, offset, chunkFrames)
       this.mixChunk(offset, chunkFrames)
       this.voiceChannel.pushFeedbackReference(this.output, offset, chunkFrames)

@@ -1,6 +1,6 @@
 import { MeasurementId, MIC_FADE_MS } from '../../src/abi'
 import { CONTROL_BLOCK_FRAMES, GAIN_RAMP_MS } from '../constants'
-import { FeedbackControl } from './FeedbackBypass'
+import { FeedbackControl } from '../feedback/FeedbackControl'
 import { createControlBlock } from '../primitives/ControlClock'
 import { Ramp } from '../primitives/Ramp'
 import { EffectHost } from './EffectHost'
@@ -71,7 +71,7 @@ export class VoiceChannel {
   }
 
   /** Stages start and stop only here, which keeps their own frame counts on the control grid. */
-  updateControl(): void {
+  updateControl(masterGain: f32): void {
     const shouldRun = this.isMicOpen || this.fadeGain.value > 0
     const shouldRunFeedbackControl = shouldRun && this.isFeedbackControlEnabled
     if (shouldRun && !this.isRunning) {
@@ -85,6 +85,7 @@ export class VoiceChannel {
     this.isFeedbackControlRunning = shouldRunFeedbackControl
     if (!shouldRun) return
     this.fadeGain.setTarget(this.isMicOpen ? 1 : 0)
+    this.feedbackControl.setForwardGain(this.micGain.value * masterGain)
     this.meter.updateControl(this.micGain.value)
     this.effectHost.updateControl()
   }

@@ -8,10 +8,11 @@ import {
   convertGainToDb,
   interpolateLinear,
 } from './math'
-import { OnePole } from './OnePole'
+import { RmsDetector } from './RmsDetector'
 
 const DETECTOR_MS: f32 = 6
 const ATTACK_MS: f32 = 1
+const EXPANDER_RELEASE_MS: f32 = 50
 /** Relative to the nominal speech level. */
 const THRESHOLD_DB: f32 = -14
 /** The expander's knee spans 6 dB, centred on the pause threshold. */
@@ -31,23 +32,26 @@ export class Compressor {
   inputRms: f32 = 0
   private readonly clock: ControlClock = new ControlClock()
   private readonly gain: ControlSignal = new ControlSignal()
-  private readonly meanSquare: OnePole
+  private readonly detector: RmsDetector
+  private readonly expanderEnvelope: EnvelopeFollower
   private readonly envelope: EnvelopeFollower
 
   constructor(sampleRate: f32, releaseMs: f32) {
-    this.meanSquare = new OnePole(sampleRate)
-    this.envelope = new EnvelopeFollower(
-      getControlRate(sampleRate),
+    const controlRate = getControlRate(sampleRate)
+    this.detector = new RmsDetector(sampleRate, DETECTOR_MS)
+    this.envelope = new EnvelopeFollower(controlRate, ATTACK_MS, releaseMs)
+    this.expanderEnvelope = new EnvelopeFollower(
+      controlRate,
       ATTACK_MS,
-      releaseMs
+      EXPANDER_RELEASE_MS
     )
-    this.meanSquare.setTimeConstant(DETECTOR_MS)
   }
 
   reset(): void {
     this.clock.reset()
     this.gain.jumpToValue(1)
-    this.meanSquare.reset()
+    this.detector.reset()
+    this.expanderEnvelope.reset()
     this.envelope.reset()
   }
 
@@ -57,21 +61,22 @@ export class Compressor {
     pauseThreshold: f32
   ): void {
     if (this.clock.advanceFrames(frameCount)) this.updateGain(pauseThreshold)
-    this.meanSquare.accumulateSquares(samples, frameCount)
+    this.detector.analyzeBlock(samples, frameCount)
     for (let index = 0; index < frameCount; index++)
       samples[index] *= this.gain.advanceValue()
   }
 
   private updateGain(pauseThreshold: f32): void {
-    this.inputRms = Mathf.sqrt(this.meanSquare.value)
+    this.inputRms = this.detector.rms
     const level = this.envelope.processSample(this.inputRms)
     const levelDb = Mathf.max(
       convertGainToDb(level / NOMINAL_SPEECH_RMS),
       THRESHOLD_DB
     )
     const speechGainDb = levelDb / this.ratio - levelDb
+    const expanderLevel = this.expanderEnvelope.processSample(this.inputRms)
     this.speechPresence = applySmoothstep(
-      level / (EXPANDER_KNEE_START * pauseThreshold) - 1
+      expanderLevel / (EXPANDER_KNEE_START * pauseThreshold) - 1
     )
     this.gain.setTarget(
       convertDbToGain(

@@ -1,45 +1,56 @@
 import { DENORMAL_OFFSET } from './math'
 
-/** Two first-order all-pass sections in series, run at the lower rate. */
+/** Three first-order all-pass sections in series, run at the lower rate. */
 class AllpassBranch {
   private input: f32 = 0
-  private middle: f32 = 0
-  private output: f32 = 0
+  private firstOutput: f32 = 0
+  private secondOutput: f32 = 0
+  private thirdOutput: f32 = 0
 
   constructor(
     private readonly firstCoefficient: f32,
-    private readonly secondCoefficient: f32
+    private readonly secondCoefficient: f32,
+    private readonly thirdCoefficient: f32
   ) {}
 
   reset(): void {
     this.input = 0
-    this.middle = 0
-    this.output = 0
+    this.firstOutput = 0
+    this.secondOutput = 0
+    this.thirdOutput = 0
   }
 
   @inline
   processSample(sample: f32): f32 {
-    const middle = this.input + this.firstCoefficient * (sample - this.middle)
-    this.output = this.middle + this.secondCoefficient * (middle - this.output)
-    this.middle = middle
+    const first =
+      this.input + this.firstCoefficient * (sample - this.firstOutput)
+    const second =
+      this.firstOutput + this.secondCoefficient * (first - this.secondOutput)
+    const third =
+      this.secondOutput + this.thirdCoefficient * (second - this.thirdOutput)
     this.input = sample + DENORMAL_OFFSET
-    return this.output
+    this.firstOutput = first
+    this.secondOutput = second
+    this.thirdOutput = third
+    return third
   }
 }
 
 /**
- * Ninth-order elliptic half-band filter as two polyphase all-pass branches: flat to 0.4 of the
- * lower rate and 70 dB down from 0.6. An instance serves one direction. Adds about one frame of
+ * Elliptic half-band filter of order 13 as two polyphase all-pass branches: flat to 0.45 of the
+ * lower rate and 80 dB down from 0.55. An instance serves one direction. Adds about 1.5 frames of
  * delay at the lower rate.
  */
 export class HalfBandFilter {
   private readonly evenBranch: AllpassBranch = new AllpassBranch(
-    0.07986643,
-    0.54535365
+    0.06029739,
+    0.41259072,
+    0.77271565
   )
   private readonly oddBranch: AllpassBranch = new AllpassBranch(
-    0.28382934,
-    0.83441189
+    0.21597144,
+    0.60435863,
+    0.92388614
   )
 
   reset(): void {

@@ -36,10 +36,16 @@ export class OnePole {
     return sample - 0.5 * (previous + this.processLowpass(sample))
   }
 
-  /** Low-pass filters the squared samples, which makes `value` a running mean square. */
+  /** Low-pass filters the square of `sample`, which makes `value` a running mean square. */
+  @inline
+  accumulateSquare(sample: f32): void {
+    const magnitude = Mathf.abs(sample) + DENORMAL_OFFSET
+    this.processLowpass(magnitude * magnitude)
+  }
+
   accumulateSquares(samples: StaticArray<f32>, frameCount: i32): void {
     for (let index = 0; index < frameCount; index++) {
-      this.processLowpass(samples[index] * samples[index])
+      this.accumulateSquare(samples[index])
     }
   }
 }

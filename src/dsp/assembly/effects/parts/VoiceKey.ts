@@ -7,6 +7,8 @@ const HYSTERESIS: f32 = 1.5
 const OPEN_DELAY_MS: f32 = 25
 /** Longer than a gap between words, and shorter than a pause between phrases. */
 const HANG_MS: f32 = 360
+/** 40 ms of speech restores the whole hang time, and a brief peak of room noise does not. */
+const PENDING_DECAY_RATE: f32 = HANG_MS / 40
 /** −8 dB relative to speech. */
 const PHRASE_RMS: f32 = 0.4 * NOMINAL_SPEECH_RMS
 const MIN_PHRASE_MS: f32 = 50
@@ -41,7 +43,9 @@ export class VoiceKey {
     const isChangePending = this.isOpen
       ? inputRms < pauseThreshold
       : inputRms > Mathf.max(MIN_OPEN_RMS, HYSTERESIS * pauseThreshold)
-    this.pendingMs = isChangePending ? this.pendingMs + this.stepMs : 0
+    this.pendingMs = isChangePending
+      ? this.pendingMs + this.stepMs
+      : Mathf.max(0, this.pendingMs - PENDING_DECAY_RATE * this.stepMs)
     if (this.isOpen && inputRms > PHRASE_RMS) this.phraseMs += this.stepMs
     if (this.pendingMs < (this.isOpen ? HANG_MS : OPEN_DELAY_MS))
       return KeyEvent.None
