@@ -5,7 +5,10 @@ import { StyleSheet } from 'react-native'
 import { IconButton } from './Button'
 import { Column, Row } from './Layout'
 import { spacing } from './tokens'
-import { Typography } from './Typography'
+import { MaxFontScaleContext, Typography } from './Typography'
+
+/** Like the systems' own navigation bars, the header scales less than the content. */
+const MAX_FONT_SCALE = 1.3
 
 interface HeaderProps {
   title: string
@@ -18,22 +21,24 @@ export function Header({ title, hasBackButton, children }: HeaderProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
-    <Row gap="xs" style={styles.header}>
-      {hasBackButton && (
-        <IconButton
-          icon="chevron-left"
-          label={t('common.back')}
-          onPress={navigation.goBack}
-          style={styles.backButton}
-        />
-      )}
-      <Column isFlexible>
-        <Typography role="heading" variant="title" numberOfLines={1}>
-          {title}
-        </Typography>
-      </Column>
-      {children}
-    </Row>
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <Row testID="header" gap="xs" style={styles.header}>
+        {hasBackButton && (
+          <IconButton
+            icon="chevron-left"
+            label={t('common.back')}
+            onPress={navigation.goBack}
+            style={styles.backButton}
+          />
+        )}
+        <Column isFlexible>
+          <Typography role="heading" variant="title" numberOfLines={2}>
+            {title}
+          </Typography>
+        </Column>
+        {children}
+      </Row>
+    </MaxFontScaleContext>
   )
 }
 

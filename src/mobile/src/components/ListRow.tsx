@@ -9,6 +9,8 @@ import { Typography } from './Typography'
 export interface ListRowProps extends TouchTargetProps {
   title: string
   subtitle?: string
+  /** Follows the title, on the next line if there is no room. */
+  value?: string
   icon?: IconName
   isHighlighted?: boolean
   /** Limits user-supplied text, which can be of any length. */
@@ -22,6 +24,7 @@ export interface ListRowProps extends TouchTargetProps {
 export function ListRow({
   title,
   subtitle,
+  value,
   icon,
   isHighlighted,
   maxLineCount,
@@ -40,9 +43,12 @@ export function ListRow({
         />
       )}
       <Column isFlexible>
-        <Typography variant="label" numberOfLines={maxLineCount}>
-          {title}
-        </Typography>
+        <Row style={styles.titleRow}>
+          <Typography variant="label" numberOfLines={maxLineCount}>
+            {title}
+          </Typography>
+          {value && <Typography variant="label">{value}</Typography>}
+        </Row>
         {subtitle ? (
           <Typography variant="caption" numberOfLines={maxLineCount}>
             {subtitle}
@@ -77,6 +83,7 @@ export function LinkRow(props: ListRowProps) {
 }
 
 const styles = StyleSheet.create({
+  titleRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -1,7 +1,9 @@
+import { createContext, use } from 'react'
 import { StyleSheet, Text, type TextProps } from 'react-native'
 import { palette, textStyles, type ColorName } from './tokens'
 
-const MAX_FONT_SCALE = 2
+/** Upper limit of the system's text scale. */
+export const MaxFontScaleContext = createContext(2)
 
 interface TypographyProps extends TextProps {
   variant?: keyof typeof textStyles
@@ -18,7 +20,7 @@ export function Typography({
 }: TypographyProps) {
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       {...props}
       style={[
         styles.text,

@@ -6,7 +6,6 @@ import { Row } from '@/components/Layout'
 import { palette, spacing, type ColorName } from '@/components/tokens'
 import { TouchTarget, type TouchTargetProps } from '@/components/TouchTarget'
 import { Typography } from '@/components/Typography'
-import { useElapsedTime } from '@/components/useElapsedTime'
 import { useFeatures } from '@/features/FeaturesContext'
 import { useIsPro } from '../shared/useIsPro'
 
@@ -48,16 +47,15 @@ function RecordAction() {
   const { t } = useTranslation()
   const { recordings, session } = useFeatures()
   const { recorder } = recordings
-  const { state, startedAtMs } = useStore(recorder.store)
+  const { state } = useStore(recorder.store)
   const isDenied = useStore(session.micPermission.store).status === 'denied'
   const isPro = useIsPro()
-  const duration = useElapsedTime(startedAtMs)
+
   if (state === 'recording') {
     return (
       <Action
         icon="square"
-        label={duration}
-        aria-label={t('mic.stopRecording')}
+        label={t('mic.stopRecording')}
         activeColor="live"
         onPress={recorder.stopRecording}
       />

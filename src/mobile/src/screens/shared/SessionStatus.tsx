@@ -2,11 +2,28 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { Button } from '@/components/Button'
-import { ButtonRow, Column } from '@/components/Layout'
+import { Icon } from '@/components/Icon'
+import { ButtonRow, Column, Row } from '@/components/Layout'
 import { Notice } from '@/components/Notice'
+import type { ColorName } from '@/components/tokens'
 import { Typography } from '@/components/Typography'
 import { useElapsedTime } from '@/components/useElapsedTime'
 import { useFeatures } from '@/features/FeaturesContext'
+
+function RecordingTimer({ color }: { color: ColorName }) {
+  const { t } = useTranslation()
+  const { startedAtMs } = useStore(useFeatures().recordings.recorder.store)
+  const duration = useElapsedTime(startedAtMs)
+  if (startedAtMs === null) return null
+  return (
+    <Row gap="xs">
+      <Icon name="circle-dot" size={16} color={color} />
+      <Typography variant="labelSmall" color={color}>
+        {t('recorder.elapsed', { duration })}
+      </Typography>
+    </Row>
+  )
+}
 
 /** The session state in words, with what the user can do about it. */
 export function SessionStatus() {
@@ -37,6 +54,7 @@ export function SessionStatus() {
       >
         {title}
       </Typography>
+      <RecordingTimer color={isLocked ? 'onDarkVariant' : 'onSurface'} />
       {hint && <Notice isWarning message={t(`session.hints.${hint}`)} />}
       {(unlockedState === 'idle' || unlockedState === 'error') && (
         <Typography variant="caption" isCentered>

@@ -33,11 +33,7 @@ export function ProductPicker({ products }: { products: Product[] }) {
               icon={isSelected ? 'check' : 'circle'}
               title={t(`billing.products.${product.id}.name`)}
               subtitle={t(`billing.products.${product.id}.summary`)}
-              trailing={
-                <Typography variant="label">
-                  {product.localizedPrice}
-                </Typography>
-              }
+              value={product.localizedPrice}
               isHighlighted={isSelected}
               onPress={() => setSelectedProduct(product)}
             />
