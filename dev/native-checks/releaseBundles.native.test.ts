@@ -40,7 +40,6 @@ async function buildBundle(platform: string, entryFile: string) {
       '--max-workers=1',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
-      `--sourcemap-sources-root=${REPOSITORY_DIRECTORY}`,
       `--assets-dest=${outputDirectory}`,
     ],
     {
@@ -49,7 +48,10 @@ async function buildBundle(platform: string, entryFile: string) {
     }
   )
   const sourceMap = JSON.parse(await readFile(`${bundlePath}.map`, 'utf8'))
-  return { bundlePath, modulePaths: sourceMap.sources as string[] }
+  const modulePaths = (sourceMap.sources as string[]).map((source) =>
+    path.relative(REPOSITORY_DIRECTORY, source)
+  )
+  return { bundlePath, modulePaths }
 }
 
 test.each(['ios', 'android'])(
