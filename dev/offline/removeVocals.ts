@@ -1,4 +1,4 @@
-import { statSync } from 'node:fs'
+import { accessSync, constants, statSync } from 'node:fs'
 import { rename, rm } from 'node:fs/promises'
 import { dirname, join, resolve } from 'node:path'
 import { parseArgs } from 'node:util'
@@ -42,6 +42,7 @@ function parseOptions() {
 function assertReplaceableOutput(inputPath: string, outputPath: string): void {
   const input = statSync(inputPath)
   const output = statSync(outputPath, { throwIfNoEntry: false })
+  accessSync(dirname(outputPath), constants.W_OK)
   if (!output) return
   if (!output.isFile()) {
     throw new Error(`the output must be a regular file, got ${outputPath}`)

@@ -6,12 +6,18 @@ import {
   type InputAudioTrack,
   WAVE,
 } from 'mediabunny'
-import type { PcmReader } from '@/services/AudioCodec'
-import { StereoResampler } from '../../browser/audio/codec/StereoResampler'
+import type { PcmReader, StereoPcm } from '@/services/AudioCodec'
+import {
+  MAX_INPUT_SAMPLE_RATE,
+  StereoResampler,
+} from '../../browser/audio/codec/StereoResampler'
 
 /** Streams integer PCM, float, A-law or μ-law at up to 192 kHz, with any channel count. */
 export async function openWavReader(path: string): Promise<PcmReader> {
-  const input = new Input({ formats: [WAVE], source: new FilePathSource(path) })
+  const input = new Input({
+    formats: [WAVE],
+    source: new FilePathSource(path, { maxCacheSize: 2 ** 20 }),
+  })
   function throwReadError(cause: Error): never {
     input.dispose()
     throw new Error(`cannot read ${path} as WAV: ${cause.message}`, { cause })
@@ -34,11 +40,7 @@ export async function openWavReader(path: string): Promise<PcmReader> {
         unreadSamples = block.subarray(copyCount)
         sampleCount += copyCount
       }
-      const extractChannel = (channelIndex: number) =>
-        new Float32Array(sampleCount / 2).map(
-          (_, index) => samples[2 * index + channelIndex]
-        )
-      return [extractChannel(0), extractChannel(1)]
+      return deinterleaveStereo(samples.subarray(0, sampleCount))
     },
     async close() {
       await blocks.return()
@@ -49,7 +51,13 @@ export async function openWavReader(path: string): Promise<PcmReader> {
 
 /** Yields interleaved stereo at `CODEC_SAMPLE_RATE`. */
 async function* decodeTrack(track: InputAudioTrack) {
-  const resampler = await StereoResampler.create(await track.getSampleRate())
+  const sampleRate = await track.getSampleRate()
+  if (sampleRate > MAX_INPUT_SAMPLE_RATE) {
+    throw new RangeError(
+      `sample rate must be at most ${MAX_INPUT_SAMPLE_RATE} Hz, got ${sampleRate}`
+    )
+  }
+  const resampler = await StereoResampler.create(sampleRate)
   for await (const block of new AudioSampleSink(track).samples()) {
     yield resampler.resample(convertToStereo(block))
   }
@@ -78,4 +86,14 @@ function convertToStereo(block: AudioSample): Float32Array {
     }
     return sum
   })
+}
+
+function deinterleaveStereo(samples: Float32Array): StereoPcm {
+  const left = new Float32Array(samples.length / 2)
+  const right = new Float32Array(left.length)
+  for (let index = 0; index < left.length; index++) {
+    left[index] = samples[2 * index]
+    right[index] = samples[2 * index + 1]
+  }
+  return [left, right]
 }

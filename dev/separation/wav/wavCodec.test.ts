@@ -74,14 +74,14 @@ it.each([
   }
 )
 
-it('rejects non-finite samples', async () => {
+it.each([
+  ['non-finite sample', CODEC_SAMPLE_RATE, Infinity],
+  ['sample rate must be at most 192000 Hz, got 384000', 384_000, 0],
+])('rejects with "%s"', async (expectedMessage, sampleRate, sample) => {
   const path = await createWavPath()
-  await writeWav(path, {
-    sampleRate: CODEC_SAMPLE_RATE,
-    channels: [Float32Array.of(0, Infinity)],
-  })
+  await writeWav(path, { sampleRate, channels: [Float32Array.of(0, sample)] })
   const reader = await wavCodec.openReader(path)
-  await expect(reader.readFrames(2)).rejects.toThrow('non-finite sample')
+  await expect(reader.readFrames(2)).rejects.toThrow(expectedMessage)
   await reader.close()
 })
 
