@@ -22,6 +22,8 @@ export interface AudioEngineEvents {
   status(status: EngineStatus): void
   /** The engine stopped by itself (DSP trap or device error) and the output is silent. */
   failed(error: Error): void
+  /** The platform reopened a stream by itself, which set the route mute. */
+  streamsRestarted(): void
 }
 
 /** The mic → DSP → output graph. The caller awaits each asynchronous call before the next. */

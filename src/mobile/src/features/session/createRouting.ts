@@ -46,6 +46,11 @@ export async function createRouting({
   return {
     store,
     getMicPattern,
+    /** False while the system has switched the output and its event is still to come. */
+    async isRouteCurrent() {
+      const { currentRoute } = await audioRouting.getState()
+      return currentRoute.id === store.getState().currentRoute.id
+    },
     showRoutePicker: () =>
       audioRouting
         .showRoutePicker()

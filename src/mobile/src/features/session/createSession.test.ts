@@ -162,6 +162,22 @@ describe('routes', () => {
     expect(app.engine).toMatchObject({ restartCount: 1, isRouteMuted: false })
   })
 
+  test.each([
+    ['wired', false],
+    ['builtin', true],
+  ])(
+    'after the platform reopens a stream on %s, isRouteMuted is %s',
+    async (currentType, isRouteMuted) => {
+      const { session, services, engine } = await createSessionApp()
+      await session.startSession()
+      engine.isRouteMuted = true
+      services.audioRouting.store.setState({ currentType })
+      services.audioEngine.events.emit('streamsRestarted')
+      await flushPromises()
+      expect(engine.isRouteMuted).toBe(isRouteMuted)
+    }
+  )
+
   test('a speaker that offers A2DP and HFP is listed once, as A2DP', async () => {
     const { session } = await createSessionApp()
     const state = session.routing.store.getState()

@@ -23,7 +23,10 @@ export async function createSession(
     createRouting(context),
     createMicPermission(context),
   ])
-  const machine = createSessionMachine(context, micPermission.requestPermission)
+  const machine = createSessionMachine(context, {
+    requestPermission: micPermission.requestPermission,
+    isRouteCurrent: routing.isRouteCurrent,
+  })
   const { store, dispatchEvent } = machine
   const events = createNanoEvents<SessionEvents>()
   const hintStore = createStore<{ hint: InputHint | null }>(() => ({
@@ -105,6 +108,7 @@ export async function createSession(
   audioRouting.events.on('interruptionEnded', () => {
     if (store.getState().state === 'interrupted') void startSession()
   })
+  audioEngine.events.on('streamsRestarted', machine.handlePlatformRestart)
   audioEngine.events.on('failed', (error) => {
     events.emit('outputSuspended')
     machine.failSession('engine-failed', error)

@@ -15,7 +15,13 @@ import {
  */
 export function createSessionMachine(
   { services: { audioEngine }, core }: CoreContext,
-  requestPermission: () => Promise<boolean>
+  {
+    requestPermission,
+    isRouteCurrent,
+  }: {
+    requestPermission(): Promise<boolean>
+    isRouteCurrent(): Promise<boolean>
+  }
 ) {
   const store = createStore(() => IDLE_SESSION)
   const enqueueEngineCall = pLimit(1)
@@ -24,6 +30,7 @@ export function createSessionMachine(
   /** After a lost route, the output stays muted until the user starts the mic or playback. */
   let isRouteLost = false
   let lastStart = Promise.resolve()
+  let isRestartQueued = false
 
   function clearRouteMute() {
     if (!isRouteLost) audioEngine.clearRouteMute()
@@ -44,6 +51,17 @@ export function createSessionMachine(
   function failSession(cause: SessionErrorCause, error: unknown) {
     core.reportError('session', cause, error)
     dispatchEvent({ type: 'engineFailed', cause })
+  }
+
+  /** A restart can precede the event that reports a lost route, so the route is read again. */
+  async function unmuteAfterRestart() {
+    if (await isRouteCurrent()) clearRouteMute()
+  }
+
+  function enqueueStreamCall(call: () => Promise<void>) {
+    enqueueEngineCall(call).catch((error) =>
+      failSession('engine-failed', error)
+    )
   }
 
   async function openMic(generation: number) {
@@ -87,11 +105,16 @@ export function createSessionMachine(
       return enqueueEngineCall(clearRouteMute)
     },
 
+    handlePlatformRestart: () => enqueueStreamCall(unmuteAfterRestart),
+
     restartStreams() {
-      enqueueEngineCall(async () => {
+      if (isRestartQueued) return
+      isRestartQueued = true
+      enqueueStreamCall(async () => {
+        isRestartQueued = false
         await audioEngine.restartStreams()
-        clearRouteMute()
-      }).catch((error) => failSession('engine-failed', error))
+        await unmuteAfterRestart()
+      })
     },
   }
 }
