@@ -36,6 +36,14 @@ function measureLoopback(setupCommands: Command[], commands: Command[]) {
   return getEvents('latency').slice(1)
 }
 
+/** Prints the figures of docs/latency.md. */
+function printMilliseconds(label: string, frameCount: number) {
+  if (!process.env.PRINT_LATENCY) return
+  const { currentTestName } = expect.getState()
+  const milliseconds = (frameCount / FRAMES_PER_MS).toFixed(2)
+  process.stdout.write(`${currentTestName}: ${label} ${milliseconds} ms\n`)
+}
+
 const getLatencyChange = (start: HarnessEvent, later: HarnessEvent) =>
   Math.max(later.maxFrames - start.minFrames, start.maxFrames - later.minFrames)
 
@@ -57,6 +65,7 @@ describe.each([96, 240, 256, 1024, 4096])(
             ['measure-latency', 10_000],
           ]
         )
+        printMilliseconds('change', getLatencyChange(start, recovered))
         expect(getLatencyChange(start, recovered)).toBeLessThanOrEqual(
           TOLERANCE_FRAMES
         )
@@ -85,6 +94,7 @@ test.each([
       ],
       [['measure-latency', durationMs]]
     )
+    printMilliseconds('change', getLatencyChange(start, drifting))
     expect(getLatencyChange(start, drifting)).toBeLessThanOrEqual(
       TOLERANCE_FRAMES
     )
@@ -109,6 +119,7 @@ test.each([
       ['measure-latency', 60_000],
     ])
     const [settling, steady] = getEvents('latency')
+    printMilliseconds('latency', steady.maxFrames)
     expect(settling.droppedFrames).toBe(0)
     expect(steady).toMatchObject({
       droppedFrames: 0,
@@ -169,6 +180,7 @@ test('an impulse crosses the whole graph in at most 3 ms, before and after a sta
       .subarray(0, 20_000)
     return response.indexOf(computePeak(response))
   })
+  printMilliseconds('delay', delayBefore)
   expect(delayBefore).toBeGreaterThan(0)
   expect(delayBefore).toBeLessThanOrEqual(3 * FRAMES_PER_MS)
   expect(delayAfter).toBe(delayBefore)

@@ -8,6 +8,7 @@ import {
   createWavFile,
   findLargestStep,
   renderOutput,
+  runHarness,
   setUpHarness,
   type Command,
 } from './testHarness'
@@ -280,4 +281,11 @@ test('the audio callbacks do not allocate during effect changes, seeks and recor
   // The library allocates when it connects nodes, which shows that the counter works.
   expect(start.callbackAllocationCount).toBeGreaterThan(0)
   expect(end.callbackAllocationCount).toBe(start.callbackAllocationCount)
+})
+
+test('the control thread stops ticking when asked, and the next task restarts the ticks', () => {
+  const { getEvents } = runHarness([['run-serial-queue']])
+  expect(getEvents('queue')).toMatchObject([
+    { message: 'task tick tick task tick tick ' },
+  ])
 })

@@ -62,6 +62,7 @@ int main() {
   addDeviceCommands();
   addEngineCommands();
   addCodecCommands();
+  addQueueCommands();
   for (std::string line; std::getline(std::cin, line);) {
     std::istringstream stream(line);
     stream.exceptions(std::ios::failbit);

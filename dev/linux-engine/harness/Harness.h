@@ -49,3 +49,4 @@ extern Harness harness;
 void addDeviceCommands();
 void addEngineCommands();
 void addCodecCommands();
+void addQueueCommands();

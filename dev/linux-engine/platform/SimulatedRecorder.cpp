@@ -17,12 +17,12 @@ class SimulatedRecorder : public AudioRecorder {
   void connect(const std::shared_ptr<RecorderAdapterNode>& node) override { adapterNode_ = node; }
 
   Status start(const std::string&) override {
+    // The size that both platforms pass at 48 kHz.
+    adapterNode_->init(16384, 1, static_cast<float>(device.getSampleRate()));
     const bool hasStarted = device.startInput([this](std::span<const float> samples) {
       adapterNode_->buff_[0]->write(samples.data(), samples.size());
     });
     if (!hasStarted) return Status::Err("Failed to start native recorder; route={Party speaker}");
-    // The size that both platforms pass at 48 kHz.
-    adapterNode_->init(16384, 1, static_cast<float>(device.getSampleRate()));
     return Status::Ok(None);
   }
 
