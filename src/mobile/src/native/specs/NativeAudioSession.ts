@@ -35,7 +35,7 @@ export interface Spec extends TurboModule {
 
   readonly onRoutingChanged: CodegenTypes.EventEmitter<NativeRoutingState>
   readonly onRouteLost: CodegenTypes.EventEmitter<NativeRouteLoss>
-  /** Also follows a restart by the audio library on the same output, which leaves it muted. */
+  /** The hardware sample rate changed, or iOS reset its media services. */
   readonly onStreamsInvalidated: CodegenTypes.EventEmitter<void>
   /** True when an interruption begins, false when it ends. */
   readonly onInterruptionChanged: CodegenTypes.EventEmitter<boolean>
