@@ -7,17 +7,42 @@ const TAGS = { feature: 'music', code: 'import-failed' }
 
 function createReporter(dsn: string | undefined) {
   const sdk = { init: vi.fn(), close: vi.fn(), captureException: vi.fn() }
-  return { sdk, reporter: createSentryReporter(sdk, dsn) }
+  const startSdk = vi.fn(async () => {})
+  const reporter = createSentryReporter(sdk, { startSdk }, dsn)
+  return { sdk, startSdk, reporter }
 }
 
 test('never calls the SDK without a DSN', async () => {
-  const { sdk, reporter } = createReporter(undefined)
+  const { sdk, startSdk, reporter } = createReporter(undefined)
   reporter.start()
   reporter.captureError(new Error(), TAGS)
   reporter.stop()
   await flushPromises()
 
   for (const method of Object.values(sdk)) expect(method).not.toHaveBeenCalled()
+  expect(startSdk).not.toHaveBeenCalled()
+})
+
+test('starts the native SDK only through the module that scrubs its events', async () => {
+  const { sdk, startSdk, reporter } = createReporter(DSN)
+  let finishStart = () => {}
+  startSdk.mockReturnValue(new Promise((resolve) => (finishStart = resolve)))
+  await flushPromises()
+  expect(startSdk).not.toHaveBeenCalled()
+
+  reporter.start()
+  reporter.captureError('early', TAGS)
+  await flushPromises()
+  expect(startSdk.mock.calls).toEqual([[DSN]])
+  expect(sdk.init).not.toHaveBeenCalled()
+  expect(sdk.captureException).not.toHaveBeenCalled()
+
+  finishStart()
+  await flushPromises()
+  expect(sdk.init.mock.calls).toMatchObject([
+    [{ dsn: DSN, autoInitializeNativeSdk: false }],
+  ])
+  expect(sdk.captureException).toHaveBeenCalledOnce()
 })
 
 test('captures only between start and stop', async () => {

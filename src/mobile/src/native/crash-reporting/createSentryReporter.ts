@@ -1,5 +1,6 @@
 import type * as Sentry from '@sentry/react-native'
 import { scrubEvent } from '@/native/crash-reporting/scrubEvent'
+import type { Spec } from '@/native/specs/NativeCrashReporting'
 import type { CrashReporter } from '@/services/Device'
 
 /** Tracing, profiling and replay have no sample rate here: even 0 installs their integrations. */
@@ -11,13 +12,13 @@ const ERRORS_ONLY_OPTIONS: Sentry.ReactNativeOptions = {
   attachViewHierarchy: false,
   enableAutoSessionTracking: false,
   enableAutoPerformanceTracing: false,
-  enableAppHangTracking: false,
   enableCaptureFailedRequests: false,
   enableLogs: false,
 }
 
 export function createSentryReporter(
   sdk: Pick<typeof Sentry, 'init' | 'close' | 'captureException'>,
+  nativeModule: Pick<Spec, 'startSdk'>,
   dsn: string | undefined
 ): CrashReporter {
   let isStarted = false
@@ -32,14 +33,18 @@ export function createSentryReporter(
     start() {
       if (isStarted || !dsn) return
       isStarted = true
-      enqueueCall(() =>
+      enqueueCall(async () => {
+        // The native SDK is also the transport of JavaScript events, so it starts first.
+        await nativeModule.startSdk(dsn)
         sdk.init({
           ...ERRORS_ONLY_OPTIONS,
           dsn,
+          // The default would restart the native SDK without its `beforeSend`.
+          autoInitializeNativeSdk: false,
           // `close` flushes the events in progress, which an opt-out must drop instead.
           beforeSend: (event) => (isStarted ? scrubEvent(event) : null),
         })
-      )
+      })
     },
     stop() {
       if (!isStarted) return
