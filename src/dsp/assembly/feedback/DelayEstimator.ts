@@ -21,6 +21,7 @@ const CROSS_SPECTRUM_RETENTION: f32 = 0.97
 const MIN_CREST_FACTOR: f32 = 6
 /** Shorter lags hold the voice's own pitch period. */
 const MIN_PEAK_DELAY_SAMPLES: i32 = 224
+const MIN_DISTINCT_RATIO: f32 = 1.6
 
 /**
  * Finds the delay of the direct sound by generalised cross-correlation with phase transform. It
@@ -29,6 +30,7 @@ const MIN_PEAK_DELAY_SAMPLES: i32 = 224
 export class DelayEstimator {
   /** Result of the latest scan of all lags; 0 if it found no peak. */
   delaySamples: i32 = 0
+
   private readonly fft: RealFft = new RealFft(CORRELATION_SIZE)
   private readonly micPhasors: StaticArray<f32> = new StaticArray<f32>(
     CORRELATION_SIZE
@@ -41,9 +43,15 @@ export class DelayEstimator {
     LAG_COUNT,
     CORRELATION_SIZE + 2
   )
+  /** The largest magnitude at each coarse lag. */
+  private readonly heights: StaticArray<f32> = new StaticArray<f32>(LAG_COUNT)
   private newestSlot: i32 = 0
   private peakHeight: f32 = 0
   private peakDelaySamples: i32 = 0
+
+  get hasPeak(): bool {
+    return this.delaySamples > 0
+  }
 
   reset(): void {
     for (let lag = 0; lag < LAG_COUNT; lag++) {
@@ -52,6 +60,7 @@ export class DelayEstimator {
     }
     this.newestSlot = 0
     this.delaySamples = 0
+
     this.peakHeight = 0
     this.peakDelaySamples = 0
   }
@@ -79,10 +88,23 @@ export class DelayEstimator {
       this.accumulateLag(lag)
     this.searchLag(firstLag + passIndex)
     if (batchIndex < BATCH_COUNT - 1 || passIndex > 0) return false
-    this.delaySamples = this.peakDelaySamples
+    const isDistinct =
+      this.peakHeight > MIN_DISTINCT_RATIO * this.findRivalHeight()
+    this.delaySamples = isDistinct ? this.peakDelaySamples : 0
     this.peakHeight = 0
     this.peakDelaySamples = 0
     return true
+  }
+
+  /** A periodic sound has peaks at many lags. At long delays, a second loudspeaker's is tolerated. */
+  private findRivalHeight(): f32 {
+    const peakLag = (this.peakDelaySamples + LAG_SAMPLES / 2) / LAG_SAMPLES
+    const toleranceLags = peakLag > 2 ? 1 : 0
+    let rivalHeight: f32 = 0
+    for (let lag = 1; lag < LAG_COUNT; lag++)
+      if (abs(lag - peakLag) > toleranceLags)
+        rivalHeight = Mathf.max(rivalHeight, this.heights[lag])
+    return rivalHeight
   }
 
   private accumulateLag(lag: i32): void {
@@ -119,6 +141,7 @@ export class DelayEstimator {
     const delaySamples = lag * LAG_SAMPLES + peakOffset
     const height =
       f32(Math.sqrt(peakPower)) / computeWindowOverlap(f32(peakOffset))
+    this.heights[lag] = height
     const isProminent =
       peakPower * f64(2 * halfWidth) >
       MIN_CREST_FACTOR * MIN_CREST_FACTOR * (energy + 1e-3)
@@ -139,10 +162,11 @@ function whitenSpectrum(
   phasors: StaticArray<f32>
 ): void {
   for (let bin = FIRST_BIN; bin < CORRELATION_SIZE / 2; bin++) {
+    const penalty = tonalityPenalties[bin]
     const scale: f32 =
       1 /
       Mathf.sqrt(
-        tonalityPenalties[bin] *
+        (penalty > 1 ? penalty : 1) *
           (computeBinPower(spectrum, bin) + MIN_BIN_POWER)
       )
     phasors[2 * bin] = scale * spectrum[2 * bin]

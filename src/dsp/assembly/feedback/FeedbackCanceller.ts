@@ -62,7 +62,7 @@ export class FeedbackCanceller {
   constructor(sampleRate: f32) {
     const factor = getDecimationFactor(sampleRate)
     const filter = new PathFilter()
-    const reference = new ReferenceSignal(factor)
+    const reference = new ReferenceSignal(sampleRate)
     this.factor = factor
     this.filter = filter
     this.reference = reference
@@ -83,9 +83,15 @@ export class FeedbackCanceller {
     )
   }
 
-  /** Delay from the output to the filter's first tap. */
-  get delayMs(): f32 {
-    return f32(this.delaySamples) / this.samplesPerMs
+  /** While the filter is placed by a hint that is 20% short, the direct sound is this much later. */
+  get maxLoopDelaySeconds(): f32 {
+    const margin: f32 = this.tracker.delayEstimator.hasPeak
+      ? 1
+      : 1 / (HINT_SHARE * HINT_SHARE)
+    return (
+      (margin * f32(this.delaySamples + MAX_DIRECT_TAP)) /
+      (1000 * this.samplesPerMs)
+    )
   }
 
   private get delaySamples(): i32 {

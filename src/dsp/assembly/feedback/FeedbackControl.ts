@@ -2,16 +2,38 @@ import { ControlClock, getControlRate } from '../primitives/ControlClock'
 import { Ramp } from '../primitives/Ramp'
 import { FeedbackCanceller } from './FeedbackCanceller'
 import { HighBandAttenuator } from './HighBandAttenuator'
+import {
+  CLIPPED_MIC_POWER,
+  HowlDetector,
+  SATURATED_MIC_POWER,
+} from './HowlDetector'
 import { HowlSuppressor } from './HowlSuppressor'
 import { PowerMeter } from './PowerMeter'
 
-const VARIANCE_WEIGHT: f32 = 0.5
-const CHANGE_WEIGHT: f32 = 0.3
+const VARIANCE_WEIGHT: f32 = 0.3
+const EXTRA_VARIANCE_WEIGHT: f32 = 1
+const KNEE_RESIDUAL_POWER: f32 = 8
+const MAX_LOOP_POWER: f32 = 20
+
 const ATTENUATION_RAMP_MS: f32 = 30
 const HINT_HOLD_SECONDS: f32 = 2
-const MAX_HINT_GAIN: f32 = 0.4
-const SATURATED_MIC_POWER: f32 = 0.4
-const SATURATED_OUTPUT_POWER: f32 = 0.1
+const MAX_HINT_GAIN: f32 = 0.25
+/** After a howl, the loop is assumed to be this much stronger than the filter (20 dB). */
+const HOWL_LOOP_POWER: f32 = 100
+
+/** The gain at which the voice and what remains of its feedback have about the voice's own power. */
+function computeStableGain(loopPower: f32, residualLoopPower: f32): f32 {
+  const weight =
+    VARIANCE_WEIGHT +
+    (EXTRA_VARIANCE_WEIGHT * residualLoopPower) /
+      (residualLoopPower + KNEE_RESIDUAL_POWER)
+  return (
+    1 /
+    Mathf.sqrt(
+      Mathf.max(1 + weight * residualLoopPower, loopPower / MAX_LOOP_POWER)
+    )
+  )
+}
 
 /**
  * Keeps the loudspeaker-to-mic loop from howling: an adaptive canceller, then attenuation for what
@@ -20,19 +42,22 @@ const SATURATED_OUTPUT_POWER: f32 = 0.1
  * For each chunk, call `processMicBlock` and then `pushOutputBlock`. Samples must be finite.
  */
 export class FeedbackControl {
-  readonly canceller: FeedbackCanceller
-  readonly highBand: HighBandAttenuator
-  readonly suppressor: HowlSuppressor
+  private readonly canceller: FeedbackCanceller
+  private readonly highBand: HighBandAttenuator
+  private readonly howlDetector: HowlDetector
+  private readonly suppressor: HowlSuppressor
   private readonly clock: ControlClock = new ControlClock()
   private readonly micPower: PowerMeter
   private readonly voicePower: PowerMeter
-  readonly gain: Ramp
+  private readonly gain: Ramp
   private readonly controlSeconds: f32
-  private forwardPower: f32 = 1
+
   private remainingHintSeconds: f32 = 0
 
   constructor(sampleRate: f32) {
-    this.canceller = new FeedbackCanceller(sampleRate)
+    const canceller = new FeedbackCanceller(sampleRate)
+    this.canceller = canceller
+    this.howlDetector = new HowlDetector(sampleRate, canceller.tracker)
     this.highBand = new HighBandAttenuator(sampleRate)
     this.suppressor = new HowlSuppressor(sampleRate)
     this.micPower = new PowerMeter(sampleRate)
@@ -51,6 +76,7 @@ export class FeedbackControl {
   reset(): void {
     this.canceller.reset()
     this.highBand.reset()
+    this.howlDetector.reset()
     this.suppressor.reset()
     this.clock.reset()
     this.micPower.reset()
@@ -71,9 +97,7 @@ export class FeedbackControl {
    * @param gain Linear mic gain times master volume, without mute and fade.
    */
   setForwardGain(gain: f32): void {
-    this.forwardPower = gain * gain
-    this.canceller.tracker.estimator.dynamics.priorScale =
-      1 / Mathf.max(0.1, gain * gain)
+    this.canceller.tracker.estimator.dynamics.forwardPower = gain * gain
   }
 
   /** @param frameCount Positive: mic frames dropped. Negative: zero frames about to be inserted. */
@@ -105,44 +129,59 @@ export class FeedbackControl {
     const tracker = this.canceller.tracker
     if (!tracker.detector.hasFeedback) return
     this.gain.setTarget(
-      Mathf.min(
-        this.gain.value,
-        1 / (1 + this.forwardPower * tracker.estimator.meanPower)
-      )
+      Mathf.min(this.gain.value, 1 / (1 + tracker.estimator.loopPower))
     )
     this.gain.jumpToTarget()
   }
 
   private updateControl(): void {
+    this.updateSuppressor()
     const tracker = this.canceller.tracker
     const estimator = tracker.estimator
     const hasFeedback = tracker.detector.hasFeedback
-    const forwardPower: f32 = hasFeedback ? this.forwardPower : 0
-    const micPower = this.micPower.updatePower()
-    const outputPower = forwardPower * this.voicePower.updatePower()
-    const isMicSaturated = micPower > SATURATED_MIC_POWER
-    if (isMicSaturated) tracker.invalidateSamples(0)
-    if (
-      this.suppressor.updateControl(
-        isMicSaturated || outputPower > SATURATED_OUTPUT_POWER,
-        hasFeedback,
-        micPower,
-        (1.5 * this.canceller.delayMs) / 1000
-      )
+    this.highBand.updateControl(
+      hasFeedback
+        ? Mathf.sqrt(estimator.dynamics.forwardPower * estimator.edgePower)
+        : 0
     )
-      estimator.raiseVariance(0.5)
-    this.highBand.updateControl(Mathf.sqrt(forwardPower * estimator.edgePower))
-    const residualPower =
-      VARIANCE_WEIGHT * estimator.meanVariance +
-      CHANGE_WEIGHT * estimator.dynamics.changeRate * estimator.meanPower
-    const stableGain: f32 = 1 / Mathf.sqrt(1 + forwardPower * residualPower)
+    const stableGain: f32 = hasFeedback
+      ? computeStableGain(estimator.loopPower, estimator.residualLoopPower)
+      : 1
     this.gain.setTarget(stableGain * this.suppressor.gain)
+    const isGainExcessive = hasFeedback && estimator.loopPower > MAX_LOOP_POWER
     if (
-      this.suppressor.isHowling ||
+      isGainExcessive ||
       this.highBand.isHowling ||
-      stableGain < MAX_HINT_GAIN
+      this.gain.target < MAX_HINT_GAIN
     )
       this.remainingHintSeconds = HINT_HOLD_SECONDS
     else if (this.isHowling) this.remainingHintSeconds -= this.controlSeconds
+  }
+
+  private updateSuppressor(): void {
+    const tracker = this.canceller.tracker
+    const suppressor = this.suppressor
+    const micPower = this.micPower.updatePower()
+    const outputPower =
+      tracker.estimator.dynamics.forwardPower * this.voicePower.updatePower()
+    if (
+      micPower >
+      (suppressor.isDucking ? CLIPPED_MIC_POWER : SATURATED_MIC_POWER)
+    )
+      tracker.invalidateSamples(0)
+    if (
+      !suppressor.isDucking &&
+      this.howlDetector.detectHowl(
+        micPower,
+        outputPower,
+        suppressor.hasRecentHowl
+      )
+    ) {
+      this.howlDetector.clearTimers()
+      suppressor.startDuck(this.canceller.maxLoopDelaySeconds)
+    }
+    if (!suppressor.updateControl(micPower, tracker.hearsLoudspeaker)) return
+    if (suppressor.wasConfirmed) tracker.assumeNewPath(HOWL_LOOP_POWER)
+    else this.howlDetector.reportFalseAlarm()
   }
 }

@@ -1,8 +1,10 @@
 // Retentions and counts are per hop.
 const EVIDENCE_RETENTION: f32 = 0.85
 /** Above what the filter gains on a voice alone, whose pitch and reverberation are predictable. */
-const ONSET_EVIDENCE: f32 = 0.05
-const SUSTAIN_EVIDENCE: f32 = 0.015
+const ONSET_EVIDENCE: f32 = 0.07
+/** Enough when the delay estimator also finds a direct sound at the start of the filter. */
+const CORROBORATED_EVIDENCE: f32 = 0.012
+
 const RELEASE_HOPS: i32 = 200
 /** A path with less loop power (−15 dB) cannot howl, even at its peaks. */
 const HARMLESS_LOOP_POWER: f32 = 0.03
@@ -26,12 +28,21 @@ export class FeedbackDetector {
     this.remainingHops = 0
   }
 
+  confirmFeedback(): void {
+    this.remainingHops = RELEASE_HOPS
+  }
+
   /** @param cancellation See `Observation.measureCancellation`. */
-  analyzeHop(cancellation: f32, loopPower: f32): void {
+  analyzeHop(cancellation: f32, loopPower: f32, hasDirectSound: bool): void {
     this.evidence =
       cancellation + EVIDENCE_RETENTION * (this.evidence - cancellation)
-    if (this.evidence > (this.hasFeedback ? SUSTAIN_EVIDENCE : ONSET_EVIDENCE))
-      this.remainingHops = RELEASE_HOPS
+    if (
+      this.evidence >
+      (this.hasFeedback || hasDirectSound
+        ? CORROBORATED_EVIDENCE
+        : ONSET_EVIDENCE)
+    )
+      this.confirmFeedback()
     else if (this.hasFeedback && loopPower < HARMLESS_LOOP_POWER)
       this.remainingHops--
   }

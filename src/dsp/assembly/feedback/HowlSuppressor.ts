@@ -1,105 +1,100 @@
 import { getControlRate } from '../primitives/ControlClock'
 import { convertDbToGain } from '../primitives/math'
 
-const MIN_HOWL_SECONDS: f32 = 0.06
-const DUCK_DEPTH_DB: f32 = 40
+const DUCK_DEPTH_DB: f32 = 50
 /** Time after the loop delay in which a room's sound decays clearly. */
 const DECAY_SECONDS: f32 = 0.25
-/** −8 dB. */
-const DECAYED_POWER_RATIO: f32 = 0.16
-const FALSE_ALARM_HOLD_OFF_SECONDS: f32 = 3
-const DUCK_RELEASE_DB_PER_SECOND: f32 = 80
-const BACKOFF_STEP_DB: f32 = 9
-const BACKOFF_RELEASE_DB_PER_SECOND: f32 = 2
-const RECURRENCE_SECONDS: f32 = 5
+/** −6 dB. */
+const DECAYED_POWER_RATIO: f32 = 0.25
+const DUCK_RELEASE_DB_PER_SECOND: f32 = 100
+const BACKOFF_STEP_DB: f32 = 6
+const MAX_BACKOFF_DB: f32 = 48
+/** After an isolated howl. Recent howls slow it down. */
+const BACKOFF_RELEASE_DB_PER_SECOND: f32 = 8
+const HOWL_MEMORY_SECONDS: f32 = 20
+const MAX_RECENT_HOWL_COUNT: f32 = 5
 
 /**
- * Breaks a howl that the canceller did not prevent.
+ * Breaks a howl by ducking the voice until the room has decayed. The duck is also a test: if the
+ * mic level falls with it, the sound was feedback, and the gain returns slowly so that the canceller
+ * can learn the path. Otherwise the gain returns at once.
  */
 export class HowlSuppressor {
-  gain: f32 = 1
-  isHowling: bool = false
+  /** Whether the mic level fell during the latest completed duck. */
+  wasConfirmed: bool = false
   private readonly controlSeconds: f32
-  private suspectSeconds: f32 = 0
   private remainingDuckSeconds: f32 = 0
-  private remainingHoldOffSeconds: f32 = 0
-  private remainingRecurrenceSeconds: f32 = 0
-  private triggerMicPower: f32 = 0
+  private peakMicPower: f32 = 0
   private depthDb: f32 = 0
   private backoffDb: f32 = 0
+  private recentHowlCount: f32 = 0
 
   constructor(sampleRate: f32) {
     this.controlSeconds = 1 / getControlRate(sampleRate)
   }
 
-  reset(): void {
-    this.gain = 1
-    this.isHowling = false
-    this.suspectSeconds = 0
-    this.remainingDuckSeconds = 0
-    this.remainingHoldOffSeconds = 0
-    this.remainingRecurrenceSeconds = 0
-    this.depthDb = 0
-    this.backoffDb = 0
+  get gain(): f32 {
+    return this.depthDb > 0 ? convertDbToGain(-this.depthDb) : 1
   }
 
-  /** Returns whether a duck starts now. */
-  updateControl(
-    isSuspect: bool,
-    hasFeedback: bool,
-    micPower: f32,
-    delaySeconds: f32
-  ): bool {
+  get hasRecentHowl(): bool {
+    return this.recentHowlCount > 0
+  }
+
+  get isDucking(): bool {
+    return this.remainingDuckSeconds > 0
+  }
+
+  reset(): void {
+    this.remainingDuckSeconds = 0
+    this.depthDb = 0
+    this.backoffDb = 0
+    this.recentHowlCount = 0
+  }
+
+  startDuck(loopDelaySeconds: f32): void {
+    this.remainingDuckSeconds = loopDelaySeconds + DECAY_SECONDS
+    this.peakMicPower = 0
+    this.depthDb = DUCK_DEPTH_DB + this.backoffDb
+  }
+
+  /** Returns whether a duck has just ended. */
+  updateControl(micPower: f32, hasFeedback: bool): bool {
     const elapsedSeconds = this.controlSeconds
-    let isTriggered = false
-    if (this.remainingDuckSeconds > 0) {
-      this.remainingDuckSeconds -= elapsedSeconds
-      this.triggerMicPower = Mathf.max(this.triggerMicPower, micPower)
-      if (this.remainingDuckSeconds <= 0) {
-        if (micPower < DECAYED_POWER_RATIO * this.triggerMicPower) {
-          if (hasFeedback || this.remainingRecurrenceSeconds > 0)
-            this.backoffDb = Mathf.min(
-              DUCK_DEPTH_DB,
-              this.backoffDb + BACKOFF_STEP_DB
-            )
-          this.remainingRecurrenceSeconds = RECURRENCE_SECONDS
-        } else if (!hasFeedback)
-          this.remainingHoldOffSeconds = FALSE_ALARM_HOLD_OFF_SECONDS
-      }
-    } else {
-      this.remainingHoldOffSeconds = Mathf.max(
+    if (!this.isDucking) {
+      const slowdown = Mathf.max(1, this.recentHowlCount * this.recentHowlCount)
+      this.recentHowlCount = Mathf.max(
         0,
-        this.remainingHoldOffSeconds - elapsedSeconds
-      )
-      this.remainingRecurrenceSeconds = Mathf.max(
-        0,
-        this.remainingRecurrenceSeconds - elapsedSeconds
+        this.recentHowlCount - elapsedSeconds / HOWL_MEMORY_SECONDS
       )
       this.backoffDb = Mathf.max(
         0,
-        this.backoffDb - BACKOFF_RELEASE_DB_PER_SECOND * elapsedSeconds
+        this.backoffDb -
+          (BACKOFF_RELEASE_DB_PER_SECOND * elapsedSeconds) / slowdown
       )
       this.depthDb = Mathf.max(
         this.backoffDb,
         this.depthDb - DUCK_RELEASE_DB_PER_SECOND * elapsedSeconds
       )
-      this.suspectSeconds = Mathf.max(
-        0,
-        this.suspectSeconds +
-          (isSuspect && (hasFeedback || this.remainingHoldOffSeconds == 0)
-            ? elapsedSeconds
-            : -0.25 * elapsedSeconds)
-      )
-      isTriggered = this.suspectSeconds > MIN_HOWL_SECONDS
-      if (isTriggered) {
-        this.suspectSeconds = 0
-        this.triggerMicPower = micPower
-        this.depthDb = DUCK_DEPTH_DB + this.backoffDb
-        this.remainingDuckSeconds = delaySeconds + DECAY_SECONDS
-      }
+      return false
     }
-    this.isHowling = this.remainingDuckSeconds > 0
-    this.gain = convertDbToGain(-this.depthDb)
-    return isTriggered
+    this.peakMicPower = Mathf.max(this.peakMicPower, micPower)
+    this.remainingDuckSeconds -= elapsedSeconds
+    if (this.isDucking) return false
+
+    // A loud sound can also end during the duck by chance, so one decay alone is no proof.
+    const hasDecayed = micPower < DECAYED_POWER_RATIO * this.peakMicPower
+    this.wasConfirmed = hasDecayed && (hasFeedback || this.recentHowlCount > 0)
+    if (hasDecayed)
+      this.recentHowlCount = Mathf.min(
+        MAX_RECENT_HOWL_COUNT,
+        this.recentHowlCount + 1
+      )
+    if (this.wasConfirmed)
+      this.backoffDb = Mathf.min(
+        MAX_BACKOFF_DB,
+        this.backoffDb + BACKOFF_STEP_DB * this.recentHowlCount
+      )
+    return true
   }
 }

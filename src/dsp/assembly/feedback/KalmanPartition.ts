@@ -7,7 +7,7 @@ import {
   PARTITION_TAPS,
   WINDOW_SAMPLES,
 } from './dimensions'
-import { Observation } from './Observation'
+import { computeBinPower, Observation } from './Observation'
 import { BAND_COUNT, PathFilter } from './PathFilter'
 import { PathDynamics } from './PathDynamics'
 
@@ -18,14 +18,15 @@ const INITIAL_VARIANCE: f32 = 0.02
 const INFORMATION_SHARE: f32 = 0.7
 /** Makes up for the window's taper and for the part of an update that falls outside the partition. */
 const STEP_SCALE: f32 = 1.3
-const TREND_RETENTION: f32 = 0.975
+const TREND_RETENTION: f32 = 0.94
+/** Process noise per squared trend: a bin whose updates agree is changing. */
+const TREND_NOISE_SCALE: f32 = 17
 const VELOCITY_RETENTION: f32 = 0.96
 /** The direct sound dominates the first partition and changes less than the reflections do. */
 const DIRECT_CHANGE_SHARE: f32 = 0.35
 /** Share of the mean power that is added to every band, so that a weak band can still change. */
 const BROADBAND_CHANGE_SHARE: f32 = 0.1
-/** Power that a partition can acquire although it is empty. */
-const EMPTY_PARTITION_POWER: f32 = 0.001
+
 const MIN_PROCESS_NOISE: f32 = 1e-6
 /** Two unrelated responses of equal power differ by twice that power. */
 const MAX_RELATIVE_VARIANCE: f32 = 2
@@ -174,16 +175,27 @@ export class KalmanPartition {
     const priorScale = this.dynamics.priorScale
     const broadbandPower = BROADBAND_CHANGE_SHARE * this.meanPower
     const powerShare = relativeChange * this.changeShare
+    const unmodeledPower =
+      priorScale * this.priorShare * this.dynamics.unmodeledLoopPower
     const minNoise =
-      priorScale *
-      (relativeChange * EMPTY_PARTITION_POWER +
-        MIN_PROCESS_NOISE * this.priorShare)
+      relativeChange * unmodeledPower +
+      priorScale * this.priorShare * MIN_PROCESS_NOISE
+    const trend = this.trend
     for (let bin = 0; bin < BIN_COUNT; bin++) {
       const power = powers[bin / BINS_PER_BAND] + broadbandPower
-      const variance = variances[bin] + powerShare * power + minNoise
-      const maxVariance =
-        MAX_RELATIVE_VARIANCE * power + priorScale * INITIAL_VARIANCE
-      variances[bin] = variance < maxVariance ? variance : maxVariance
+      const variance = variances[bin]
+      const processNoise =
+        powerShare * power +
+        TREND_NOISE_SCALE * computeBinPower(trend, bin) +
+        minNoise
+      const headroom =
+        MAX_RELATIVE_VARIANCE * power +
+        unmodeledPower +
+        priorScale * INITIAL_VARIANCE * this.priorShare -
+        variance
+      if (headroom > 0)
+        variances[bin] =
+          variance + (processNoise < headroom ? processNoise : headroom)
     }
     this.meanVariance = computeMean(variances, FIRST_VOICE_BIN, VOICE_BIN_COUNT)
   }

@@ -6,10 +6,11 @@ import {
   MIN_BIN_POWER,
   WINDOW_SAMPLES,
 } from './dimensions'
+import { TonalityTracker } from './TonalityTracker'
 
 /** Share of each neighbouring bin in the estimate of the voice's power. */
 const NEIGHBOR_WEIGHT: f32 = 0.14
-const NOISE_SCALE: f32 = 1.5
+const NOISE_SCALE: f32 = 1.3
 /** Bounds the weight of one bin in the broadband regressions. */
 const MIN_RELATIVE_ERROR_POWER: f32 = 0.03
 /** Pulls a broadband regression to zero while few bins carry feedback. */
@@ -32,34 +33,40 @@ export class Observation {
   readonly precisions: StaticArray<f32> = new StaticArray<f32>(BIN_COUNT)
   /** Near 0 while the filter keeps up with the path, and toward 1 while its updates lag. */
   trendCorrelation: f32 = 0
+  /** Mean share of the innovation variance that the filter's own variances account for. */
+  residualShare: f32 = 0
   /** Relative amount by which the whole path is louder than the filter. */
   gainError: f32 = 0
   /** Time by which the whole path is later than the filter. */
   delayErrorSamples: f32 = 0
 
   /** From −1 to 1: how much the prediction lowers the mic's power, over the bins that are not tonal. */
-  measureCancellation(tonalityPenalties: StaticArray<f32>): f32 {
+  measureCancellation(tonality: TonalityTracker): f32 {
+    const tonalityPenalties = tonality.penalties
     const micSpectrum = this.micSpectrum
     const priorErrorSpectrum = this.priorErrorSpectrum
     let cancellation: f32 = 0
     for (let bin = 0; bin < EDGE_BIN; bin++) {
       const micPower = computeBinPower(micSpectrum, bin)
       const errorPower = computeBinPower(priorErrorSpectrum, bin)
+      const penalty = tonalityPenalties[bin]
       cancellation +=
         (getBinWeight(bin) * (micPower - errorPower)) /
-        (tonalityPenalties[bin] * (micPower + errorPower + MIN_BIN_POWER))
+        ((penalty > 1 ? penalty : 1) * (micPower + errorPower + MIN_BIN_POWER))
     }
-    return cancellation
+    return tonality.aperiodicity * cancellation
   }
 
   /** Call it after every partition has added to `residualPowers` and `trendSpectrum`. */
-  computeStatistics(tonalityPenalties: StaticArray<f32>): void {
+  computeStatistics(tonality: TonalityTracker): void {
+    const tonalityPenalties = tonality.penalties
     const micSpectrum = this.micSpectrum
     const errorSpectrum = this.errorSpectrum
     const trendSpectrum = this.trendSpectrum
     const residualPowers = this.residualPowers
     const precisions = this.precisions
     let trendCorrelation: f32 = 0
+    let residualShare: f32 = 0
     let gainSum: f32 = 0
     let gainNorm = REGRESSION_PRIOR
     let delaySum: f32 = 0
@@ -75,7 +82,11 @@ export class Observation {
         errorPower +
         NEIGHBOR_WEIGHT * (lowerPower + upperPower - 2 * errorPower)
       const noisePower = tonalityPenalties[bin] * voicePower + MIN_BIN_POWER
-      precisions[bin] = 1 / (residualPowers[bin] + NOISE_SCALE * noisePower)
+      const binWeight = getBinWeight(bin)
+      const residualPower = residualPowers[bin]
+      const precision: f32 = 1 / (residualPower + NOISE_SCALE * noisePower)
+      precisions[bin] = precision
+      residualShare += binWeight * residualPower * precision
 
       const errorReal = errorSpectrum[2 * bin]
       const errorImag = errorSpectrum[2 * bin + 1]
@@ -84,7 +95,7 @@ export class Observation {
       const trendPower =
         trendReal * trendReal + trendImag * trendImag + 1e-6 * MIN_BIN_POWER
       trendCorrelation +=
-        getBinWeight(bin) *
+        binWeight *
         f32(
           (trendReal * errorReal + trendImag * errorImag) /
             Math.sqrt(trendPower * (errorPower + MIN_BIN_POWER))
@@ -112,9 +123,10 @@ export class Observation {
       lowerPower = errorPower
       errorPower = upperPower
     }
-    this.trendCorrelation = trendCorrelation
-    this.gainError = gainSum / gainNorm
-    this.delayErrorSamples = delaySum / delayNorm
+    this.trendCorrelation = tonality.aperiodicity * trendCorrelation
+    this.residualShare = residualShare
+    this.gainError = (tonality.aperiodicity * gainSum) / gainNorm
+    this.delayErrorSamples = (tonality.aperiodicity * delaySum) / delayNorm
   }
 }
 

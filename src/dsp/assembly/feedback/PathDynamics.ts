@@ -3,16 +3,24 @@ import { HOP_SAMPLES } from './dimensions'
 import { Observation } from './Observation'
 
 // Rates and retentions are per hop.
-const CORRELATION_RETENTION: f32 = 0.65
+const CORRELATION_RETENTION: f32 = 0.7
 /** Overlapping windows give this much trend correlation in a static room. */
-const STATIC_CORRELATION: f32 = 0.11
-const MIN_CHANGE_RATE: f32 = 0.0003
-const MAX_CHANGE_RATE: f32 = 0.15
-const CHANGE_RATE_EXPONENT: f32 = 55
-const MAX_MOMENTUM: f32 = 1
-const GAIN_STEP_SIZE: f32 = 0.25
+const STATIC_CORRELATION: f32 = 0.165
+const MIN_CHANGE_RATE: f32 = 0.0005
+const MAX_CHANGE_RATE: f32 = 0.17
+const CHANGE_RATE_EXPONENT: f32 = 70
+const MAX_MOMENTUM: f32 = 1.5
+/** From this trend correlation on, the error is mostly feedback and not voice. */
+const LOST_CORRELATION: f32 = 0.3
+const MIN_LOST_RESIDUAL_SHARE: f32 = 0.35
+const MIN_UNMODELED_LOOP_POWER: f32 = 0.005
+const MAX_UNMODELED_LOOP_POWER: f32 = 100
+const UNMODELED_GROWTH: f32 = 1.5
+const UNMODELED_RETENTION: f32 = 0.85
+const MIN_PRIOR_FORWARD_POWER: f32 = 0.1
+const GAIN_STEP_SIZE: f32 = 0.35
 /** Smaller gain errors are mostly estimation noise, and are left to the per-bin updates. */
-const GAIN_DEAD_ZONE: f32 = 0.1
+const GAIN_DEAD_ZONE: f32 = 0.06
 const DELAY_STEP_SIZE: f32 = 0.05
 const DRIFT_STEP_SIZE: f32 = 0.003
 const MAX_CLOCK_DRIFT: f32 = 400e-6
@@ -30,16 +38,25 @@ export class PathDynamics {
   pathScale: f32 = 1
   /** Growth of the loop delay, in samples per sample. */
   delaySlope: f32 = 0
-  /** Factor on absolute prior variances. With more forward gain, a weaker path matters. */
-  priorScale: f32 = 1
-  /** Trend correlation beyond that of a static room: 0 while the filter matches the path. */
-  mismatch: f32 = 0
+  /** Power gain from the canceller's output to the reference. */
+  forwardPower: f32 = 1
+  /** Loop power that the path may have beyond the filter's, as when a loudspeaker is switched on. */
+  unmodeledLoopPower: f32 = MIN_UNMODELED_LOOP_POWER
   private trendCorrelation: f32 = 0
   private clockDrift: f32 = 0
 
+  /** Converts a loop power to a path power. With more forward gain, a weaker path matters. */
+  get priorScale(): f32 {
+    return 1 / Mathf.max(MIN_PRIOR_FORWARD_POWER, this.forwardPower)
+  }
+
+  get hasLostPath(): bool {
+    return this.trendCorrelation > LOST_CORRELATION
+  }
+
   reset(): void {
     this.changeRate = MIN_CHANGE_RATE
-    this.mismatch = 0
+    this.unmodeledLoopPower = MIN_UNMODELED_LOOP_POWER
     this.trendCorrelation = 0
     this.clockDrift = 0
     this.delaySlope = 0
@@ -49,18 +66,28 @@ export class PathDynamics {
     this.trendCorrelation +=
       (1 - CORRELATION_RETENTION) *
       (observation.trendCorrelation - this.trendCorrelation)
-    this.mismatch = clampValue(this.trendCorrelation - STATIC_CORRELATION, 0, 1)
-    this.momentum = MAX_MOMENTUM * Mathf.min(1, 10 * this.mismatch)
+    const mismatch = clampValue(
+      this.trendCorrelation - STATIC_CORRELATION,
+      0,
+      1
+    )
+    this.momentum = MAX_MOMENTUM * Mathf.min(1, 10 * mismatch)
+    const isOverconfident =
+      this.hasLostPath && observation.residualShare < MIN_LOST_RESIDUAL_SHARE
+    this.unmodeledLoopPower = clampValue(
+      this.unmodeledLoopPower *
+        (isOverconfident ? UNMODELED_GROWTH : UNMODELED_RETENTION),
+      MIN_UNMODELED_LOOP_POWER,
+      MAX_UNMODELED_LOOP_POWER
+    )
 
     const rawGainError = clampValue(observation.gainError, -1, 1)
-    const squaredError = rawGainError * rawGainError + 1e-9
     const gainError =
-      (rawGainError * squaredError) /
-      (squaredError + GAIN_DEAD_ZONE * GAIN_DEAD_ZONE)
+      rawGainError - clampValue(rawGainError, -GAIN_DEAD_ZONE, GAIN_DEAD_ZONE)
     this.pathScale = 1 + GAIN_STEP_SIZE * gainError
     this.changeRate = Mathf.min(
       MAX_CHANGE_RATE,
-      MIN_CHANGE_RATE * Mathf.exp(CHANGE_RATE_EXPONENT * this.mismatch) +
+      MIN_CHANGE_RATE * Mathf.exp(CHANGE_RATE_EXPONENT * mismatch) +
         0.5 * gainError * gainError
     )
 

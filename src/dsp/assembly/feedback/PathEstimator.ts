@@ -48,6 +48,16 @@ export class PathEstimator {
       this.partitions[index] = new KalmanPartition(index, filter, this.dynamics)
   }
 
+  /** Mean power gain of the loop without cancellation. */
+  get loopPower(): f32 {
+    return this.meanPower * this.dynamics.forwardPower
+  }
+
+  /** Expected mean power gain of the loop with cancellation. */
+  get residualLoopPower(): f32 {
+    return this.meanVariance * this.dynamics.forwardPower
+  }
+
   /** Restarts from the filter's current taps, which are trusted up to `relativeVariance`. */
   restart(relativeVariance: f32): void {
     this.cachedEndIndices.fill(INVALID_END_INDEX)
@@ -56,9 +66,11 @@ export class PathEstimator {
     this.sumPartitions()
   }
 
-  raiseVariance(relativeVariance: f32): void {
+  /** Assumes that the path has been replaced by one of up to `unmodeledLoopPower`. */
+  raiseVariance(unmodeledLoopPower: f32): void {
+    this.dynamics.unmodeledLoopPower = unmodeledLoopPower
     for (let index = 0; index < PARTITION_COUNT; index++)
-      this.partitions[index].commitTaps(relativeVariance)
+      this.partitions[index].commitTaps(0.5)
     this.sumPartitions()
   }
 

@@ -62,6 +62,11 @@ export class PathTracker {
     )
   }
 
+  /** Can be true before the filter has learnt enough to be applied. */
+  get hearsLoudspeaker(): bool {
+    return this.detector.hasFeedback || this.delayEstimator.hasPeak
+  }
+
   reset(): void {
     this.micHistory.reset()
     this.priorErrors.reset()
@@ -71,6 +76,14 @@ export class PathTracker {
     this.estimator.dynamics.reset()
     this.estimator.restart(0)
     this.validSampleCount = WINDOW_SAMPLES
+    this.isWindowValid = false
+  }
+
+  /** After a howl: applies the filter, and relearns a path of up to `unmodeledLoopPower`. */
+  assumeNewPath(unmodeledLoopPower: f32): void {
+    this.detector.confirmFeedback()
+    this.estimator.raiseVariance(unmodeledLoopPower)
+    // The step sizes of the current hop were computed from the old variances.
     this.isWindowValid = false
   }
 
@@ -99,42 +112,51 @@ export class PathTracker {
     const endIndex = sampleIndex & ~(HOP_SAMPLES - 1)
     const step = (sampleIndex - endIndex) / STEP_SAMPLES
     if (step == 0) this.isWindowValid = this.validSampleCount >= WINDOW_SAMPLES
-    if (!this.isWindowValid || step >= IDLE_STEP) return false
     if (step >= DELAY_STEP)
-      return this.runDelayStep(endIndex, step - DELAY_STEP)
+      return step < IDLE_STEP && this.runDelayStep(endIndex, step - DELAY_STEP)
 
-    const estimator = this.estimator
+    // The delay estimator needs these spectra for every window, also one that the filter skips.
     const observation = this.observation
-    const transform = this.transform
-    if (step < MIC_STEP) {
-      this.recomputeErrors(endIndex - WINDOW_SAMPLES + step * HOP_SAMPLES)
-    } else if (step == MIC_STEP) {
-      transform.computeSpectrum(
+    if (step == MIC_STEP) {
+      this.transform.computeSpectrum(
         this.micHistory,
         endIndex,
         observation.micSpectrum
       )
-      transform.computeSpectrum(
-        this.errors,
-        endIndex,
-        observation.errorSpectrum
-      )
     } else if (step == TONALITY_STEP) {
-      transform.computeSpectrum(
+      this.transform.computeSpectrum(
         this.priorErrors,
         endIndex,
         observation.priorErrorSpectrum
       )
       this.tonality.analyzeSpectrum(observation.priorErrorSpectrum)
     } else if (step == OUTPUT_STEP) {
-      transform.computeSpectrum(
+      this.transform.computeSpectrum(
         this.reference.undelayed,
         endIndex - slipSamples,
         this.outputSpectrum
       )
+    }
+    if (this.isWindowValid) this.runAdaptationStep(endIndex, step, slipSamples)
+    return false
+  }
+
+  private runAdaptationStep(endIndex: i32, step: i32, slipSamples: i32): void {
+    const estimator = this.estimator
+    const observation = this.observation
+    if (step < MIC_STEP) {
+      this.recomputeErrors(endIndex - WINDOW_SAMPLES + step * HOP_SAMPLES)
+    } else if (step == MIC_STEP) {
+      this.transform.computeSpectrum(
+        this.errors,
+        endIndex,
+        observation.errorSpectrum
+      )
+    } else if (step == OUTPUT_STEP) {
       this.detector.analyzeHop(
-        observation.measureCancellation(this.tonality.penalties),
-        estimator.meanPower / estimator.dynamics.priorScale
+        observation.measureCancellation(this.tonality),
+        estimator.loopPower,
+        this.delayEstimator.hasPeak
       )
     } else if (step == REFERENCE_STEP) {
       estimator.beginWindow(
@@ -142,19 +164,18 @@ export class PathTracker {
         this.outputSpectrum,
         f32(this.reference.lagSamples - f64(slipSamples))
       )
-    } else if (step < STATISTICS_STEP) {
+    } else if (step >= RESIDUAL_STEP && step < STATISTICS_STEP) {
       estimator.predictResidual(endIndex, 2 * (step - RESIDUAL_STEP))
       estimator.predictResidual(endIndex, 2 * (step - RESIDUAL_STEP) + 1)
     } else if (step == STATISTICS_STEP) {
-      observation.computeStatistics(this.tonality.penalties)
+      observation.computeStatistics(this.tonality)
       estimator.dynamics.analyzeObservation(
         observation,
         this.detector.hasFeedback
       )
-    } else {
+    } else if (step >= ADAPTATION_STEP) {
       estimator.adaptPartition(endIndex, step - ADAPTATION_STEP)
     }
-    return false
   }
 
   /** The filter has changed since these samples arrived, and stale errors would be corrected twice. */

@@ -1,9 +1,17 @@
-import { BLOCK_SAMPLES, KERNEL_TAPS } from './dimensions'
+import { OnePole } from '../primitives/OnePole'
+import {
+  BLOCK_SAMPLES,
+  getDecimatedRate,
+  getDecimationFactor,
+  KERNEL_TAPS,
+} from './dimensions'
 import { Decimator, evaluateKernel } from './resampling'
 import { SampleHistory } from './SampleHistory'
 
 const CAPACITY_SAMPLES: i32 = 65536
 const ALIGNED_CAPACITY_SAMPLES: i32 = 8192
+/** Nothing identifies the path near DC, where an error of the filter would make it oscillate. */
+const BASS_CUTOFF_HZ: f32 = 80
 
 /** 3.6 s: the slowest route and a mic backlog of one second. */
 export const MAX_DELAY_SAMPLES: i32 =
@@ -20,17 +28,24 @@ export class ReferenceSignal {
   private readonly delayKernel: StaticArray<f32> = new StaticArray<f32>(
     KERNEL_TAPS
   )
+  private readonly bassFilter: OnePole
+  private readonly factor: i32
   private phase: i32 = 0
   private sampleCount: i32 = 0
 
-  constructor(private readonly factor: i32) {
+  constructor(sampleRate: f32) {
+    const factor = getDecimationFactor(sampleRate)
+    this.factor = factor
+    this.bassFilter = new OnePole(getDecimatedRate(sampleRate))
     this.decimator = new Decimator(factor, 1)
+    this.bassFilter.setCutoff(BASS_CUTOFF_HZ)
   }
 
   reset(): void {
     this.undelayed.reset()
     this.aligned.reset()
     this.decimator.reset()
+    this.bassFilter.reset()
     this.phase = 0
     this.sampleCount = 0
   }
@@ -42,7 +57,7 @@ export class ReferenceSignal {
       this.phase = 0
       this.undelayed.setSample(
         this.sampleCount++,
-        this.decimator.computeSample()
+        this.bassFilter.processHighpass(this.decimator.computeSample())
       )
     }
   }
