@@ -1,3 +1,4 @@
+import { setImmediate as flushPromises } from 'node:timers/promises'
 import { expect, test } from 'vitest'
 import type {
   NativePermission,
@@ -51,6 +52,29 @@ test('asks for notifications when the mic is granted in the system settings', as
   statuses.microphone = 'granted'
   await permissions.getMicPermission()
   expect(dialogs).toEqual(['notifications'])
+})
+
+test('a mic request waits for a notification dialog that a concurrent read opened', async () => {
+  const closeDialog: Partial<Record<NativePermission, () => void>> = {}
+  const { nativeModule } = createFakeTurboModule<Spec>({
+    getPermission: async (permission) =>
+      permission === 'microphone' ? 'granted' : 'undetermined',
+    requestPermission: (permission) =>
+      new Promise((resolve) => {
+        closeDialog[permission] = () => resolve('granted')
+      }),
+  })
+  const permissions = createPermissions(nativeModule, async () => {})
+  const request = permissions.requestMicPermission()
+  void permissions.getMicPermission()
+  await flushPromises()
+
+  closeDialog.microphone?.()
+  expect(await Promise.race([request, flushPromises('pending')])).toBe(
+    'pending'
+  )
+  closeDialog.notifications?.()
+  expect(await request).toBe('granted')
 })
 
 test('shows no dialog at launch', async () => {

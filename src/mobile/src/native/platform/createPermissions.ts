@@ -6,6 +6,7 @@ export function createPermissions(
   openAppSettings: () => Promise<void>
 ): Permissions {
   let lastMicStatus: PermissionStatus | null = null
+  let notificationRequest: Promise<unknown> = Promise.resolve()
 
   /** Without it, Android 13 hides the notification that holds Stop. The mic works either way. */
   async function requestNotificationPermission() {
@@ -19,8 +20,12 @@ export function createPermissions(
     const wasWithheld = lastMicStatus !== null && lastMicStatus !== 'granted'
     lastMicStatus = status
     if (wasWithheld && status === 'granted') {
-      await Promise.allSettled([requestNotificationPermission()])
+      notificationRequest = Promise.allSettled([
+        requestNotificationPermission(),
+      ])
     }
+    // The dialog pauses the activity, and the mic cannot start until it has resumed.
+    await notificationRequest
     return status
   }
 
