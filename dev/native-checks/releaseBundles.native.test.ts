@@ -4,6 +4,8 @@ import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { promisify } from 'node:util'
 import { expect, onTestFinished, test } from 'vitest'
+import { listBundledPackages } from '../../bin/listBundledPackages'
+import licences from '../../src/mobile/src/assets/licences.json'
 import {
   MOBILE_DIRECTORY,
   REPOSITORY_DIRECTORY,
@@ -37,7 +39,6 @@ async function buildBundle(platform: string, entryFile: string) {
       `--entry-file=${entryFile}`,
       '--dev=false',
       '--minify=false',
-      '--max-workers=1',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
       `--assets-dest=${outputDirectory}`,
@@ -55,7 +56,7 @@ async function buildBundle(platform: string, entryFile: string) {
 }
 
 test.each(['ios', 'android'])(
-  'the %s release bundle compiles to Hermes bytecode and has no module from dev/',
+  'the %s release bundle compiles to Hermes bytecode, and has no module from dev/ and no unlisted package',
   async (platform) => {
     const { bundlePath, modulePaths } = await buildBundle(platform, 'index.js')
     expect(modulePaths).toContain('src/mobile/index.js')
@@ -64,6 +65,13 @@ test.each(['ios', 'android'])(
     expect(
       modulePaths.filter((item) => item.endsWith('node_modules/react/index.js'))
     ).toHaveLength(1)
+
+    const packageNames = [...listBundledPackages(modulePaths).keys()]
+    expect(packageNames).toContain('react-native')
+    expect(
+      packageNames.filter((name) => !licences.some(({ id }) => id === name)),
+      'packages missing from licences.json; run bin/generateLicences.ts'
+    ).toEqual([])
 
     const bundle = await readFile(bundlePath, 'utf8')
     for (const [name, value] of Object.entries(RELEASE_ENVIRONMENT)) {
