@@ -21,7 +21,7 @@ export interface BrowserAudioControls extends EngineControls {
 
 /**
  * The app's audio services on Web Audio. The page must be cross-origin isolated. The graph starts
- * loading at once, and the codec workers on first use.
+ * loading at once, and the codec workers when they are first needed.
  */
 export function createBrowserAudioServices(fileServices: BrowserFileServices) {
   const device = new AudioDevice()

@@ -8,7 +8,7 @@ import { createCodecWorkerLoader } from './codec/createCodecWorkerLoader'
 import type { RecordingSegment } from './codec/createRecordingSession'
 import type { AudioDevice } from './graph/AudioDevice'
 
-/** Covers the start-up of the worker, so that a recording begins without waiting for it. */
+/** The longest stall of the encoder that loses no audio. */
 const RING_SECONDS = 20
 
 /** Samples go from the worklet to the worker through shared memory, bypassing the page's thread. */
@@ -20,6 +20,13 @@ export function createMixRecorder(
   // Not shared with AudioCodec, whose long decodes would delay the encoder.
   const loadWorker = createCodecWorkerLoader()
   let stopRecording: (() => Promise<void>) | null = null
+
+  // A recording needs the mic, so loading the worker now shortens the first `start`.
+  const cancelPreload = device.events.on('statusUpdated', () => {
+    cancelPreload()
+    // `start` retries and reports a failed load.
+    loadWorker().catch(() => {})
+  })
 
   async function startSegment(): Promise<RecordingSegment> {
     const { sampleRate } = (await device.acquireGraph('recorder')).context
@@ -45,32 +52,24 @@ export function createMixRecorder(
         throw new Error(`Cannot record to "${path}": a recording is running`)
       }
       await getFileHandle(path, { create: true })
-      const firstSegment = await startSegment()
+      const worker = await loadWorker()
+      const session = await worker.createRecordingSession(diskQuota.state)
+      const enqueueSegment = async () => {
+        void session.enqueueSegment(await startSegment())
+      }
 
-      const session = loadWorker().then((worker) =>
-        worker.createRecordingSession(diskQuota.state)
-      )
-      const fileClosed = session
-        .then((remote) => remote.writeFile(path))
-        .catch(reportAbort)
-      const enqueueSegment = (segment: RecordingSegment | null) =>
-        // `fileClosed` reports a rejected `session`.
-        session.then(
-          (remote) => remote.enqueueSegment(segment),
-          () => {}
-        )
-
-      void enqueueSegment(firstSegment)
-      let segmentEnqueued = Promise.resolve()
+      let segmentEnqueued = enqueueSegment()
+      await segmentEnqueued
+      const fileClosed = session.writeFile(path).catch(reportAbort)
       const unsubscribe = device.events.on('graphReplaced', () => {
-        segmentEnqueued = startSegment().then(enqueueSegment, reportAbort)
+        segmentEnqueued = enqueueSegment().catch(reportAbort)
       })
       stopRecording = async () => {
         unsubscribe()
         await segmentEnqueued
         device.setRecordingStorage(null)
         device.releaseGraph('recorder')
-        await enqueueSegment(null)
+        await session.enqueueSegment(null)
         await fileClosed
       }
     },

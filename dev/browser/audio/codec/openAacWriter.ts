@@ -8,14 +8,25 @@ import {
   StreamTarget,
   type StreamTargetChunk,
 } from 'mediabunny'
+import pTimeout from 'p-timeout'
 import { CODEC_SAMPLE_RATE } from '@/services/AudioCodec'
 import type { DiskQuota } from '../../files/DiskQuota'
 import { getFileHandle } from '../../files/opfs'
+import { createRandom } from '../../../signals/random'
 
 const BITRATE = 192_000
 
 /** Bounds both the audio that a killed page loses and the encoded data held in memory. */
 const FRAGMENT_SECONDS = 0.5
+
+/**
+ * One step of 16-bit PCM. Without this noise floor, the encoder loops forever on some frames that
+ * go from about −130 dBFS to a loud transient, as a word after a filter's decay does.
+ */
+const DITHER_AMPLITUDE = 2 ** -15
+
+/** A stalled encoder must not keep the file locked and the recording unsaved. */
+const ENCODER_TIMEOUT = { milliseconds: 60_000 }
 
 // Chromium on Linux has no AAC encoder.
 registerAacEncoder()
@@ -68,12 +79,15 @@ export async function openAacWriter(
   output.addAudioTrack(source)
   await output.start()
   let frameCount = 0
+  const getRandom = createRandom(1)
+  const addDither = (value: number) =>
+    value + DITHER_AMPLITUDE * (getRandom() - getRandom())
 
   return {
     async writeSamples(samples) {
       if (samples.length === 0) return
       const sample = new AudioSample({
-        data: samples,
+        data: samples.map(addDither),
         format: 'f32',
         numberOfChannels: 2,
         sampleRate: CODEC_SAMPLE_RATE,
@@ -81,10 +95,11 @@ export async function openAacWriter(
       })
       frameCount += sample.numberOfFrames
       try {
-        await source.add(sample)
+        await pTimeout(source.add(sample), ENCODER_TIMEOUT)
         if (writeError) throw writeError
       } catch (error) {
-        await output.cancel()
+        // Not awaited, because it waits for the encoder.
+        void output.cancel()
         throw error
       } finally {
         sample.close()
@@ -93,7 +108,8 @@ export async function openAacWriter(
 
     async close() {
       try {
-        if (output.state === 'started') await output.finalize()
+        if (output.state === 'started')
+          await pTimeout(output.finalize(), ENCODER_TIMEOUT)
       } finally {
         file.close()
       }
