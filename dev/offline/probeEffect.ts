@@ -2,13 +2,17 @@ import type { EffectId } from '@belter/dsp'
 import {
   computePowerSpectrum,
   computeRmsDb,
+  concatenateSignals,
   createNoise,
   createSine,
   measureBandDb,
   measureToneDb,
   sliceSeconds,
 } from '../signals'
-import { createOfflineProcessor } from './createOfflineProcessor'
+import {
+  createOfflineMixer,
+  createOfflineProcessor,
+} from './createOfflineProcessor'
 
 /** The sample rate of every probe. */
 export const sampleRate = 48000
@@ -88,4 +92,31 @@ export async function measureAttenuationDb(
     (await measureSineDb(REFERENCE_HZ)) - (await measureSineDb(frequencyHz)),
     measureDensityDb(REFERENCE_HZ) - measureDensityDb(frequencyHz)
   )
+}
+
+/** Rise of the output at the end of the 300 ms after a 12 dB input step. */
+export async function measureLevelStepDb(effectId: EffectId): Promise<number> {
+  const createTone = (rmsDb: number) =>
+    createSine({
+      sampleRate,
+      durationSeconds: 1,
+      frequencyHz: REFERENCE_HZ,
+      rmsDb,
+    })
+  const output = await applyEffect(
+    effectId,
+    concatenateSignals(createTone(-32), createTone(-20))
+  )
+  return measureSegmentDb(output, 1.25, 1.3) - measureSegmentDb(output, 0.8, 1)
+}
+
+/** Both output channels for the 2 s from an impulse. */
+export async function measureImpulseResponse(
+  effectId: EffectId,
+  intensity?: number
+) {
+  const mixer = await createOfflineMixer({ sampleRate, effectId, intensity })
+  mixer.processSignal(new Float32Array(sampleRate / 10))
+  return mixer.processSignal(new Float32Array(2 * sampleRate).fill(0.5, 0, 1))
+    .output
 }

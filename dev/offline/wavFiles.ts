@@ -36,8 +36,10 @@ function decodeWav(bytes: Buffer): WavAudio {
   }
 
   // A truncated file or a pad byte leaves a partial frame, which wavefile cannot unpack.
-  const data = wav.data as { samples: Uint8Array }
-  const frameCount = Math.floor(data.samples.length / blockAlign)
+  const data = wav.data as { samples: Uint8Array; chunkSize: number }
+  const frameCount = Math.floor(
+    Math.min(data.samples.length, data.chunkSize) / blockAlign
+  )
   if (!(frameCount * numChannels > 0))
     throw new Error('the file has no samples')
   data.samples = data.samples.subarray(0, frameCount * blockAlign)

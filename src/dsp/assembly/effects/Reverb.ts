@@ -1,11 +1,8 @@
 import { AllpassDiffuser } from '../primitives/AllpassDiffuser'
 import { BandLimitFilter } from '../primitives/BandLimitFilter'
 import { ControlClock, createControlBlock } from '../primitives/ControlClock'
-import {
-  convertMsToFrames,
-  interpolateLinear,
-  scaleBlock,
-} from '../primitives/math'
+import { convertMsToFrames, interpolateLinear } from '../primitives/math'
+import { SmoothedGain } from '../primitives/SmoothedGain'
 import { Effect } from './Effect'
 import { ReverbLine } from './parts/ReverbLine'
 
@@ -28,15 +25,19 @@ const TAIL_NORMALIZATION: f32 = 0.55
 export class Reverb extends Effect {
   private readonly clock: ControlClock = new ControlClock()
   private readonly sendSamples: StaticArray<f32> = createControlBlock()
+  private readonly leftTail: StaticArray<f32> = createControlBlock()
+  private readonly rightTail: StaticArray<f32> = createControlBlock()
   private readonly diffusers: AllpassDiffuser[] = []
   private readonly lines: ReverbLine[] = []
   private readonly sendFilter: BandLimitFilter
-  private directGain: f32 = 1
-  private tailGain: f32 = 0
+  private readonly directGain: SmoothedGain
+  private readonly tailGain: SmoothedGain
 
   constructor(sampleRate: f32) {
     super()
     this.sendFilter = new BandLimitFilter(sampleRate, 2, 2)
+    this.directGain = new SmoothedGain(sampleRate)
+    this.tailGain = new SmoothedGain(sampleRate)
     this.sendFilter.setBand(150, 7500)
     for (let index = 0; index < DIFFUSER_DELAYS_MS.length; index++) {
       const delayFrames = convertMsToFrames(
@@ -65,6 +66,8 @@ export class Reverb extends Effect {
     for (let index = 0; index < this.diffusers.length; index++)
       this.diffusers[index].reset()
     for (let index = 0; index < LINE_COUNT; index++) this.lines[index].reset()
+    this.directGain.reset()
+    this.tailGain.reset()
   }
 
   setIntensity(intensity: f32): void {
@@ -72,9 +75,9 @@ export class Reverb extends Effect {
     const tailLevel: f32 = 0.8 * Mathf.pow(intensity, 0.75)
     for (let index = 0; index < LINE_COUNT; index++)
       this.lines[index].setDecayTime(decaySeconds)
-    this.directGain = 1 / Mathf.hypot(1, tailLevel)
-    this.tailGain =
-      (TAIL_NORMALIZATION * tailLevel * this.directGain) /
+    this.directGain.target = 1 / Mathf.hypot(1, tailLevel)
+    this.tailGain.target =
+      (TAIL_NORMALIZATION * tailLevel * this.directGain.target) /
       Mathf.sqrt(decaySeconds)
   }
 
@@ -111,16 +114,21 @@ export class Reverb extends Effect {
     sideSamples: StaticArray<f32>,
     frameCount: i32
   ): void {
-    const halfGain = this.tailGain / 2
-    scaleBlock(midSamples, frameCount, this.directGain)
-    sideSamples.fill(0)
-    for (let lineIndex = 0; lineIndex < LINE_COUNT; lineIndex += 2) {
-      const left = this.lines[lineIndex].samples
-      const right = this.lines[lineIndex + 1].samples
-      for (let index = 0; index < frameCount; index++) {
-        midSamples[index] += halfGain * (left[index] + right[index])
-        sideSamples[index] += halfGain * (left[index] - right[index])
-      }
+    const left = this.leftTail
+    const right = this.rightTail
+    left.fill(0)
+    right.fill(0)
+    for (let lineIndex = 0; lineIndex < LINE_COUNT; lineIndex++) {
+      const tail = lineIndex % 2 == 0 ? left : right
+      const lineSamples = this.lines[lineIndex].samples
+      for (let index = 0; index < frameCount; index++)
+        tail[index] += lineSamples[index]
+    }
+    this.directGain.processBlock(midSamples, frameCount)
+    for (let index = 0; index < frameCount; index++) {
+      const halfGain = this.tailGain.advanceValue() / 2
+      midSamples[index] += halfGain * (left[index] + right[index])
+      sideSamples[index] = halfGain * (left[index] - right[index])
     }
   }
 

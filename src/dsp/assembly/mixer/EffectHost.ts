@@ -89,7 +89,7 @@ export class EffectHost {
     const selectedSlot =
       this.slots[this.intensity > 0 ? this.effectNumber : BYPASS_NUMBER]
     if (selectedSlot == activeSlot) {
-      selectedSlot.intensity.setTarget(this.intensity)
+      selectedSlot.targetIntensity = this.intensity
       return
     }
     if (activeSlot != null) activeSlot.startFadeOut()

@@ -2,8 +2,11 @@ import { NOMINAL_SPEECH_RMS } from '../constants'
 import { Effect } from '../effects/Effect'
 import { createControlBlock, getControlRate } from '../primitives/ControlClock'
 import { ControlSignal } from '../primitives/ControlSignal'
-import { applySmoothstep, convertMsToFrames } from '../primitives/math'
-import { Ramp } from '../primitives/Ramp'
+import {
+  applySmoothstep,
+  clampValue,
+  convertMsToFrames,
+} from '../primitives/math'
 import { LoudnessMatcher } from './LoudnessMatcher'
 import { SpeechLevelEstimator } from './SpeechLevelEstimator'
 import { StereoBuffer } from './StereoBuffer'
@@ -12,28 +15,31 @@ import { StereoBuffer } from './StereoBuffer'
 const CROSSFADE_MS: f32 = 22
 /** The input fades in too, or a delay line would replay its abrupt start after the crossfade. */
 const INPUT_FADE_FRACTION: f32 = 0.4
-const INTENSITY_RAMP_MS: f32 = 120
+/** Keeps up with a dragged slider. Faster, the steps of each control block would be audible. */
+const MAX_INTENSITY_CHANGE_PER_SECOND: f32 = 3
 /** An intensity change of 0.25 leaves 1/e of the weight of earlier loudness measurements. */
 const HISTORY_DECAY_PER_INTENSITY: f32 = 4
 
 /** One effect, or the bypass if `effect` is null, with its scaling, make-up gain and fades. */
 export class EffectSlot {
-  readonly intensity: Ramp
+  targetIntensity: f32 = 0
   private readonly samples: StaticArray<f32> = createControlBlock()
   private readonly inputGain: ControlSignal = new ControlSignal()
   private readonly restoringGain: ControlSignal = new ControlSignal()
   private readonly makeUpGain: ControlSignal = new ControlSignal()
   private readonly loudnessMatcher: LoudnessMatcher
   private readonly crossfadeFrames: i32
+  private readonly maxIntensityStep: f32
   private remainingFadeFrames: i32 = 0
   private isFadingOut: bool = false
-  private appliedIntensity: f32 = -1
+  private intensity: f32 = 0
 
   constructor(
     sampleRate: f32,
     private readonly effect: Effect | null
   ) {
-    this.intensity = new Ramp(getControlRate(sampleRate), INTENSITY_RAMP_MS, 0)
+    this.maxIntensityStep =
+      MAX_INTENSITY_CHANGE_PER_SECOND / getControlRate(sampleRate)
     this.loudnessMatcher = new LoudnessMatcher(sampleRate)
     this.crossfadeFrames = convertMsToFrames(CROSSFADE_MS, sampleRate)
   }
@@ -47,9 +53,9 @@ export class EffectSlot {
     this.remainingFadeFrames = this.crossfadeFrames
     const effect = this.effect
     if (effect == null) return
-    this.intensity.setTarget(intensity)
-    this.intensity.jumpToTarget()
-    this.applyIntensity(effect, intensity)
+    this.targetIntensity = intensity
+    this.intensity = intensity
+    effect.setIntensity(intensity)
     effect.reset()
     this.loudnessMatcher.reset()
     this.inputGain.jumpToValue(0)
@@ -65,7 +71,9 @@ export class EffectSlot {
   updateControl(speechLevel: SpeechLevelEstimator, restoringGain: f32): void {
     const effect = this.effect
     if (effect == null) return
-    this.applyIntensity(effect, this.intensity.advanceValue())
+    if (this.intensity != this.targetIntensity) this.advanceIntensity(effect)
+    if (speechLevel.historyWeight < 1)
+      this.loudnessMatcher.scaleAdaptation(speechLevel.historyWeight)
     if (speechLevel.isTrackingSpeech)
       this.loudnessMatcher.adaptGain(speechLevel.speechRms)
     const inputGain: f32 = effect.isLevelDependent
@@ -142,13 +150,17 @@ export class EffectSlot {
     return this.isFadingOut ? 1 - gain : gain
   }
 
-  private applyIntensity(effect: Effect, intensity: f32): void {
-    if (intensity == this.appliedIntensity) return
-    const change = Mathf.abs(intensity - this.appliedIntensity)
+  private advanceIntensity(effect: Effect): void {
+    const intensity = clampValue(
+      this.targetIntensity,
+      this.intensity - this.maxIntensityStep,
+      this.intensity + this.maxIntensityStep
+    )
+    const change = Mathf.abs(intensity - this.intensity)
     this.loudnessMatcher.scaleHistory(
       Mathf.exp(-HISTORY_DECAY_PER_INTENSITY * change)
     )
-    this.appliedIntensity = intensity
+    this.intensity = intensity
     effect.setIntensity(intensity)
   }
 }

@@ -14,7 +14,7 @@ const MAX_GAIN_DB: f32 = 10
 const MIN_POWER_RATIO: f32 = 0.01
 /** Until the effect's delay has passed, its output is missing and the ratio means nothing. */
 const WARM_UP_SECONDS: f32 = 0.08
-const INITIAL_SLEW_DB_PER_SECOND: f32 = 20
+const INITIAL_SLEW_DB_PER_SECOND: f32 = 10
 /** Too slow to undo a compressor or to be heard as pumping. */
 const SETTLED_SLEW_DB_PER_SECOND: f32 = 2
 const SETTLING_SECONDS: f32 = 0.8
@@ -72,9 +72,7 @@ export class LoudnessMatcher {
   reset(): void {
     this.dryDetector.reset()
     this.wetDetector.reset()
-    this.gain = 1
-    this.gainDb = 0
-    this.scaleHistory(0)
+    this.scaleAdaptation(0)
   }
 
   /** Weights the measurements so far by `weight` in [0, 1], so that the gain adapts sooner. */
@@ -82,6 +80,13 @@ export class LoudnessMatcher {
     this.dryPower *= weight
     this.wetPower *= weight
     this.measuredSeconds *= weight
+  }
+
+  /** As `scaleHistory`, and also scales the gain in decibels, which suited another voice. */
+  scaleAdaptation(weight: f32): void {
+    this.scaleHistory(weight)
+    this.gainDb *= weight
+    this.gain = convertDbToGain(this.gainDb)
   }
 
   @inline

@@ -28,9 +28,14 @@ const MAX_SETTLED_CHANGE_PER_SECOND: f32 = 1
 
 /** +14 dB, more than a stressed syllable. */
 const LOUDER_TALKER_RATIO: f32 = 5
+/** Each 4 dB beyond that ratio divides the averaging time by ten. */
+const LOUDER_TALKER_EXPONENT: f32 = 5
 /** +12 dB above the noise floor. */
 const QUIETER_TALKER_MARGIN: f32 = 4
-const QUIETER_TALKER_AVERAGING_SECONDS: f32 = 0.12
+const QUIETER_TALKER_AVERAGING_SECONDS: f32 = 0.09
+const STRESSED_SYLLABLE_RATIO: f32 = 1.2
+/** Ends the descent on a held note, which has no stressed syllable. */
+const MAX_DESCENT_SECONDS: f32 = 0.6
 const MIN_QUIETER_TALKER_TIMEOUT_SECONDS: f32 = 0.4
 const MAX_QUIETER_TALKER_TIMEOUT_SECONDS: f32 = 1.5
 
@@ -42,6 +47,8 @@ export class SpeechLevelEstimator {
   speechRms: f32 = NOMINAL_SPEECH_RMS
   /** Speech is active, and the estimate is not still converging on it. */
   isTrackingSpeech: bool = false
+  /** Weight that the latest update left to earlier input: below 1 while a louder talker takes over. */
+  historyWeight: f32 = 1
   /** Fraction of `speechRms` that separates the softest speech from room noise. */
   relativePauseThreshold: f32 = MIN_PAUSE_THRESHOLD
   private readonly detector: RmsDetector
@@ -68,6 +75,7 @@ export class SpeechLevelEstimator {
   updateControl(): void {
     const rms = this.detector.rms
     this.isTrackingSpeech = false
+    this.historyWeight = 1
     if (this.detectOverload(rms)) return
     if (this.averagingSeconds == 0 && rms > MIN_SPEECH_RMS) this.speechRms = rms
 
@@ -105,24 +113,30 @@ export class SpeechLevelEstimator {
 
   /** An estimate with little support, as after a shout or a knock on the mic, times out sooner. */
   private detectQuieterTalker(rms: f32, noiseFloorRms: f32): bool {
-    if (rms > MAX_AVERAGING_GATE * this.speechRms) this.contradictingSeconds = 0
+    const timeoutSeconds = clampValue(
+      this.supportingSeconds / 2,
+      MIN_QUIETER_TALKER_TIMEOUT_SECONDS,
+      MAX_QUIETER_TALKER_TIMEOUT_SECONDS
+    )
+    // After the timeout the estimate keeps falling until the stressed syllables exceed it.
+    const confirmingRatio =
+      this.contradictingSeconds > timeoutSeconds
+        ? STRESSED_SYLLABLE_RATIO
+        : MAX_AVERAGING_GATE
+    if (rms > confirmingRatio * this.speechRms) this.contradictingSeconds = 0
     if (rms <= QUIETER_TALKER_MARGIN * noiseFloorRms) return false
     this.contradictingSeconds += this.stepSeconds
-    return (
-      this.contradictingSeconds >
-      clampValue(
-        this.supportingSeconds / 2,
-        MIN_QUIETER_TALKER_TIMEOUT_SECONDS,
-        MAX_QUIETER_TALKER_TIMEOUT_SECONDS
-      )
-    )
+    if (this.contradictingSeconds > timeoutSeconds + MAX_DESCENT_SECONDS)
+      this.contradictingSeconds = 0
+    return this.contradictingSeconds > timeoutSeconds
   }
 
   private followLouderTalker(rms: f32): void {
     const excess = rms / (LOUDER_TALKER_RATIO * this.speechRms)
     if (excess <= 1) return
     this.speechRms *= excess
-    this.averagingSeconds /= excess * excess * excess
+    this.historyWeight = Mathf.pow(excess, -LOUDER_TALKER_EXPONENT)
+    this.averagingSeconds *= this.historyWeight
     this.supportingSeconds = 0
   }
 

@@ -52,11 +52,3 @@ export function applySmoothstep(fraction: f32): f32 {
 export function roundUpToPowerOfTwo(value: i32): i32 {
   return 1 << (32 - clz(value - 1))
 }
-
-export function scaleBlock(
-  samples: StaticArray<f32>,
-  frameCount: i32,
-  gain: f32
-): void {
-  for (let index = 0; index < frameCount; index++) samples[index] *= gain
-}

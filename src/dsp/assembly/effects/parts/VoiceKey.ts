@@ -4,7 +4,8 @@ import { getControlRate } from '../../primitives/ControlClock'
 /** −16 dB relative to speech: a breath does not key the radio. */
 const MIN_OPEN_RMS: f32 = 0.16 * NOMINAL_SPEECH_RMS
 const HYSTERESIS: f32 = 1.5
-const OPEN_DELAY_MS: f32 = 25
+const OPEN_DELAY_MS: f32 = 32
+const STARTUP_MS: f32 = 80
 /** Longer than a gap between words, and shorter than a pause between phrases. */
 const HANG_MS: f32 = 360
 /** 40 ms of speech restores the whole hang time, and a brief peak of room noise does not. */
@@ -15,7 +16,8 @@ const MIN_PHRASE_MS: f32 = 50
 
 export enum KeyEvent {
   None,
-  Opened,
+  /** Not raised if the effect was selected in mid-phrase. */
+  PhraseStarted,
   /** Not raised if the key was opened by something fainter than speech, such as its own burst. */
   PhraseEnded,
 }
@@ -27,19 +29,20 @@ export class VoiceKey {
   /** For how long the input has called for the other state. */
   private pendingMs: f32 = 0
   private phraseMs: f32 = 0
+  private runningMs: f32 = 0
 
   constructor(sampleRate: f32) {
     this.stepMs = 1000 / getControlRate(sampleRate)
   }
 
   reset(): void {
-    this.isOpen = false
-    this.pendingMs = 0
-    this.phraseMs = 0
+    this.runningMs = 0
+    this.enterState(false)
   }
 
   /** Call once per control block. */
   updateState(inputRms: f32, pauseThreshold: f32): KeyEvent {
+    if (this.runningMs < STARTUP_MS) this.runningMs += this.stepMs
     const isChangePending = this.isOpen
       ? inputRms < pauseThreshold
       : inputRms > Mathf.max(MIN_OPEN_RMS, HYSTERESIS * pauseThreshold)
@@ -50,11 +53,18 @@ export class VoiceKey {
     if (this.pendingMs < (this.isOpen ? HANG_MS : OPEN_DELAY_MS))
       return KeyEvent.None
 
-    const wasOpen = this.isOpen
     const hadPhrase = this.phraseMs >= MIN_PHRASE_MS
-    this.reset()
-    this.isOpen = !wasOpen
-    if (this.isOpen) return KeyEvent.Opened
+    this.enterState(!this.isOpen)
+    if (this.isOpen)
+      return this.runningMs < STARTUP_MS
+        ? KeyEvent.None
+        : KeyEvent.PhraseStarted
     return hadPhrase ? KeyEvent.PhraseEnded : KeyEvent.None
+  }
+
+  private enterState(isOpen: bool): void {
+    this.isOpen = isOpen
+    this.pendingMs = 0
+    this.phraseMs = 0
   }
 }
