@@ -6,6 +6,8 @@ export interface PlayerEvents {
   /** Emitted by the platform, also with JavaScript timers stopped. */
   ended(): void
   failed(error: Error): void
+  /** Only from a player that the system can pause and resume directly, as it can Apple Music. */
+  playingChanged(isPlaying: boolean): void
 }
 
 /** Streams one source at a time. The caller awaits each call before the next. */

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand'
+import { t } from '@/i18n'
 
 export interface Confirmation {
   title: string
@@ -14,15 +15,24 @@ export function createConfirmations() {
   }))
   let resolveAnswer: ((isConfirmed: boolean) => void) | undefined
 
+  function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+    resolveAnswer?.(false)
+    return new Promise((resolve) => {
+      resolveAnswer = resolve
+      store.setState({ confirmation })
+    })
+  }
+
   return {
     store,
-    requestConfirmation(confirmation: Confirmation): Promise<boolean> {
-      resolveAnswer?.(false)
-      return new Promise((resolve) => {
-        resolveAnswer = resolve
-        store.setState({ confirmation })
-      })
-    },
+    requestConfirmation,
+    confirmDeletion: (text: Pick<Confirmation, 'title' | 'message'>) =>
+      requestConfirmation({
+        ...text,
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      }),
+
     answerConfirmation(isConfirmed: boolean) {
       store.setState({ confirmation: null })
       resolveAnswer?.(isConfirmed)

@@ -121,6 +121,11 @@ export function createPlayback(
     player.events.on('progress', (positionMs) => {
       if (isActive()) store.setState({ positionMs })
     })
+    player.events.on('playingChanged', (isPlaying) => {
+      // An event that arrives during a call predates that call.
+      if (isActive() && enqueueCall.activeCount === 0)
+        store.setState({ isPlaying })
+    })
     player.events.on('ended', () => isActive() && skipTrack())
     player.events.on('failed', (error) => isActive() && handleFailure(error))
   }

@@ -81,11 +81,9 @@ export async function createSongLibrary({
     },
 
     async deleteSong(song: Song) {
-      const isConfirmed = await core.confirmations.requestConfirmation({
+      const isConfirmed = await core.confirmations.confirmDeletion({
         title: t('music.deleteTitle'),
         message: t('music.deleteMessage', { name: song.title }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
       })
       if (!isConfirmed) return
       try {

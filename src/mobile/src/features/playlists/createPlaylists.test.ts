@@ -62,6 +62,13 @@ test('songs and streaming tracks play in sequence, one at a time', async () => {
   expect(app.services.publishedPlaybackInfos.at(-1)).toBeNull()
 })
 
+test('the play state follows a streaming track that the system pauses', async () => {
+  const { services, music, finishTrack } = await startPlaylist()
+  await finishTrack()
+  services.streamingLibrary.player.events.emit('playingChanged', false)
+  expect(music.playback.store.getState().isPlaying).toBe(false)
+})
+
 test('offline, a streaming track is skipped with a message', async () => {
   const app = await startPlaylist()
   app.services.streamingLibrary.store.setState({ isOnline: false })

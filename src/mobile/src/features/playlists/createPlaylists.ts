@@ -52,11 +52,9 @@ export async function createPlaylists({
       updatePlaylist(playlistId, { name: playlistNameSchema.parse(name) }),
 
     async deletePlaylist(playlist: Playlist) {
-      const isConfirmed = await core.confirmations.requestConfirmation({
+      const isConfirmed = await core.confirmations.confirmDeletion({
         title: t('playlists.deleteTitle'),
         message: t('playlists.deleteMessage', { name: playlist.name }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
       })
       if (!isConfirmed) return
       await store.updateState({

@@ -86,11 +86,9 @@ export async function createRecordingLibrary({
 
     /** Resolves to whether the user confirmed. A record stays if its file cannot be deleted. */
     async deleteRecordings(recordings: Recording[]): Promise<boolean> {
-      const isConfirmed = await core.confirmations.requestConfirmation({
+      const isConfirmed = await core.confirmations.confirmDeletion({
         title: t('recordings.deleteTitle', { count: recordings.length }),
         message: t('recordings.deleteMessage'),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
       })
       if (!isConfirmed) return false
       const deletedIds = new Set<string>()

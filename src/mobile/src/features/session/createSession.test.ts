@@ -218,6 +218,16 @@ describe('interruptions', () => {
     expect(app.services.deviceStore.getState().hapticCount).toBe(1)
   })
 
+  test('a refused resume stays interrupted', async () => {
+    const app = await createInterruptedApp()
+    app.engine.beforeOpen = vi
+      .fn()
+      .mockRejectedValueOnce(new Error('background'))
+    app.services.audioRouting.events.emit('interruptionEnded')
+    expect(await app.getState()).toEqual(['interrupted', false])
+    expect(await app.session.startSession()).toBe(true)
+  })
+
   test('without an end event, the user can resume', async () => {
     const app = await createInterruptedApp()
     expect(await app.session.startSession()).toBe(true)

@@ -47,6 +47,9 @@ export function reduceSession(session: Session, event: SessionEvent): Session {
       }
     case 'engineFailed':
       if (!isMicRequested(session)) return session
+      // The system can refuse a resume while the call lasts or the app is in the background.
+      if (event.cause === 'start-failed' && session.startedAtMs !== null)
+        return { ...session, state: 'interrupted', errorCause: event.cause }
       return { ...endedSession, state: 'error', errorCause: event.cause }
     case 'interruptionBegan':
       if (!isMicRequested(session)) return session

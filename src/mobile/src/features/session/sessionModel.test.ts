@@ -103,9 +103,11 @@ test('after any order of events, the mic is open exactly while the session is li
           if (
             continuation === 'rejectOpen' &&
             expectedState === 'live' &&
-            getState() === 'error'
+            app.session.store.getState().errorCause === 'start-failed'
           ) {
-            expectedState = 'error'
+            expectedState = app.session.store.getState().startedAtMs
+              ? 'interrupted'
+              : 'error'
           }
         }
         do {

@@ -61,9 +61,9 @@ export function connectSystemControls({
     if (isInteractionRequired) return deferStart()
 
     await session.startSession()
-    const isRefused = session.store.getState().state === 'error'
-    if (!isRefused || command !== lastCommand) return
-    session.stopSession()
+    const { state, errorCause } = session.store.getState()
+    if (!errorCause || command !== lastCommand) return
+    if (state === 'error') session.stopSession()
     if (appLifecycle.isForeground()) await handleStart(command)
     else deferStart()
   }

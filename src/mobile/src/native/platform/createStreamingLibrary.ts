@@ -16,6 +16,9 @@ export function createStreamingLibrary(
 ): StreamingLibrary {
   const events = createNanoEvents<PlayerEvents>()
   nativeModule.onProgress((positionMs) => events.emit('progress', positionMs))
+  nativeModule.onPlayingChanged((isPlaying) =>
+    events.emit('playingChanged', isPlaying)
+  )
   nativeModule.onEnded(() => events.emit('ended'))
   nativeModule.onFailed((message) => events.emit('failed', new Error(message)))
 

@@ -27,6 +27,7 @@ export interface Spec extends TurboModule {
 
   /** The position in milliseconds. */
   readonly onProgress: CodegenTypes.EventEmitter<number>
+  readonly onPlayingChanged: CodegenTypes.EventEmitter<boolean>
   readonly onEnded: CodegenTypes.EventEmitter<void>
   /** The error message. */
   readonly onFailed: CodegenTypes.EventEmitter<string>

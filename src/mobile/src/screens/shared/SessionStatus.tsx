@@ -61,6 +61,9 @@ export function SessionStatus() {
           {t(state === 'idle' ? 'session.off' : 'session.errorHint')}
         </Typography>
       )}
+      {state === 'interrupted' && errorCause && (
+        <Notice isWarning message={t('session.resumeFailed')} />
+      )}
       {unlockedState === 'interrupted' && (
         <ButtonRow>
           <Button
