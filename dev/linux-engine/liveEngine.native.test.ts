@@ -157,6 +157,18 @@ test('a restart at another rate keeps the mic, the parameters and the song posit
   expect(progress.positionMs).toBeCloseTo(progress.timeMs - start.timeMs, 0)
 })
 
+test('a restart that a restart causes leaves the streams running', () => {
+  const { getEvents } = runLive([
+    ['restart-streams', 48_000],
+    ['advance', 400],
+    // Reopening the input would now fail.
+    ['set-fault', 'input-refused'],
+    ['restart-streams', 48_000],
+    ['read-device'],
+  ])
+  expect(getEvents('device')).toMatchObject([LIVE])
+})
+
 test('the mic reopens on an output that an interruption stopped', () => {
   const { getEvents, segments } = runLive([
     ...createPlayCommands(0),

@@ -44,7 +44,7 @@ class PcmSource {
 /** Selects the decoder by the file's content. @throws UnplayableFileError */
 std::unique_ptr<PcmSource> openPcmSource(const std::string& path);
 
-/** MP4, MP3 and ADTS: the only demuxers of files in the bundled FFmpeg. */
+/** MP4, MP3 and ADTS. The bundled FFmpeg has no demuxer for the other formats. */
 std::unique_ptr<PcmSource> openFfmpegSource(const std::string& path);
 
 /** WAV, AIFF, FLAC and Ogg. @param info A `durationMs` of 0 is taken from the decoder. */

@@ -27,8 +27,7 @@ FilePlayer& LiveEngine::getPlayer(int playerIndex) {
 }
 
 void LiveEngine::openOutput(int sampleRate) {
-  const bool isUsable = graph_ && graph_->getSampleRate() == sampleRate && graph_->isRunning();
-  if (!isUsable) rebuildGraph(sampleRate);
+  if (!isRunningAt(sampleRate)) rebuildGraph(sampleRate);
   idleTickCount_ = 0;
 }
 
@@ -47,8 +46,10 @@ void LiveEngine::closeMic() {
 
 void LiveEngine::restartStreams(int sampleRate, int inputDeviceId) {
   inputDeviceId_ = inputDeviceId;
+  if (!graph_ || (restartCooldownTicks_ > 0 && isRunningAt(sampleRate))) return;
   // A new route also has a new feedback path, so nothing in the DSP instance is worth keeping.
-  if (graph_) rebuildGraph(sampleRate);
+  rebuildGraph(sampleRate);
+  restartCooldownTicks_ = RESTART_COOLDOWN_TICKS;
 }
 
 bool LiveEngine::closeIdleOutput() {
@@ -72,6 +73,7 @@ bool LiveEngine::handleTick() {
   for (int index = 0; index < std::ssize(players_); index++) updatePlayer(index);
   if (isMicOpen_) listener_.handleStatus();
 
+  if (restartCooldownTicks_ > 0) restartCooldownTicks_--;
   if (takeStreamRestart()) {
     ticksUntilRestartReport_ = RESTART_REPORT_TICKS;
   } else if (ticksUntilRestartReport_ > 0 && --ticksUntilRestartReport_ == 0 && isRouteMuted()) {
@@ -81,6 +83,10 @@ bool LiveEngine::handleTick() {
   idleTickCount_ = isOutputNeeded() ? 0 : idleTickCount_ + 1;
   if (idleTickCount_ == IDLE_TICKS) listener_.handleIdle();
   return true;
+}
+
+bool LiveEngine::isRunningAt(int sampleRate) const {
+  return graph_ && graph_->getSampleRate() == sampleRate && graph_->isRunning();
 }
 
 bool LiveEngine::isOutputNeeded() const {

@@ -32,6 +32,8 @@ class LiveEngine {
   static constexpr int STALL_TICKS = 30;
   /** Time for the platform to report a lost route, so that JavaScript learns of the loss first. */
   static constexpr int RESTART_REPORT_TICKS = 3;
+  /** Reopening streams can itself raise the system event that asks for a restart. */
+  static constexpr int RESTART_COOLDOWN_TICKS = 10;
 
   explicit LiveEngine(Listener& listener, Sleeper sleeper = {});
 
@@ -48,7 +50,7 @@ class LiveEngine {
   void openMic(int sampleRate, int inputDeviceId);
   /** Also closes the output if nothing plays. */
   void closeMic();
-  /** Has no effect if the output is closed. */
+  /** Has no effect if the output is closed, or has just been restarted at `sampleRate` and runs. */
   void restartStreams(int sampleRate, int inputDeviceId);
   /** Closes the output unless the mic or a player uses it. Returns whether it is closed. */
   bool closeIdleOutput();
@@ -65,6 +67,7 @@ class LiveEngine {
     int tickCount = 0;
   };
 
+  bool isRunningAt(int sampleRate) const;
   bool isOutputNeeded() const;
   void rebuildGraph(int sampleRate);
   void startMic();
@@ -86,6 +89,7 @@ class LiveEngine {
   StallDetector inputStall_;
   int idleTickCount_ = 0;
   int ticksUntilRestartReport_ = 0;
+  int restartCooldownTicks_ = 0;
 };
 
 }  // namespace belter

@@ -5,9 +5,7 @@ import type { AudioEngine, AudioEngineEvents } from '@/services/AudioEngine'
 import type { DeviceStreams } from './createDeviceStreams'
 
 export function createAudioEngine(streams: DeviceStreams): AudioEngine {
-  const events = createNanoEvents<
-    AudioEngineEvents & { streamsRestarted(): void }
-  >()
+  const events = createNanoEvents<AudioEngineEvents>()
   const readStatus = () =>
     decodeMeasurements((id) => NativeAudioEngine.getMeasurement(id))
 
