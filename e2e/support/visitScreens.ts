@@ -92,7 +92,7 @@ export async function visitScreens(
   await app.tapPanelButton('Begin call')
   await visitScreen('mic-interrupted')
   await app.tapPanelButton('Fail the next start')
-  await visitScreen('mic-error', 'Resume')
+  await visitScreen('mic-error', 'Stop', 'Go live')
 
   await app.tapButtons('Recordings', /^Recording .*\(2\)/, 'Rename')
   await app.submitName(LONG_NAME)

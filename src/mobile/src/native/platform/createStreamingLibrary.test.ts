@@ -8,6 +8,7 @@ import { createStreamingLibrary } from './createStreamingLibrary'
 function createFixture(methods: Partial<Spec>, hasGainControl = false) {
   const { nativeModule, emitEvent } = createFakeTurboModule<Spec>(methods, [
     'onProgress',
+    'onPlayingChanged',
     'onEnded',
     'onFailed',
   ])
