@@ -1,7 +1,7 @@
 import { GrainShifter } from '../pitch/GrainShifter'
 import { Effect } from './Effect'
 
-const DELAY_MS: f32 = 4
+const DELAY_MS: f32 = 3.5
 const MAX_SEMITONES: f32 = 8
 
 /** A very small vocal tract: formants up by up to 70%, and pitch by only 8 semitones. */

@@ -1,4 +1,8 @@
-import { applySmoothstep, interpolateLinear } from '../primitives/math'
+import {
+  applySmoothstep,
+  clampValue,
+  interpolateLinear,
+} from '../primitives/math'
 import { MIN_READ_DELAY_FRAMES, ResamplingBuffer } from './ResamplingBuffer'
 
 /** A windowed, resampled segment of the input. It is read while it arrives, and is never copied. */
@@ -13,6 +17,26 @@ export class Grain {
   /** Additional delay of the adjacent period that the grain is interpolated toward. */
   neighborOffsetFrames: f32 = 0
   neighborWeight: f32 = 0
+
+  /**
+   * Blends in the adjacent period on the side of `meanDelay`, which avoids the roughness of
+   * repeating or skipping a period. The blend narrows as far as `minDelay` requires.
+   */
+  interpolateToward(meanDelay: f32, minDelay: f32, period: f32): void {
+    const offsetPeriods = (meanDelay - this.centerDelayFrames) / period
+    const blendPeriods = Mathf.min(1, (2 * (meanDelay - minDelay)) / period - 1)
+    this.neighborOffsetFrames = copysign(period, offsetPeriods)
+    if (
+      blendPeriods <= 0 ||
+      this.centerDelayFrames + this.neighborOffsetFrames < minDelay
+    )
+      return
+    this.neighborWeight = clampValue(
+      0.5 + (abs(offsetPeriods) - 0.5) / blendPeriods,
+      0,
+      1
+    )
+  }
 
   /** Shortens the fade if a read position would overtake the input within `fadeFrames`. */
   startFadeOut(fadeFrames: f32): void {

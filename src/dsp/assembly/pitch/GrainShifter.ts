@@ -2,18 +2,16 @@ import { clampValue, convertMsToFrames } from '../primitives/math'
 import { NoiseGenerator } from '../primitives/NoiseGenerator'
 import { OnePole } from '../primitives/OnePole'
 import { Grain } from './Grain'
+import { PitchCorrector } from './PitchCorrector'
 import { MIN_READ_DELAY_FRAMES, ResamplingBuffer } from './ResamplingBuffer'
 import { VoiceAnalyzer } from './VoiceAnalyzer'
 
 /** Unvoiced hops vary by ±50% around this length, because equal hops would give noise a pitch. */
 const UNVOICED_HOP_MS: f32 = 3
 /** Share of its distance to the glottal pulse that the window moves per grain. */
-const ALIGNMENT_RATE: f32 = 0.3
-const ONSET_RATE: f32 = 1
-const DEAD: f32 = 0
-const OFF: f32 = 0
-const WIDTH: f32 = 1
-const WMAX: f32 = 1
+const ALIGNMENT_RATE: f32 = 0.6
+/** A distance that is left uncorrected, so that the window rests during a steady vowel. */
+const ALIGNMENT_TOLERANCE_PERIODS: f32 = 0.04
 /** Largest move of the window per grain, as a share of the hop. */
 const MAX_ALIGNMENT_STEP: f32 = 0.5
 /** A windowed grain has a mean, which the sequence of grains turns into a varying offset. */
@@ -27,8 +25,6 @@ const DC_CUTOFF_HZ: f32 = 25
 export class GrainShifter {
   /** In [0.4, 2]. */
   pitchRatio: f32 = 1
-  /** The input's period at the newest grain; 0 if that grain is unvoiced. */
-  inputPeriodFrames: f32 = 0
   private formantRatio: f32 = 1
   private readonly analyzer: VoiceAnalyzer
   private readonly buffer: ResamplingBuffer
@@ -39,7 +35,12 @@ export class GrainShifter {
   private outgoing: Grain = new Grain()
   private incoming: Grain = new Grain()
 
-  constructor(sampleRate: f32, targetDelayMs: f32) {
+  /** @param corrector Sets `pitchRatio` for each voiced grain. */
+  constructor(
+    sampleRate: f32,
+    targetDelayMs: f32,
+    private readonly corrector: PitchCorrector | null = null
+  ) {
     this.analyzer = new VoiceAnalyzer(sampleRate)
     this.buffer = new ResamplingBuffer(sampleRate)
     this.dcFilter = new OnePole(sampleRate)
@@ -56,7 +57,6 @@ export class GrainShifter {
     this.buffer.reset()
     this.dcFilter.reset()
     this.noise.reset()
-    this.inputPeriodFrames = 0
     this.incoming.elapsedFrames = 0
     this.incoming.centerDelayFrames = this.targetDelayFrames
     this.incoming.readRate = 1
@@ -107,71 +107,66 @@ export class GrainShifter {
       this.targetDelayFrames,
       this.computeMinDelay(hopFrames)
     )
-    this.inputPeriodFrames = 0
     return hopFrames
   }
 
   /** Returns the length of the crossfade from `previous`. */
   private positionVoicedGrain(grain: Grain, previous: Grain): f32 {
     const analyzer = this.analyzer
-    const pitchRatio = this.pitchRatio
     const formantRatio = this.formantRatio
     const estimate = analyzer.periodFrames
     const meanDelay = Mathf.max(
       this.targetDelayFrames,
-      this.computeMinDelay(estimate / Mathf.max(pitchRatio, formantRatio)) +
+      this.computeMinDelay(
+        estimate / Mathf.max(this.pitchRatio, formantRatio)
+      ) +
         estimate / 2
     )
     const period = analyzer.measurePeriod(
-      meanDelay - estimate / pitchRatio / 2 + OFF * estimate
+      meanDelay - estimate / this.pitchRatio / 2
     )
-    let hopFrames = period / pitchRatio
+    const corrector = this.corrector
+    if (corrector != null) this.pitchRatio = corrector.computeRatio(period)
+    let hopFrames = period / this.pitchRatio
 
     // Successive grains are a whole number of periods apart in the input, which keeps them in phase.
     let centerDelay = previous.centerDelayFrames + hopFrames
     centerDelay -= period * nearest<f32>((centerDelay - meanDelay) / period)
 
-    // The window moves toward the pulse while the waveform under it stays, so the pitch is unaffected.
-    let pulseOffset = analyzer.measurePulseOffset(
-      centerDelay - hopFrames,
-      period
-    )
-    pulseOffset -= clampValue(pulseOffset, -DEAD * period, DEAD * period)
-    const maxStep = MAX_ALIGNMENT_STEP * hopFrames
-    const step = clampValue(
-      ((this.inputPeriodFrames > 0 ? ALIGNMENT_RATE : ONSET_RATE) *
-        pulseOffset) /
-        formantRatio,
-      -maxStep,
-      maxStep
-    )
+    // The window moves while the waveform under it stays, so the pitch is unaffected.
+    const step = this.computeAlignmentStep(centerDelay, hopFrames, period)
     hopFrames += step
     centerDelay += step * (1 - formantRatio)
 
     // A window that reached the adjacent pulses would bring back the input's pitch.
-    const fadeFrames = Mathf.min(hopFrames, (WIDTH * period) / formantRatio)
+    const fadeFrames = Mathf.min(hopFrames, period / formantRatio)
     const minDelay = this.computeMinDelay(fadeFrames)
     while (centerDelay < minDelay) centerDelay += period
 
-    // Interpolating between periods, where the delay allows it, avoids the roughness of repeating one.
-    const offsetPeriods = (meanDelay - centerDelay) / period
-    const transitionWidth = Mathf.min(
-      WMAX,
-      (2 * (meanDelay - minDelay)) / period - 1
-    )
-    if (transitionWidth > 0) {
-      grain.neighborWeight = 0.5 + (abs(offsetPeriods) - 0.5) / transitionWidth
-      grain.neighborOffsetFrames = copysign(period, offsetPeriods)
-      if (
-        centerDelay + grain.neighborOffsetFrames < minDelay ||
-        grain.neighborWeight > 1
-      )
-        grain.neighborWeight = 0
-    }
     grain.elapsedFrames = previous.elapsedFrames - hopFrames
     grain.centerDelayFrames = centerDelay
-    this.inputPeriodFrames = period
+    grain.interpolateToward(meanDelay, minDelay, period)
     return fadeFrames
+  }
+
+  /** Output frames by which to move a grain's window toward the glottal pulse. */
+  private computeAlignmentStep(
+    centerDelay: f32,
+    hopFrames: f32,
+    period: f32
+  ): f32 {
+    const pulseOffset = this.analyzer.measurePulseOffset(
+      centerDelay - hopFrames,
+      period
+    )
+    const tolerance = ALIGNMENT_TOLERANCE_PERIODS * period
+    const excess = pulseOffset - clampValue(pulseOffset, -tolerance, tolerance)
+    const maxStep = MAX_ALIGNMENT_STEP * hopFrames
+    return clampValue(
+      (ALIGNMENT_RATE * excess) / this.formantRatio,
+      -maxStep,
+      maxStep
+    )
   }
 
   /** The centre delay at which a grain's read position just reaches the input at an end of its window. */

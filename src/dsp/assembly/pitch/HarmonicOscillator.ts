@@ -1,6 +1,6 @@
 import { DENORMAL_OFFSET, interpolateLinear } from '../primitives/math'
+import { RealFft } from '../primitives/RealFft'
 import { computeSine } from '../primitives/SineOscillator'
-import { Fft } from './Fft'
 
 export const HARMONIC_COUNT: i32 = 64
 const TABLE_SIZE: i32 = 512
@@ -27,7 +27,10 @@ export class HarmonicOscillator {
   )
   /** Cycles per frame. */
   phaseIncrement: f32 = 0
-  private readonly fft: Fft = new Fft(TABLE_SIZE)
+  private readonly fft: RealFft = new RealFft(TABLE_SIZE)
+  private readonly spectrum: StaticArray<f32> = new StaticArray<f32>(
+    TABLE_SIZE + 2
+  )
   private table: StaticArray<f32> = new StaticArray<f32>(TABLE_SIZE)
   private previousTable: StaticArray<f32> = new StaticArray<f32>(TABLE_SIZE)
   private phase: f32 = 0
@@ -39,23 +42,22 @@ export class HarmonicOscillator {
   }
 
   updateTable(): void {
-    const real = this.fft.real.fill(0)
-    const imaginary = this.fft.imaginary.fill(0)
+    const spectrum = this.spectrum
     let totalPower = DENORMAL_OFFSET
     for (let harmonic = 1; harmonic <= HARMONIC_COUNT; harmonic++) {
       const power = this.harmonicPowers[harmonic - 1]
       const phase = f32(harmonic * harmonic) / (2 * CHIRP_HARMONICS)
-      real[harmonic] = Mathf.sqrt(power) * computeSine(phase + 0.25)
-      imaginary[harmonic] = Mathf.sqrt(power) * computeSine(phase)
+      spectrum[2 * harmonic] = Mathf.sqrt(power) * computeSine(phase + 0.25)
+      spectrum[2 * harmonic + 1] = -Mathf.sqrt(power) * computeSine(phase)
       totalPower += power
     }
-    this.fft.transformForward()
+    this.fft.computeSamples(spectrum)
     const table = this.previousTable
     this.previousTable = this.table
     this.table = table
-    const gain = Mathf.sqrt(2 / totalPower)
+    const gain = f32(TABLE_SIZE / 2) * Mathf.sqrt(2 / totalPower)
     for (let index = 0; index < TABLE_SIZE; index++)
-      table[index] = gain * real[index]
+      table[index] = gain * this.fft.samples[index]
   }
 
   /** @param fadePosition 0 plays the previous table, and 1 the newest. */

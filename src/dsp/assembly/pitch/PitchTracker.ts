@@ -1,34 +1,39 @@
-import { Biquad, BUTTERWORTH_Q } from '../primitives/Biquad'
+import { Biquad } from '../primitives/Biquad'
 import { EnvelopeFollower } from '../primitives/EnvelopeFollower'
+import { clampValue } from '../primitives/math'
 import { computePeakOffset } from './computePeakOffset'
 import { HOP_SIZE, RunningCorrelation } from './RunningCorrelation'
 
 export const MIN_PITCH_HZ: f32 = 55
 const MAX_PITCH_HZ: f32 = 1300
 const INITIAL_PITCH_HZ: f32 = 150
-const ANALYSIS_RATE_HZ: f32 = 8000
-const HIGHPASS_HZ: f32 = 45
-const LOWPASS_HZ: f32 = 600
+const ANALYSIS_RATE_HZ: f32 = 6000
+const HIGHPASS_HZ: f32 = 110
+const HIGHPASS_Q: f32 = 0.6
+const LOWPASS_HZ: f32 = 900
+const LOWPASS_Q: f32 = 0.5
 const MAX_CANDIDATE_COUNT: i32 = 24
 const MIN_CANDIDATE_CORRELATION: f32 = 0.2
 const VOICING_ON_CORRELATION: f32 = 0.55
-const VOICING_OFF_CORRELATION: f32 = 0.35
+const VOICING_OFF_CORRELATION: f32 = 0.28
 
 // Costs are in units of the correlation coefficient.
 /** Per octave of lag: every multiple of the period correlates as well as the period. */
-const LAG_COST: f32 = 0.025
+const LAG_COST: f32 = 0.035
 /** For a lag that follows a peak above `MULTIPLE_THRESHOLD`, per unit of that peak's excess. */
-const MULTIPLE_COST: f32 = 0.5
+const MULTIPLE_COST: f32 = 1.2
 const MULTIPLE_THRESHOLD: f32 = 0.85
 /** Per halving of the energy across the lag: a formant's ringing decays, and a period does not. */
 const DECAY_COST: f32 = 0.05
 /** Per octave between the lag and the talker's recent mean, beyond `RANGE_OCTAVES`. */
-const RANGE_COST: f32 = 0.08
+const RANGE_COST: f32 = 0.3
 const RANGE_OCTAVES: f32 = 0.4
+/** The range cost fades out within this distance of a perfect peak, so a leap or a new talker wins. */
+const RANGE_APERIODICITY: f32 = 0.15
 /** Per octave between the lags of successive hops, up to one octave. */
-const TRANSITION_COST: f32 = 0.5
+const TRANSITION_COST: f32 = 0.6
 /** Share of a path's cost that is carried into the next hop. */
-const PATH_DECAY: f32 = 0.9
+const PATH_DECAY: f32 = 0.87
 
 const MEAN_MIN_CORRELATION: f32 = 0.85
 /** Per hop at the talker's peak level. */
@@ -52,9 +57,9 @@ class PathSet {
 }
 
 /**
- * Causal pitch tracker. Every millisecond it takes the peaks of a running correlation at about
- * 8 kHz as candidates and selects one by the forward pass of the Viterbi algorithm. It locks about
- * two periods after an onset, at any input level. The input must be low-pass filtered below 4 kHz.
+ * Causal pitch tracker. Every 1.3 ms it takes the peaks of a running correlation at about
+ * 6 kHz as candidates and selects one by the forward pass of the Viterbi algorithm. It locks about
+ * two periods after an onset, at any input level. The input must be low-pass filtered below 3 kHz.
  */
 export class PitchTracker {
   /** At the input's sample rate. Keeps the last voiced value while `isVoiced` is false. */
@@ -86,8 +91,8 @@ export class PitchTracker {
     this.lowpassFilter = new Biquad(analysisRate)
     this.correlation = new RunningCorrelation(analysisRate, maxLag + 1)
     this.peakPower = new EnvelopeFollower(analysisRate / f32(HOP_SIZE), 1, 2000)
-    this.highpassFilter.setHighpass(HIGHPASS_HZ, BUTTERWORTH_Q)
-    this.lowpassFilter.setLowpass(LOWPASS_HZ, 0.5)
+    this.highpassFilter.setHighpass(HIGHPASS_HZ, HIGHPASS_Q)
+    this.lowpassFilter.setLowpass(LOWPASS_HZ, LOWPASS_Q)
   }
 
   /** Mean square of the last few milliseconds, in the band of the lowest harmonics. */
@@ -162,7 +167,7 @@ export class PitchTracker {
       const octave = Mathf.log2(f32(lag) + offset)
       const cost =
         pathWeight * previousPaths.findLowestCost(octave) +
-        this.computePriorCost(lag, octave) +
+        this.computePriorCost(lag, octave, peak) +
         MULTIPLE_COST * (highestPeak - MULTIPLE_THRESHOLD) -
         peak
       if (peak > highestPeak) highestPeak = peak
@@ -180,13 +185,19 @@ export class PitchTracker {
     this.updateEstimate(bestLag, bestPeak, power)
   }
 
-  private computePriorCost(lag: i32, octave: f32): f32 {
+  private computePriorCost(lag: i32, octave: f32, peak: f32): f32 {
     const energyRatio = this.correlation.getEnergyRatio(lag)
     const excessOctaves = abs(octave - this.meanOctave) - RANGE_OCTAVES
     let cost = LAG_COST * octave
     if (energyRatio < 1) cost -= DECAY_COST * Mathf.log2(energyRatio)
-    if (excessOctaves > 0)
-      cost += RANGE_COST * this.meanConfidence * excessOctaves
+    if (excessOctaves > 0) {
+      const aperiodicity = clampValue((1 - peak) / RANGE_APERIODICITY, 0, 1)
+      cost +=
+        RANGE_COST *
+        this.meanConfidence *
+        aperiodicity *
+        Mathf.min(excessOctaves, 1)
+    }
     return cost
   }
 

@@ -1,55 +1,45 @@
 import { CONTROL_BLOCK_FRAMES } from '../constants'
-import { BiquadCascade } from '../primitives/BiquadCascade'
-import { DelayLine } from '../primitives/DelayLine'
 import { HalfBandFilter } from '../primitives/HalfBandFilter'
-import { convertMsToFrames } from '../primitives/math'
+import { convertMsToFrames, roundUpToPowerOfTwo } from '../primitives/math'
+import { AntiAliasFilter } from './AntiAliasFilter'
 
-/** The interpolator needs half a frame, and a read position can pass its limit by one frame. */
+/** A read position can pass its limit by one frame before the limit is checked. */
 export const MIN_READ_DELAY_FRAMES: f32 = 2
 
 const MAX_DELAY_MS: f32 = 80
-/** Eighth-order Chebyshev low-pass with 0.5 dB of ripple: 51 dB down at 1.5 times its cutoff. */
-const SECTION_FREQUENCIES: StaticArray<f32> = [0.2967, 0.5989, 0.861, 1.0059]
-const SECTION_QS: StaticArray<f32> = [0.6766, 1.6107, 3.4657, 11.5308]
-const STOPBAND_RATIO: f32 = 1.5
-const MAX_NORMALIZED_STOPBAND: f32 = 0.479
 
 /**
  * Delay line for read positions that move at another rate than the input. It removes what a fast
- * read would alias, and stores twice the sample rate to keep the cubic interpolator's images down.
+ * read would alias, and stores twice the sample rate to keep the interpolator's images down.
  */
 export class ResamplingBuffer {
-  private readonly antiAliasFilter: BiquadCascade
+  private readonly antiAliasFilter: AntiAliasFilter
   private readonly upsampler: HalfBandFilter = new HalfBandFilter()
   private readonly upsampledBlock: StaticArray<f32> = new StaticArray<f32>(
     2 * CONTROL_BLOCK_FRAMES
   )
-  private readonly delayLine: DelayLine
+  private readonly ring: StaticArray<f32>
+  private readonly indexMask: i32
+  private newestIndex: i32 = 1
 
-  constructor(private readonly sampleRate: f32) {
-    this.antiAliasFilter = new BiquadCascade(sampleRate, SECTION_QS.length)
-    this.delayLine = new DelayLine(
+  constructor(sampleRate: f32) {
+    this.antiAliasFilter = new AntiAliasFilter(sampleRate)
+    const length = roundUpToPowerOfTwo(
       convertMsToFrames(MAX_DELAY_MS, 2 * sampleRate)
     )
+    this.ring = new StaticArray<f32>(length)
+    this.indexMask = length - 1
   }
 
   reset(): void {
     this.antiAliasFilter.reset()
     this.upsampler.reset()
-    this.delayLine.reset()
+    this.ring.fill(0)
   }
 
   /** @param readRate Input frames that a read position passes per output frame. */
   setReadRate(readRate: f32): void {
-    const stopband = Mathf.min(0.5 / readRate, MAX_NORMALIZED_STOPBAND)
-    const warpedCutoff = Mathf.tan(Mathf.PI * stopband) / STOPBAND_RATIO
-    for (let index = 0; index < SECTION_QS.length; index++) {
-      this.antiAliasFilter.sections[index].setLowpass(
-        (this.sampleRate / Mathf.PI) *
-          Mathf.atan(warpedCutoff * SECTION_FREQUENCIES[index]),
-        SECTION_QS[index]
-      )
-    }
+    this.antiAliasFilter.setStopband(0.5 / readRate)
   }
 
   /** Filters `samples` in place, and keeps them for `writeFrame`. */
@@ -61,12 +51,24 @@ export class ResamplingBuffer {
   /** Appends the frame at `index` of the prepared block. */
   @inline
   writeFrame(index: i32): void {
-    this.delayLine.writeSample(this.upsampledBlock[2 * index])
-    this.delayLine.writeSample(this.upsampledBlock[2 * index + 1])
+    const newestIndex = (this.newestIndex + 2) & this.indexMask
+    this.ring[newestIndex - 1] = this.upsampledBlock[2 * index]
+    this.ring[newestIndex] = this.upsampledBlock[2 * index + 1]
+    this.newestIndex = newestIndex
   }
 
+  /** Quadratic B-spline interpolation. At 48 kHz, the image of a 10 kHz tone is 56 dB down. */
   @inline
   readSample(delayFrames: f32): f32 {
-    return this.delayLine.readCubic(2 * delayFrames)
+    const ring = this.ring
+    const indexMask = this.indexMask
+    const wholeDelay = Mathf.floor(2 * delayFrames)
+    const fraction: f32 = 2 * delayFrames - wholeDelay
+    const index = this.newestIndex - i32(wholeDelay)
+    const middle = ring[(index - 1) & indexMask]
+    const newer =
+      (ring[index & indexMask] - middle) * (1 - fraction) * (1 - fraction)
+    const older = (ring[(index - 2) & indexMask] - middle) * fraction * fraction
+    return middle + 0.5 * (newer + older)
   }
 }

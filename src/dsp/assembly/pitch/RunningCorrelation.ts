@@ -2,8 +2,8 @@
 export const HOP_SIZE: i32 = 8
 
 // The window's time constant is BASE_WINDOW_SECONDS + WINDOW_PERIODS × lag.
-const BASE_WINDOW_SECONDS: f32 = 0.004
-const WINDOW_PERIODS: f32 = 0.5
+const BASE_WINDOW_SECONDS: f32 = 0.0055
+const WINDOW_PERIODS: f32 = 0.25
 /** Keeps the running sums out of the denormal range, and makes silence aperiodic. */
 const ENERGY_FLOOR: f32 = 1e-13
 const PRODUCT_FLOOR: f32 = 1e-20
@@ -18,6 +18,8 @@ export class RunningCorrelation {
   readonly coefficients: StaticArray<f32>
   /** Index 0 is the newest sample of the last complete hop. */
   private readonly samples: StaticArray<f32>
+  /** Energy of the `HOP_SIZE` samples that start at each index of `samples`. */
+  private readonly hopEnergies: StaticArray<f32>
   private readonly decays: StaticArray<f32>
   private readonly products: StaticArray<f32>
   private readonly energies: StaticArray<f32>
@@ -27,6 +29,7 @@ export class RunningCorrelation {
   constructor(sampleRate: f32, maxLag: i32) {
     this.coefficients = new StaticArray<f32>(maxLag + 1)
     this.samples = new StaticArray<f32>(maxLag + HOP_SIZE + 1)
+    this.hopEnergies = new StaticArray<f32>(maxLag + 1)
     this.decays = new StaticArray<f32>(maxLag + 1)
     this.products = new StaticArray<f32>(maxLag + 1)
     this.energies = new StaticArray<f32>(maxLag + 1)
@@ -40,6 +43,7 @@ export class RunningCorrelation {
 
   reset(): void {
     this.samples.fill(0)
+    this.hopEnergies.fill(ENERGY_FLOOR)
     this.products.fill(0)
     this.energies.fill(0)
     this.laggedEnergies.fill(0)
@@ -48,11 +52,17 @@ export class RunningCorrelation {
 
   /** Returns true when `sample` completes a hop and `coefficients` has been updated. */
   pushSample(sample: f32): bool {
-    this.pendingCount++
-    this.samples[HOP_SIZE - this.pendingCount] = sample
+    const index = HOP_SIZE - ++this.pendingCount
+    const samples = this.samples
+    samples[index] = sample
+    let hopEnergy = ENERGY_FLOOR
+    for (let offset = index; offset < index + HOP_SIZE; offset++)
+      hopEnergy += samples[offset] * samples[offset]
+    this.hopEnergies[index] = hopEnergy
     if (this.pendingCount < HOP_SIZE) return false
     this.accumulateHop()
-    this.samples.copyWithin(HOP_SIZE, 0)
+    samples.copyWithin(HOP_SIZE, 0)
+    this.hopEnergies.copyWithin(HOP_SIZE, 0)
     this.pendingCount = 0
     return true
   }
@@ -70,6 +80,7 @@ export class RunningCorrelation {
   /** The lagged samples slide through locals, so each lag costs one bounds-checked sample load. */
   private accumulateHop(): void {
     const samples = this.samples
+    const hopEnergies = this.hopEnergies
     const decays = this.decays
     const products = this.products
     const energies = this.energies
@@ -91,16 +102,7 @@ export class RunningCorrelation {
       y5 = x5,
       y6 = x6,
       y7 = x7
-    const hopEnergy =
-      x0 * x0 +
-      x1 * x1 +
-      x2 * x2 +
-      x3 * x3 +
-      x4 * x4 +
-      x5 * x5 +
-      x6 * x6 +
-      x7 * x7 +
-      ENERGY_FLOOR
+    const hopEnergy = hopEnergies[0]
     for (let lag = 0, count = coefficients.length; lag < count; lag++) {
       const decay = decays[lag]
       const product =
@@ -108,11 +110,7 @@ export class RunningCorrelation {
         (x0 * y0 + x1 * y1 + x2 * y2 + x3 * y3) +
         (x4 * y4 + x5 * y5 + x6 * y6 + x7 * y7) +
         PRODUCT_FLOOR
-      const laggedEnergy =
-        decay * laggedEnergies[lag] +
-        (y0 * y0 + y1 * y1 + y2 * y2 + y3 * y3) +
-        (y4 * y4 + y5 * y5 + y6 * y6 + y7 * y7) +
-        ENERGY_FLOOR
+      const laggedEnergy = decay * laggedEnergies[lag] + hopEnergies[lag]
       const energy = decay * energies[lag] + hopEnergy
       products[lag] = product
       energies[lag] = energy

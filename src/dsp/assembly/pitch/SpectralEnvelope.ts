@@ -1,14 +1,18 @@
 import { DelayLine } from '../primitives/DelayLine'
-import { applySmoothstep, clampValue } from '../primitives/math'
-import { Fft } from './Fft'
+import {
+  applySmoothstep,
+  clampValue,
+  DENORMAL_OFFSET,
+} from '../primitives/math'
+import { RealFft } from '../primitives/RealFft'
 
 const ANALYSIS_RATE_HZ: f32 = 14000
 const FFT_SIZE: i32 = 512
 const BIN_COUNT: i32 = FFT_SIZE / 2
-const WINDOW_PERIODS: f32 = 2.5
+const WINDOW_PERIODS: f32 = 2.2
 const MIN_WINDOW_SECONDS: f32 = 0.01
 /** Share of the window that lies after its peak. Below 0.5, it weights the newest samples. */
-const WINDOW_DECAY_SHARE: f32 = 0.3
+const WINDOW_DECAY_SHARE: f32 = 0.35
 
 /**
  * Power spectrum of the last few periods, from which a band as wide as the harmonic spacing reads
@@ -16,7 +20,10 @@ const WINDOW_DECAY_SHARE: f32 = 0.3
  */
 export class SpectralEnvelope {
   private readonly history: DelayLine
-  private readonly fft: Fft = new Fft(FFT_SIZE)
+  private readonly fft: RealFft = new RealFft(FFT_SIZE)
+  private readonly spectrum: StaticArray<f32> = new StaticArray<f32>(
+    FFT_SIZE + 2
+  )
   /** Element k is the power below bin k. An f32 would lose the weak high bands. */
   private readonly cumulativePowers: StaticArray<f64> = new StaticArray<f64>(
     BIN_COUNT + 1
@@ -39,8 +46,7 @@ export class SpectralEnvelope {
   }
 
   updateSpectrum(periodFrames: f32): void {
-    const real = this.fft.real.fill(0)
-    const imaginary = this.fft.imaginary.fill(0)
+    const samples = this.fft.samples.fill(0)
     const windowFrames = Mathf.max(
       WINDOW_PERIODS * periodFrames,
       MIN_WINDOW_SECONDS * this.sampleRate
@@ -53,12 +59,14 @@ export class SpectralEnvelope {
           ? position / WINDOW_DECAY_SHARE
           : (1 - position) / (1 - WINDOW_DECAY_SHARE)
       )
-      real[index] = weight * this.history.readSample(index * this.stride)
+      samples[index] = weight * this.history.readSample(index * this.stride)
     }
-    this.fft.transformForward()
+    this.fft.computeSpectrum(this.spectrum)
     let sum: f64 = 0
     for (let bin = 0; bin < BIN_COUNT; bin++) {
-      sum += f64(real[bin]) * real[bin] + f64(imaginary[bin]) * imaginary[bin]
+      const real: f64 = this.spectrum[2 * bin]
+      const imaginary: f64 = this.spectrum[2 * bin + 1]
+      sum += real * real + imaginary * imaginary
       this.cumulativePowers[bin + 1] = sum
     }
   }
@@ -66,7 +74,8 @@ export class SpectralEnvelope {
   /** On an arbitrary scale, which is common to all bands of one spectrum. */
   getBandPower(centerHz: f32, widthHz: f32): f32 {
     return f32(
-      this.getPowerBelow(centerHz + widthHz / 2) -
+      DENORMAL_OFFSET +
+        this.getPowerBelow(centerHz + widthHz / 2) -
         this.getPowerBelow(centerHz - widthHz / 2)
     )
   }

@@ -9,15 +9,20 @@ import { MIN_READ_DELAY_FRAMES, ResamplingBuffer } from './ResamplingBuffer'
 import { VoiceAnalyzer } from './VoiceAnalyzer'
 
 /** Shortest crossfade, as a share of the time between splices. */
-const MIN_OVERLAP: f32 = 0.35
+const MIN_OVERLAP: f32 = 0.25
 const MAX_CROSSFADE_MS: f32 = 20
 /** Unvoiced jumps vary by ±50% around this length, because equal jumps would give noise a pitch. */
 const UNVOICED_JUMP_MS: f32 = 6
 
+/** Frames by which a delay can still fall. Always positive, because it is used as a divisor. */
+function computeHeadroom(delayFrames: f32): f32 {
+  return Mathf.max(delayFrames - MIN_READ_DELAY_FRAMES, 0.5)
+}
+
 /**
  * Raises pitch and formants together. It reads the input fast, and crossfades back by one period
  * whenever the read position is about to overtake the input. The mean delay is `targetDelayMs`, or
- * 0.68 periods if that is longer. A tracking error roughens the sound but leaves the interval right.
+ * 0.63 periods if that is longer. A tracking error roughens the sound but leaves the interval right.
  */
 export class SpliceShifter {
   private readonly analyzer: VoiceAnalyzer
@@ -31,6 +36,9 @@ export class SpliceShifter {
   private delayFrames: f32 = 0
   private jumpFrames: f32 = 0
   private unvoicedJumpFrames: f32 = 0
+  /** The delay at which the next crossfade starts, and the delay that it consumes. */
+  private spliceDelayFrames: f32 = 0
+  private overlapFrames: f32 = 0
   /** Falls from 1 to 0 during a crossfade. */
   private fadePosition: f32 = 0
   private fadeDecrement: f32 = 0
@@ -54,6 +62,7 @@ export class SpliceShifter {
     this.delayFrames = this.targetDelayFrames
     this.unvoicedJumpFrames = this.meanUnvoicedJumpFrames
     this.fadePosition = 0
+    this.planSplice()
   }
 
   /** @param ratio In [1, 2]. */
@@ -62,10 +71,7 @@ export class SpliceShifter {
     this.buffer.setReadRate(ratio)
     if (this.fadePosition <= 0) return
     // A faster read must not carry the outgoing position past the input.
-    const headroomFrames = Mathf.max(
-      this.delayFrames - this.jumpFrames - MIN_READ_DELAY_FRAMES,
-      0.5
-    )
+    const headroomFrames = computeHeadroom(this.delayFrames - this.jumpFrames)
     this.fadeDecrement = Mathf.max(
       this.fadeDecrement,
       (this.fadePosition * this.delayDecrement) / headroomFrames
@@ -76,9 +82,10 @@ export class SpliceShifter {
     const buffer = this.buffer
     buffer.prepareBlock(samples, frameCount)
     for (let index = 0; index < frameCount; index++) {
-      this.analyzer.pushSample(samples[index])
+      if (this.analyzer.pushSample(samples[index])) this.planSplice()
       buffer.writeFrame(index)
-      if (this.fadePosition <= 0) this.startSpliceIfDue()
+      if (this.fadePosition <= 0 && this.delayFrames <= this.spliceDelayFrames)
+        this.startSplice()
       let sample = buffer.readSample(this.delayFrames)
       if (this.fadePosition > 0) {
         const outgoing = buffer.readSample(this.delayFrames - this.jumpFrames)
@@ -94,40 +101,44 @@ export class SpliceShifter {
     }
   }
 
-  private startSpliceIfDue(): void {
-    const analyzer = this.analyzer
-    let jumpFrames = analyzer.isVoiced
-      ? analyzer.periodFrames
+  /** Takes the longest crossfade that keeps the mean delay at its target. */
+  private planSplice(): void {
+    const jumpFrames = this.analyzer.isVoiced
+      ? this.analyzer.periodFrames
       : this.unvoicedJumpFrames
-    // The delay that the crossfade consumes: as much as the target delay allows.
     const overlapFrames = clampValue(
       2 * this.targetDelayFrames - jumpFrames,
       MIN_OVERLAP * jumpFrames,
       jumpFrames
     )
-    const headroomFrames = this.delayFrames - MIN_READ_DELAY_FRAMES
-    const meanDelayFrames = this.delayFrames + (jumpFrames - overlapFrames) / 2
-    if (
-      headroomFrames > overlapFrames &&
-      meanDelayFrames > this.targetDelayFrames
+    this.overlapFrames = overlapFrames
+    this.spliceDelayFrames = Mathf.max(
+      MIN_READ_DELAY_FRAMES + overlapFrames,
+      this.targetDelayFrames - (jumpFrames - overlapFrames) / 2
     )
-      return
+  }
 
+  private startSplice(): void {
+    const analyzer = this.analyzer
+    const overlapFrames = Mathf.min(
+      this.overlapFrames,
+      computeHeadroom(this.delayFrames)
+    )
     const crossfadeFrames = Mathf.min(
-      Mathf.min(overlapFrames, headroomFrames) / this.delayDecrement,
+      overlapFrames / this.delayDecrement,
       this.maxCrossfadeFrames
     )
-    if (analyzer.isVoiced) {
-      const crossfadeSpan = crossfadeFrames * (1 + this.delayDecrement)
-      jumpFrames = analyzer.measurePeriod(
-        this.delayFrames + (jumpFrames - crossfadeSpan) / 2
-      )
-    }
-    this.unvoicedJumpFrames =
-      this.meanUnvoicedJumpFrames * (1 + this.noise.generateSample() / 2)
-    this.jumpFrames = jumpFrames
-    this.delayFrames += jumpFrames
+    const inputFrames = crossfadeFrames * (1 + this.delayDecrement)
+    this.jumpFrames = analyzer.isVoiced
+      ? analyzer.measurePeriod(
+          this.delayFrames + (analyzer.periodFrames - inputFrames) / 2
+        )
+      : this.unvoicedJumpFrames
+    this.delayFrames += this.jumpFrames
     this.fadePosition = 1
     this.fadeDecrement = 1 / crossfadeFrames
+    this.unvoicedJumpFrames =
+      this.meanUnvoicedJumpFrames * (1 + this.noise.generateSample() / 2)
+    this.planSplice()
   }
 }

@@ -13,7 +13,9 @@ const CROSSOVER_HZ: f32 = 5000
 /** Two Butterworth sections form a fourth-order Linkwitz-Riley filter. */
 const CROSSOVER_SECTION_COUNT: i32 = 2
 const MAX_HARMONIC_HZ: f32 = 7000
-const HOP_MS: f32 = 4
+/** In harmonic spacings of the input. The analysis window supplies the rest of the smoothing. */
+const BAND_WIDTH_HARMONICS: f32 = 0.5
+const HOP_MS: f32 = 3
 const MIN_LEVEL_WINDOW_MS: f32 = 4
 const VOICING_ATTACK_MS: f32 = 2
 const VOICING_RELEASE_MS: f32 = 8
@@ -21,7 +23,7 @@ const VOICING_RELEASE_MS: f32 = 8
 /**
  * Replaces the voiced sound below 5 kHz with a synthetic carrier that has its spectral envelope
  * and its level. Unvoiced sound and the band above pass unchanged, which keeps consonants clear.
- * The level lags by half a period, and the spectral envelope by about one period and 4 ms.
+ * The level lags by half a period, and the spectral envelope by about one period and 3 ms.
  */
 export class Vocoder {
   /** 0 follows the input's pitch, and 1 holds `carrierHz`. */
@@ -104,7 +106,7 @@ export class Vocoder {
       this.carrierHz,
       this.monotoneDepth
     )
-    const bandWidthHz = Mathf.max(inputHz, outputHz)
+    const bandWidthHz = Mathf.max(BAND_WIDTH_HARMONICS * inputHz, outputHz)
     this.envelope.updateSpectrum(periodFrames)
     for (let index = 0; index < HARMONIC_COUNT; index++) {
       // Harmonics below the input's fundamental take its level, or a high voice would have no bass.

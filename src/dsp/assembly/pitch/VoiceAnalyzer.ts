@@ -13,13 +13,12 @@ const SUMMATION_RATE_HZ: f32 = 16000
 const POWER_WINDOW_MS: f32 = 4
 /** With less of the power in the low band, the sound is a fricative over reverberation or hum. */
 const MIN_LOW_BAND_SHARE: f32 = 0.015
-const HALF_WINDOW_PERIODS: f32 = 0.8
-const MIN_HALF_WINDOW_MS: f32 = 3
-/** Share of the window's newer half that must have arrived. Otherwise the window moves back. */
-const MIN_ARRIVED_SHARE: f32 = 0.3
+/** The correlation window spans two periods, and at least twice this duration. */
+const MIN_HALF_WINDOW_MS: f32 = 4.5
 /** Largest relative correction of the tracker's period. */
 const SEARCH_RANGE: f32 = 0.12
-const PRE_EMPHASIS: f32 = 0.9
+/** Attenuates the fundamental, whose energy is spread over the whole period. */
+const PRE_EMPHASIS: f32 = 0.6
 
 /**
  * Follows the voicing and pitch of a voice, and measures the exact period and the position of the
@@ -60,16 +59,17 @@ export class VoiceAnalyzer {
     this.isVoiced = false
   }
 
+  /** Returns true when `isVoiced` and `periodFrames` have been updated. */
   @inline
-  pushSample(sample: f32): void {
+  pushSample(sample: f32): bool {
     const lowpassed = this.lowpassFilter.processSample(sample)
     const power = this.meanSquare.processLowpass(sample * sample)
     const tracker = this.tracker
     this.history.writeSample(lowpassed)
-    if (tracker.pushSample(lowpassed)) {
-      this.isVoiced =
-        tracker.isVoiced && tracker.lowBandPower > MIN_LOW_BAND_SHARE * power
-    }
+    if (!tracker.pushSample(lowpassed)) return false
+    this.isVoiced =
+      tracker.isVoiced && tracker.lowBandPower > MIN_LOW_BAND_SHARE * power
+    return true
   }
 
   /**
@@ -79,14 +79,9 @@ export class VoiceAnalyzer {
   measurePeriod(delayFrames: f32): f32 {
     const stride = this.stride
     const estimate = this.periodFrames
-    const halfWindow = Mathf.max(
-      HALF_WINDOW_PERIODS * estimate,
-      this.minHalfWindowFrames
-    )
-    const center = Mathf.max(
-      delayFrames - estimate / 2,
-      MIN_ARRIVED_SHARE * halfWindow
-    )
+    const halfWindow = Mathf.max(estimate, this.minHalfWindowFrames)
+    // The newer half of the window may not have arrived; `correlateWindow` then truncates it.
+    const center = Mathf.max(delayFrames - estimate / 2, 0)
     let lag = i32(estimate + 0.5)
     let before = this.correlateWindow(center, halfWindow, lag - stride)
     let peak = this.correlateWindow(center, halfWindow, lag)
