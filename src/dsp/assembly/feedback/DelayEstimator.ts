@@ -1,6 +1,10 @@
 import { RealFft } from '../primitives/RealFft'
-import { createArrays, MIN_BIN_POWER, WINDOW_SAMPLES } from './dimensions'
-import { computeBinPower } from './Observation'
+import {
+  computeBinPower,
+  createArrays,
+  MIN_BIN_POWER,
+  WINDOW_SAMPLES,
+} from './dimensions'
 import { computeWindowOverlap } from './WindowedTransform'
 
 /** Distance between the windows that the estimator reads. */

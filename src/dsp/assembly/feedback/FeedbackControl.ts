@@ -111,11 +111,10 @@ export class FeedbackControl {
     for (let index = 0; index < frameCount; index++) {
       if (!canceller.isPredicting) this.attenuateUncancelledFrame()
       const micFrame = samples[index]
-      const voiceFrame =
-        this.gain.advanceValue() * canceller.processFrame(micFrame)
+      const voiceFrame = canceller.processFrame(micFrame)
       this.micPower.addFrame(micFrame)
       this.voicePower.addFrame(voiceFrame)
-      samples[index] = voiceFrame
+      samples[index] = this.gain.advanceValue() * voiceFrame
     }
     this.highBand.processBlock(samples, frameCount)
   }
@@ -162,7 +161,7 @@ export class FeedbackControl {
     const tracker = this.canceller.tracker
     const suppressor = this.suppressor
     const micPower = this.micPower.updatePower()
-    const outputPower =
+    const voicePower =
       tracker.estimator.dynamics.forwardPower * this.voicePower.updatePower()
     if (
       micPower >
@@ -173,7 +172,8 @@ export class FeedbackControl {
       !suppressor.isDucking &&
       this.howlDetector.detectHowl(
         micPower,
-        outputPower,
+        voicePower,
+        this.gain.value,
         suppressor.hasRecentHowl
       )
     ) {
@@ -181,7 +181,11 @@ export class FeedbackControl {
       suppressor.startDuck(this.canceller.maxLoopDelaySeconds)
     }
     if (!suppressor.updateControl(micPower, tracker.hearsLoudspeaker)) return
-    if (suppressor.wasConfirmed) tracker.assumeNewPath(HOWL_LOOP_POWER)
-    else this.howlDetector.reportFalseAlarm()
+    if (suppressor.wasConfirmed) {
+      tracker.assumeNewPath(HOWL_LOOP_POWER)
+      this.howlDetector.confirmHowl()
+    } else {
+      this.howlDetector.reportFalseAlarm()
+    }
   }
 }

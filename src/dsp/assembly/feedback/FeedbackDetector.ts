@@ -1,3 +1,5 @@
+import { DENORMAL_OFFSET } from '../primitives/math'
+
 // Retentions and counts are per hop.
 const EVIDENCE_RETENTION: f32 = 0.85
 /** Above what the filter gains on a voice alone, whose pitch and reverberation are predictable. */
@@ -11,7 +13,7 @@ const HARMLESS_LOOP_POWER: f32 = 0.03
 
 /** Decides whether the mic hears the loudspeaker. Until it does, the voice is left untouched. */
 export class FeedbackDetector {
-  evidence: f32 = 0
+  private evidence: f32 = 0
   private remainingHops: i32 = 0
 
   get hasFeedback(): bool {
@@ -35,7 +37,9 @@ export class FeedbackDetector {
   /** @param cancellation See `Observation.measureCancellation`. */
   analyzeHop(cancellation: f32, loopPower: f32, hasDirectSound: bool): void {
     this.evidence =
-      cancellation + EVIDENCE_RETENTION * (this.evidence - cancellation)
+      cancellation +
+      EVIDENCE_RETENTION * (this.evidence - cancellation) +
+      DENORMAL_OFFSET
     if (
       this.evidence >
       (this.hasFeedback || hasDirectSound

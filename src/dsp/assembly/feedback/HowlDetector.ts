@@ -1,4 +1,5 @@
 import { getControlRate } from '../primitives/ControlClock'
+import { clampValue } from '../primitives/math'
 import { PathTracker } from './PathTracker'
 
 /** Just above a full-scale sine. A voice that clips only on its peaks stays below it. */
@@ -7,9 +8,9 @@ export const CLIPPED_MIC_POWER: f32 = 0.52
 export const SATURATED_MIC_POWER: f32 = 0.75
 /** 9 dB above the voice's recent peaks. */
 const MIN_SURGE_RATIO: f32 = 8
-/** −20 and −30 dBFS. */
-const INITIAL_VOICE_POWER: f32 = 0.01
-const MIN_VOICE_POWER: f32 = 0.001
+/** −26 and −37 dBFS. */
+const INITIAL_VOICE_POWER: f32 = 0.0025
+const MIN_VOICE_POWER: f32 = 0.0002
 const VOICE_PEAK_ATTACK_SECONDS: f32 = 0.2
 const VOICE_PEAK_RELEASE_SECONDS: f32 = 4
 /** The voice's peak is held through pauses, which are 25 dB below it. */
@@ -18,27 +19,31 @@ const PAUSE_POWER_RATIO: f32 = 0.003
 const MIN_UNSTABLE_RESIDUAL_POWER: f32 = 0.5
 /** A sine that the output limiter holds has a power of 0.4. */
 const LIMITED_TONE_POWER: f32 = 0.3
-const MIN_PURE_TONE_SHARE: f32 = 0.95
-const MIN_GROWN_TONE_SHARE: f32 = 0.8
+/** 4 s. Ends a howl whose growth went unnoticed. */
+const MAX_LIMITED_TONE_HOPS: i32 = 250
+/** −26 dBFS. A weaker tone is left to the canceller. */
+const MIN_TONE_POWER: f32 = 0.0025
 /** A loop with less mean power (−10 dB) is stable even at its peaks. */
 const MIN_UNSTABLE_LOOP_POWER: f32 = 0.1
 const LOST_PATH_HOLD_SECONDS: f32 = 0.5
 const MIN_RUNAWAY_SECONDS: f32 = 0.04
 /** Long enough for the canceller to try first. */
-const MIN_TONE_SECONDS: f32 = 0.3
+const MIN_TONE_SECONDS: f32 = 0.25
 /** After a false alarm, the signs must be absent for this long before they count again. */
-const HOLD_OFF_SECONDS: f32 = 1
+const HOLD_OFF_SECONDS: f32 = 0.5
+const MAX_TIMER_SECONDS: f32 = 0.5
 
 /**
- * Recognises a howl by one of two signs: a runaway level that the canceller cannot explain, or a
- * single tone in a loop that can oscillate. Loudness or a held pitch alone is not a sign.
+ * Recognises a howl by one of three signs: a saturated mic, a surge while the canceller has lost
+ * the path, or a self-excited tone. Loudness or a held pitch alone is not a sign.
  */
 export class HowlDetector {
   private readonly controlSeconds: f32
   private remainingLostSeconds: f32 = 0
   private remainingHoldOffSeconds: f32 = 0
   private voicePeakPower: f32 = INITIAL_VOICE_POWER
-  private runawaySeconds: f32 = 0
+  private clippedSeconds: f32 = 0
+  private surgeSeconds: f32 = 0
   private toneSeconds: f32 = 0
 
   constructor(
@@ -56,60 +61,90 @@ export class HowlDetector {
   clearTimers(): void {
     this.remainingLostSeconds = 0
     this.remainingHoldOffSeconds = 0
-    this.runawaySeconds = 0
+    this.clippedSeconds = 0
+    this.surgeSeconds = 0
     this.toneSeconds = 0
+  }
+
+  /** The howl has raised the estimate of the voice's level, which would hide the next one. */
+  confirmHowl(): void {
+    this.voicePeakPower = MIN_VOICE_POWER
   }
 
   reportFalseAlarm(): void {
     this.remainingHoldOffSeconds = HOLD_OFF_SECONDS
+    this.tracker.dominantTone.reset()
   }
 
-  /** @param outputPower Of the voice after all gains, before the limiter. */
-  detectHowl(micPower: f32, outputPower: f32, hasRecentHowl: bool): bool {
+  /**
+   * @param voicePower After cancellation and the forward gain.
+   * @param gain The attenuation that feedback control applies at present.
+   */
+  detectHowl(
+    micPower: f32,
+    voicePower: f32,
+    gain: f32,
+    hasRecentHowl: bool
+  ): bool {
+    const outputPower = gain * gain * voicePower
     const tracker = this.tracker
-    const tonality = tracker.tonality
+
     const hearsLoudspeaker = tracker.hearsLoudspeaker
     this.remainingLostSeconds = tracker.estimator.dynamics.hasLostPath
       ? LOST_PATH_HOLD_SECONDS
       : this.accumulateSeconds(this.remainingLostSeconds, false)
 
     const hasLostPath = this.remainingLostSeconds > 0
-    const mayBeUnstable =
-      (hasLostPath || hasRecentHowl) &&
-      hearsLoudspeaker &&
-      tracker.estimator.residualLoopPower > MIN_UNSTABLE_RESIDUAL_POWER
-    if (!hasLostPath) this.trackVoicePeak(outputPower)
+    if (!hasLostPath) this.trackVoicePeak(voicePower)
 
-    const isRunaway =
-      micPower > (hasLostPath ? CLIPPED_MIC_POWER : SATURATED_MIC_POWER) ||
-      (mayBeUnstable && outputPower > MIN_SURGE_RATIO * this.voicePeakPower)
-    const isTone =
-      hearsLoudspeaker &&
-      tracker.estimator.loopPower > MIN_UNSTABLE_LOOP_POWER &&
-      (tonality.grownToneShare > MIN_GROWN_TONE_SHARE ||
-        (outputPower > LIMITED_TONE_POWER &&
-          tonality.peakShare > MIN_PURE_TONE_SHARE))
+    const isClipped =
+      micPower > (hasLostPath ? CLIPPED_MIC_POWER : SATURATED_MIC_POWER)
     if (this.remainingHoldOffSeconds > 0) {
       this.remainingHoldOffSeconds =
-        isRunaway && !hearsLoudspeaker
+        isClipped && !hearsLoudspeaker
           ? HOLD_OFF_SECONDS
           : this.accumulateSeconds(this.remainingHoldOffSeconds, false)
       return false
     }
-    this.runawaySeconds = this.accumulateSeconds(this.runawaySeconds, isRunaway)
-    this.toneSeconds = this.accumulateSeconds(this.toneSeconds, isTone)
+
+    const isSurging =
+      (hasLostPath || hasRecentHowl) &&
+      outputPower > MIN_SURGE_RATIO * this.voicePeakPower
+    const mayBeUnstable =
+      hearsLoudspeaker &&
+      tracker.estimator.residualLoopPower > MIN_UNSTABLE_RESIDUAL_POWER
+    this.clippedSeconds = this.accumulateSeconds(this.clippedSeconds, isClipped)
+    this.surgeSeconds = this.accumulateSeconds(this.surgeSeconds, isSurging)
+    this.toneSeconds = this.accumulateSeconds(
+      this.toneSeconds,
+      this.detectTone(outputPower)
+    )
     return (
-      this.runawaySeconds > MIN_RUNAWAY_SECONDS ||
+      this.clippedSeconds > MIN_RUNAWAY_SECONDS ||
+      (mayBeUnstable && this.surgeSeconds > MIN_RUNAWAY_SECONDS) ||
       this.toneSeconds > MIN_TONE_SECONDS
     )
   }
 
+  private detectTone(outputPower: f32): bool {
+    const tracker = this.tracker
+    const tone = tracker.dominantTone
+    if (
+      !tracker.detector.hasFeedback ||
+      tracker.estimator.loopPower < MIN_UNSTABLE_LOOP_POWER
+    )
+      return false
+    return tone.isSelfExcited
+      ? outputPower > MIN_TONE_POWER
+      : outputPower > LIMITED_TONE_POWER && tone.ageHops > MAX_LIMITED_TONE_HOPS
+  }
+
   /** It rises slowly too, because a howl starts before the canceller reports it. */
-  private trackVoicePeak(outputPower: f32): void {
-    if (outputPower > this.voicePeakPower)
+  private trackVoicePeak(voicePower: f32): void {
+    if (voicePower > this.voicePeakPower)
       this.voicePeakPower *= 1 + this.controlSeconds / VOICE_PEAK_ATTACK_SECONDS
     else if (
-      outputPower > PAUSE_POWER_RATIO * this.voicePeakPower &&
+      voicePower > PAUSE_POWER_RATIO * this.voicePeakPower &&
       this.voicePeakPower > MIN_VOICE_POWER
     )
       this.voicePeakPower *=
@@ -118,9 +153,10 @@ export class HowlDetector {
 
   /** Counts up while `isPresent`, and otherwise down to 0. */
   private accumulateSeconds(seconds: f32, isPresent: bool): f32 {
-    return Mathf.max(
+    return clampValue(
+      seconds + (isPresent ? this.controlSeconds : -this.controlSeconds),
       0,
-      seconds + (isPresent ? this.controlSeconds : -this.controlSeconds)
+      MAX_TIMER_SECONDS
     )
   }
 }

@@ -4,6 +4,8 @@ import { convertDbToGain } from '../primitives/math'
 const DUCK_DEPTH_DB: f32 = 50
 /** Time after the loop delay in which a room's sound decays clearly. */
 const DECAY_SECONDS: f32 = 0.25
+/** The tail of an echo or reverb effect keeps the room loud after the voice is ducked. */
+const MAX_DUCK_EXTENSION_SECONDS: f32 = 1
 /** −6 dB. */
 const DECAYED_POWER_RATIO: f32 = 0.25
 const DUCK_RELEASE_DB_PER_SECOND: f32 = 100
@@ -20,8 +22,9 @@ const MAX_RECENT_HOWL_COUNT: f32 = 5
  * can learn the path. Otherwise the gain returns at once.
  */
 export class HowlSuppressor {
-  /** Whether the mic level fell during the latest completed duck. */
+  /** Whether the latest completed duck showed the sound to be feedback. */
   wasConfirmed: bool = false
+  isDucking: bool = false
   private readonly controlSeconds: f32
   private remainingDuckSeconds: f32 = 0
   private peakMicPower: f32 = 0
@@ -41,12 +44,8 @@ export class HowlSuppressor {
     return this.recentHowlCount > 0
   }
 
-  get isDucking(): bool {
-    return this.remainingDuckSeconds > 0
-  }
-
   reset(): void {
-    this.remainingDuckSeconds = 0
+    this.isDucking = false
     this.depthDb = 0
     this.backoffDb = 0
     this.recentHowlCount = 0
@@ -54,12 +53,13 @@ export class HowlSuppressor {
 
   startDuck(loopDelaySeconds: f32): void {
     this.remainingDuckSeconds = loopDelaySeconds + DECAY_SECONDS
+    this.isDucking = true
     this.peakMicPower = 0
     this.depthDb = DUCK_DEPTH_DB + this.backoffDb
   }
 
   /** Returns whether a duck has just ended. */
-  updateControl(micPower: f32, hasFeedback: bool): bool {
+  updateControl(micPower: f32, hearsLoudspeaker: bool): bool {
     const elapsedSeconds = this.controlSeconds
     if (!this.isDucking) {
       const slowdown = Mathf.max(1, this.recentHowlCount * this.recentHowlCount)
@@ -80,11 +80,14 @@ export class HowlSuppressor {
     }
     this.peakMicPower = Mathf.max(this.peakMicPower, micPower)
     this.remainingDuckSeconds -= elapsedSeconds
-    if (this.isDucking) return false
-
-    // A loud sound can also end during the duck by chance, so one decay alone is no proof.
     const hasDecayed = micPower < DECAYED_POWER_RATIO * this.peakMicPower
-    this.wasConfirmed = hasDecayed && (hasFeedback || this.recentHowlCount > 0)
+    const extensionSeconds: f32 =
+      hearsLoudspeaker && !hasDecayed ? MAX_DUCK_EXTENSION_SECONDS : 0
+    if (this.remainingDuckSeconds + extensionSeconds > 0) return false
+
+    this.isDucking = false
+    // A loud sound can also end during the duck by chance, so one decay alone is no proof.
+    this.wasConfirmed = hasDecayed && (hearsLoudspeaker || this.hasRecentHowl)
     if (hasDecayed)
       this.recentHowlCount = Mathf.min(
         MAX_RECENT_HOWL_COUNT,

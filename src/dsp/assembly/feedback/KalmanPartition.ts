@@ -3,13 +3,17 @@ import {
   BAND_EDGE,
   BIN_COUNT,
   BLOCK_SAMPLES,
+  computeBinPower,
   createSpectrum,
+  FILTER_TAPS,
+  PARTITION_COUNT,
   PARTITION_TAPS,
   WINDOW_SAMPLES,
 } from './dimensions'
-import { computeBinPower, Observation } from './Observation'
+import { Observation } from './Observation'
 import { BAND_COUNT, PathFilter } from './PathFilter'
 import { PathDynamics } from './PathDynamics'
+import { getWindowWeight } from './WindowedTransform'
 
 /** Before any observation, each partition is expected to hold this share of the previous one's energy. */
 const PRIOR_DECAY: f32 = 0.5
@@ -30,7 +34,9 @@ const BROADBAND_CHANGE_SHARE: f32 = 0.1
 const MIN_PROCESS_NOISE: f32 = 1e-6
 /** Two unrelated responses of equal power differ by twice that power. */
 const MAX_RELATIVE_VARIANCE: f32 = 2
+/** Fades out a response that no longer exists. In a static room, unobserved bins must keep theirs. */
 const LEAKAGE_PER_CHANGE: f32 = 0.15
+const MIN_LEAKING_CHANGE_RATE: f32 = 0.01
 const BAND_SMOOTHING: f32 = 0.3
 
 const BINS_PER_BAND: i32 = WINDOW_SAMPLES / (2 * BLOCK_SAMPLES)
@@ -43,7 +49,7 @@ const EDGE_BAND_COUNT: i32 = 12
 /**
  * Adapts one partition of the path filter: a Kalman filter with one variance per bin. The update
  * is computed from windowed spectra, which keep the gaps between harmonics free of leakage, and is
- * then cut to the partition's taps, so the filter remains an exact linear convolution.
+ * then windowed onto the taps, so the filter remains an exact linear convolution.
  */
 export class KalmanPartition {
   /** Means of the power response: over all bands, and over the 1.5 kHz below the band edge. */
@@ -55,7 +61,11 @@ export class KalmanPartition {
   /** Means of recent updates, per bin and per tap. */
   private readonly trend: StaticArray<f32> = createSpectrum()
   private readonly velocities: StaticArray<f32> = new StaticArray<f32>(
-    PARTITION_TAPS
+    WINDOW_SAMPLES
+  )
+  /** The windows of all partitions add up to `STEP_SCALE`. */
+  private readonly synthesisWindow: StaticArray<f32> = new StaticArray<f32>(
+    WINDOW_SAMPLES
   )
   private readonly priorShare: f32
 
@@ -65,6 +75,12 @@ export class KalmanPartition {
     private readonly dynamics: PathDynamics
   ) {
     this.priorShare = Mathf.pow(PRIOR_DECAY, f32(index))
+    for (let offset = 0; offset < WINDOW_SAMPLES; offset++) {
+      const isOverlapped =
+        offset < PARTITION_TAPS ? index > 0 : index < PARTITION_COUNT - 1
+      this.synthesisWindow[offset] =
+        STEP_SCALE * (isOverlapped ? getWindowWeight(offset) : 1)
+    }
   }
 
   private get changeShare(): f32 {
@@ -141,17 +157,23 @@ export class KalmanPartition {
     const momentum = this.dynamics.momentum
     const scale =
       this.dynamics.pathScale -
-      LEAKAGE_PER_CHANGE * this.changeShare * changeRate
+      LEAKAGE_PER_CHANGE *
+        this.changeShare *
+        Mathf.max(0, changeRate - MIN_LEAKING_CHANGE_RATE)
     const firstTap = this.index * PARTITION_TAPS
-    for (let offset = 0; offset < PARTITION_TAPS; offset++) {
-      const tap = firstTap + offset
+    for (let tap = firstTap; tap < firstTap + PARTITION_TAPS; tap++)
+      taps[tap] *= scale
+    const synthesisWindow = this.synthesisWindow
+    const windowStart = firstTap - PARTITION_TAPS / 2
+    const endOffset = min(WINDOW_SAMPLES, FILTER_TAPS - windowStart)
+    for (let offset = max(0, -windowStart); offset < endOffset; offset++) {
       const change =
-        STEP_SCALE *
-        changes[(offset - PARTITION_TAPS / 2) & (WINDOW_SAMPLES - 1)]
+        synthesisWindow[offset] *
+        changes[(offset + WINDOW_SAMPLES / 2) & (WINDOW_SAMPLES - 1)]
       const velocity =
         change + VELOCITY_RETENTION * (velocities[offset] - change)
       velocities[offset] = velocity
-      taps[tap] = scale * taps[tap] + change + momentum * velocity
+      taps[windowStart + offset] += change + momentum * velocity
     }
     this.commitTaps(changeRate)
   }

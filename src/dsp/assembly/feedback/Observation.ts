@@ -1,6 +1,7 @@
 import {
   BAND_EDGE,
   BIN_COUNT,
+  computeBinPower,
   createSpectrum,
   getBinWeight,
   MIN_BIN_POWER,
@@ -128,10 +129,4 @@ export class Observation {
     this.gainError = (tonality.aperiodicity * gainSum) / gainNorm
     this.delayErrorSamples = (tonality.aperiodicity * delaySum) / delayNorm
   }
-}
-
-export function computeBinPower(spectrum: StaticArray<f32>, bin: i32): f32 {
-  const real = spectrum[2 * bin]
-  const imag = spectrum[2 * bin + 1]
-  return real * real + imag * imag
 }

@@ -1,4 +1,4 @@
-import { clampValue } from '../primitives/math'
+import { clampValue, DENORMAL_OFFSET } from '../primitives/math'
 import { HOP_SAMPLES } from './dimensions'
 import { Observation } from './Observation'
 
@@ -42,7 +42,8 @@ export class PathDynamics {
   forwardPower: f32 = 1
   /** Loop power that the path may have beyond the filter's, as when a loudspeaker is switched on. */
   unmodeledLoopPower: f32 = MIN_UNMODELED_LOOP_POWER
-  private trendCorrelation: f32 = 0
+  /** `Observation.trendCorrelation`, averaged over a few hops. */
+  trendCorrelation: f32 = 0
   private clockDrift: f32 = 0
 
   /** Converts a loop power to a path power. With more forward gain, a weaker path matters. */
@@ -65,7 +66,7 @@ export class PathDynamics {
   analyzeObservation(observation: Observation, hasFeedback: bool): void {
     this.trendCorrelation +=
       (1 - CORRELATION_RETENTION) *
-      (observation.trendCorrelation - this.trendCorrelation)
+      (observation.trendCorrelation + DENORMAL_OFFSET - this.trendCorrelation)
     const mismatch = clampValue(
       this.trendCorrelation - STATIC_CORRELATION,
       0,

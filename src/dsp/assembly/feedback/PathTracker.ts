@@ -7,7 +7,9 @@ import {
   STEP_SAMPLES,
   WINDOW_SAMPLES,
 } from './dimensions'
+import { DominantTone } from './DominantTone'
 import { FeedbackDetector } from './FeedbackDetector'
+import { HumMask } from './HumMask'
 import { Observation } from './Observation'
 import { PathEstimator } from './PathEstimator'
 import { PathFilter } from './PathFilter'
@@ -32,7 +34,9 @@ export class PathTracker {
   readonly estimator: PathEstimator
   readonly detector: FeedbackDetector = new FeedbackDetector()
   readonly delayEstimator: DelayEstimator = new DelayEstimator()
-  readonly tonality: TonalityTracker = new TonalityTracker()
+  readonly dominantTone: DominantTone = new DominantTone()
+  private readonly tonality: TonalityTracker = new TonalityTracker()
+  private readonly humMask: HumMask = new HumMask()
   private readonly transform: WindowedTransform
   private readonly observation: Observation
   private readonly micHistory: SampleHistory = new SampleHistory(
@@ -71,6 +75,8 @@ export class PathTracker {
     this.micHistory.reset()
     this.priorErrors.reset()
     this.tonality.reset()
+    this.humMask.reset()
+    this.dominantTone.reset()
     this.detector.reset()
     this.delayEstimator.reset()
     this.estimator.dynamics.reset()
@@ -129,7 +135,16 @@ export class PathTracker {
         endIndex,
         observation.priorErrorSpectrum
       )
-      this.tonality.analyzeSpectrum(observation.priorErrorSpectrum)
+      this.tonality.analyzeSpectrum(
+        this.detector.hasFeedback
+          ? observation.priorErrorSpectrum
+          : observation.micSpectrum
+      )
+      this.humMask.applyMask(observation.micSpectrum, this.tonality.penalties)
+      this.dominantTone.analyzeHop(
+        this.tonality.powers,
+        this.estimator.dynamics.trendCorrelation
+      )
     } else if (step == OUTPUT_STEP) {
       this.transform.computeSpectrum(
         this.reference.undelayed,

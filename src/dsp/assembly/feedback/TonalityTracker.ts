@@ -1,25 +1,32 @@
+import { DENORMAL_OFFSET } from '../primitives/math'
 import { BIN_COUNT, createSpectrum, MIN_BIN_POWER } from './dimensions'
 
-/** Per hop. */
+/** 8 dB per second. A tone that grows no faster can be a singer's crescendo. */
+export const CRESCENDO_PER_HOP: f32 = 1.03
+
+// Retentions are per hop.
 const TONALITY_RETENTION: f32 = 0.7
 const PENALTY_SCALE: f32 = 4
 /** Bounds the penalty of a perfect sinusoid. */
 const MIN_INCOHERENCE: f32 = 0.04
+/** Share of a penalty that passes to the next bin. */
+const SIDE_LOBE_SHARE: f32 = 0.15
+
 /** A note's attack is over by the time its coherence reaches this value. */
 const MIN_TONE_COHERENCE: f32 = 0.5
-/** A crescendo of 8 dB/s, and 5 dB beyond it, are still the singer's. */
-const CRESCENDO_PER_HOP: f32 = 1.03
+/** 5 dB beyond a crescendo. */
 const MAX_VOICE_GROWTH: f32 = 3
-const PERIODIC_BIN_SHARE: f32 = 0.3
-const SIDE_LOBE_SHARE: f32 = 0.15
 const MIN_PENALTY: f32 = 0.07
-/** The penalty of a tone grows with the square of its duration in this unit. */
+
+/** The penalty of a tone grows with the square of its duration in this unit (0.5 s). */
 const SUSTAIN_HOPS: f32 = 30
-const MAX_SUSTAIN: f32 = 10
+const MAX_SUSTAIN: f32 = 100
+/** Otherwise a howl that grows slowly out of a steady hum would pass as a crescendo. */
+const MAX_CRESCENDO_SUSTAIN: f32 = 5
 const MIN_SUSTAIN_COHERENCE: f32 = 0.7
 const SUSTAIN_RETENTION: f32 = 0.7
-/** 17 dB. */
-const MIN_HOWL_GROWTH: f32 = 50
+/** A sound with sustained tones in this share of the bins counts as fully periodic. */
+const PERIODIC_BIN_SHARE: f32 = 0.3
 
 /**
  * Finds the bins whose phase advances steadily from hop to hop. A held note correlates with its
@@ -28,50 +35,42 @@ const MIN_HOWL_GROWTH: f32 = 50
  * an incipient howl instead, and gets extra weight.
  */
 export class TonalityTracker {
-  /** Factor on each bin's observation noise: 1 for noise, and 100 or more for a steady partial. */
+  /** Factor on each bin's observation noise: 1 for noise, 100 or more for a steady partial. */
   readonly penalties: StaticArray<f32> = new StaticArray<f32>(BIN_COUNT)
-  /** Share of the power that is in tones which have grown by `MIN_HOWL_GROWTH`. */
-  grownToneShare: f32 = 0
-  /** Share of the power that is in the strongest tone's main lobe. */
-  peakShare: f32 = 0
-  private sustainedBinShare: f32 = 0
-  /** Duration of each bin's tone, in units of `SUSTAIN_HOPS`. */
-  private readonly sustains: StaticArray<f32> = new StaticArray<f32>(BIN_COUNT)
+  /** Averaged over a few hops. */
+  readonly powers: StaticArray<f32> = new StaticArray<f32>(BIN_COUNT)
+  /** From 1 down to 0 for a sound so periodic that it biases every average over frequency. */
+  aperiodicity: f32 = 1
+  private readonly previousSpectrum: StaticArray<f32> = createSpectrum()
+  private readonly correlations: StaticArray<f32> = createSpectrum()
   /** The power from which each bin's tone has grown. */
   private readonly baselinePowers: StaticArray<f32> = new StaticArray<f32>(
     BIN_COUNT
   )
-  private readonly previousSpectrum: StaticArray<f32> = createSpectrum()
-  private readonly correlations: StaticArray<f32> = createSpectrum()
-  private readonly powers: StaticArray<f32> = new StaticArray<f32>(BIN_COUNT)
-
-  /** From 1 down to 0 for a sound so periodic that it biases every average over frequency. */
-  get aperiodicity(): f32 {
-    return Mathf.max(0, 1 - this.sustainedBinShare / PERIODIC_BIN_SHARE)
-  }
+  /** Duration of each bin's tone, in units of `SUSTAIN_HOPS`. */
+  private readonly sustains: StaticArray<f32> = new StaticArray<f32>(BIN_COUNT)
 
   reset(): void {
+    this.powers.fill(0)
     this.previousSpectrum.fill(0)
     this.correlations.fill(0)
-    this.powers.fill(0)
-    this.grownToneShare = 0
-    this.peakShare = 0
-    this.sustainedBinShare = 0
     this.sustains.fill(0)
   }
 
   analyzeSpectrum(spectrum: StaticArray<f32>): void {
+    this.computeCoherences(spectrum, this.penalties)
+    this.convertCoherencesToPenalties()
+    this.spreadPenalties(0, 1)
+    this.spreadPenalties(BIN_COUNT - 1, -1)
+  }
+
+  private computeCoherences(
+    spectrum: StaticArray<f32>,
+    coherences: StaticArray<f32>
+  ): void {
     const previousSpectrum = this.previousSpectrum
     const correlations = this.correlations
     const powers = this.powers
-    const penalties = this.penalties
-    const baselinePowers = this.baselinePowers
-    const sustains = this.sustains
-    let sustainedBinCount = 0
-    let totalPower: f32 = 0
-    let grownPower: f32 = 0
-    let peakPower: f32 = 0
-    let peakBin = 0
     for (let bin = 0; bin < BIN_COUNT; bin++) {
       const real = spectrum[2 * bin]
       const imag = spectrum[2 * bin + 1]
@@ -97,61 +96,61 @@ export class TonalityTracker {
       correlations[2 * bin + 1] = correlationImag
       powers[bin] = power
 
-      // With the larger of the two powers, a growing or decaying tone counts as less coherent.
+      // With the larger of the two powers, an attack or a decay counts as incoherent.
       const scale: f32 = 1 / (power > previousPower ? power : previousPower)
       const coherenceReal = scale * correlationReal
       const coherenceImag = scale * correlationImag
-      const coherence =
+      coherences[bin] =
         coherenceReal * coherenceReal +
         coherenceImag * coherenceImag +
-        MIN_BIN_POWER
+        DENORMAL_OFFSET
+    }
+  }
 
-      let baselinePower = CRESCENDO_PER_HOP * baselinePowers[bin]
+  private convertCoherencesToPenalties(): void {
+    const penalties = this.penalties
+    const powers = this.powers
+    const baselinePowers = this.baselinePowers
+    const sustains = this.sustains
+    let sustainedBinCount = 0
+    for (let bin = 0; bin < BIN_COUNT; bin++) {
+      const coherence = penalties[bin]
+      const power = powers[bin]
+      let sustain = sustains[bin]
+      let baselinePower = baselinePowers[bin]
+      if (sustain < MAX_CRESCENDO_SUSTAIN) baselinePower *= CRESCENDO_PER_HOP
       if (coherence < MIN_TONE_COHERENCE || power < baselinePower)
         baselinePower = power
+      baselinePowers[bin] = baselinePower
       const voiceShare = (MAX_VOICE_GROWTH * baselinePower) / power
-      let sustain = sustains[bin]
+
       if (coherence < MIN_SUSTAIN_COHERENCE || voiceShare < 1)
         sustain *= SUSTAIN_RETENTION
       if (sustain < MAX_SUSTAIN) sustain += 1 / SUSTAIN_HOPS
       if (sustain > 0.5) sustainedBinCount++
       sustains[bin] = sustain
-      let penalty: f32 =
+
+      const penalty: f32 =
         1 +
         (PENALTY_SCALE * (1 + sustain * sustain) * coherence * coherence) /
           (1 + MIN_INCOHERENCE - coherence)
-      if (voiceShare < 1)
-        penalty = Mathf.max(MIN_PENALTY, penalty * voiceShare * voiceShare)
-      baselinePowers[bin] = baselinePower
-      penalties[bin] = penalty
-      totalPower += power
-      if (power > MIN_HOWL_GROWTH * baselinePower) grownPower += power
-      if (power <= peakPower) continue
-      peakPower = power
-      peakBin = bin
+      penalties[bin] =
+        voiceShare < 1
+          ? Mathf.max(MIN_PENALTY, penalty * voiceShare * voiceShare)
+          : penalty
     }
-    this.sustainedBinShare = f32(sustainedBinCount) / f32(BIN_COUNT)
-    this.grownToneShare = grownPower / totalPower
-    this.peakShare = 0
-    for (
-      let bin = max(0, peakBin - 2);
-      bin < min(BIN_COUNT, peakBin + 3);
-      bin++
+    this.aperiodicity = Mathf.max(
+      0,
+      1 - f32(sustainedBinCount) / (PERIODIC_BIN_SHARE * f32(BIN_COUNT))
     )
-      this.peakShare += powers[bin] / totalPower
-    this.spreadPenalties(0, 1)
-    this.spreadPenalties(BIN_COUNT - 1, -1)
   }
 
   /** A tone's side lobes bias the filter as well, although noise hides their coherence. */
   private spreadPenalties(firstBin: i32, direction: i32): void {
     const penalties = this.penalties
     let spreadPenalty: f32 = 0
-    for (
-      let count = 0, bin = firstBin;
-      count < BIN_COUNT;
-      count++, bin += direction
-    ) {
+    for (let step = 0; step < BIN_COUNT; step++) {
+      const bin = firstBin + step * direction
       const penalty = penalties[bin]
       spreadPenalty *= SIDE_LOBE_SHARE
       if (penalty >= 1 && penalty < spreadPenalty)

@@ -2,6 +2,11 @@ import { RealFft } from '../primitives/RealFft'
 import { WINDOW_SAMPLES } from './dimensions'
 import { SampleHistory } from './SampleHistory'
 
+export function getWindowWeight(offset: i32): f32 {
+  const sine = Mathf.sin((Mathf.PI * (f32(offset) + 0.5)) / f32(WINDOW_SAMPLES))
+  return sine * sine
+}
+
 /** Normalised autocorrelation of the Hann window: the similarity of two windows of white noise. */
 export function computeWindowOverlap(distanceSamples: f32): f32 {
   const fraction = Mathf.abs(distanceSamples) / f32(WINDOW_SAMPLES)
@@ -21,12 +26,8 @@ export class WindowedTransform {
   )
 
   constructor() {
-    for (let offset = 0; offset < WINDOW_SAMPLES; offset++) {
-      const sine = Mathf.sin(
-        (Mathf.PI * (f32(offset) + 0.5)) / f32(WINDOW_SAMPLES)
-      )
-      this.window[offset] = sine * sine
-    }
+    for (let offset = 0; offset < WINDOW_SAMPLES; offset++)
+      this.window[offset] = getWindowWeight(offset)
   }
 
   /** Transforms the window of `history` that ends before `endIndex`. */

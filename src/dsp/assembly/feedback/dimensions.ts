@@ -44,6 +44,12 @@ export function createSpectrum(): StaticArray<f32> {
   return new StaticArray<f32>(2 * BIN_COUNT)
 }
 
+export function computeBinPower(spectrum: StaticArray<f32>, bin: i32): f32 {
+  const real = spectrum[2 * bin]
+  const imag = spectrum[2 * bin + 1]
+  return real * real + imag * imag
+}
+
 /** Weight of a bin in averages over frequency. Voices excite the low bins more reliably. */
 export function getBinWeight(bin: i32): f32 {
   return 0.786 / f32(bin + 200)
