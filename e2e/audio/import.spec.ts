@@ -5,6 +5,7 @@ import {
   createSine,
   measureToneDb,
 } from '../../dev/signals'
+import type { ImportedFile } from '../support/AppDriver'
 import { UNITY_GAINS } from './AudioDriver'
 import { encodeWav, type WavBitDepth } from './encodeWav'
 import { expect, test } from './test'
@@ -143,7 +144,7 @@ test('a bad file is named with its cause, leaves nothing and stops no other file
       ],
     ] as const
   ).map(([name, cause, buffer]) => ({ file: { name, buffer }, cause }))
-  const files = badFiles.map(({ file }) => file)
+  const files: ImportedFile[] = badFiles.map(({ file }) => file)
 
   await app.launch()
   await app.tapButtons('Music: Off')
