@@ -5,6 +5,7 @@ import { Effect } from './Effect'
 
 const DELAY_MS: f32 = 3.5
 const FULL_DEPTH_INTENSITY: f32 = 0.7
+const MAX_NOTE_HOLD_MS: f32 = 70
 const SLOWEST_RETUNE_MS: f32 = 200
 const FASTEST_RETUNE_MS: f32 = 2
 
@@ -29,6 +30,7 @@ export class AutoTune extends Effect {
 
   setIntensity(intensity: f32): void {
     this.corrector.depth = Mathf.min(1, intensity / FULL_DEPTH_INTENSITY)
+    this.corrector.minNoteMs = MAX_NOTE_HOLD_MS * intensity * intensity
     this.corrector.retuneMs = interpolateExponential(
       SLOWEST_RETUNE_MS,
       FASTEST_RETUNE_MS,

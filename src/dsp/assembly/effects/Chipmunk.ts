@@ -1,7 +1,7 @@
 import { SpliceShifter } from '../pitch/SpliceShifter'
 import { Effect } from './Effect'
 
-const DELAY_MS: f32 = 5.3
+const DELAY_MS: f32 = 5.6
 
 /** Sped-up tape: pitch and formants rise together, by an octave at intensity 1. */
 export class Chipmunk extends Effect {

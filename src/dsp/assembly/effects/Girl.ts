@@ -2,7 +2,7 @@ import { BreathNoise } from '../pitch/BreathNoise'
 import { GrainShifter } from '../pitch/GrainShifter'
 import { Effect } from './Effect'
 
-const DELAY_MS: f32 = 7.3
+const DELAY_MS: f32 = 7.8
 const MAX_BREATH_GAIN: f32 = 0.03
 
 /** A natural higher voice: pitch up by up to an octave, formants by only 24%, and a little breath. */

@@ -1,10 +1,8 @@
-import { clampValue, computeSmoothingCoefficient } from '../primitives/math'
+import { computeSmoothingCoefficient } from '../primitives/math'
 
 const REFERENCE_HZ: f32 = 440
 /** A voice leaves its note this far past the midpoint to the next one, so it cannot oscillate. */
 const HYSTERESIS_SEMITONES: f32 = 0.2
-/** Shorter steps are heard as a glide, so a note is held this long within `MAX_HELD_SEMITONES`. */
-const MIN_NOTE_MS: f32 = 70
 const MAX_HELD_SEMITONES: f32 = 3
 /** The measured period is this much older than the corrected one, so a glide is extrapolated. */
 const MEASUREMENT_LAG_PERIODS: f32 = 0.6
@@ -16,37 +14,37 @@ export class PitchCorrector {
   /** Share of the error that is corrected. */
   depth: f32 = 1
   retuneMs: f32 = 1
+  /** In a glide, each note is held this long, within `MAX_HELD_SEMITONES`: shorter steps blur. */
+  minNoteMs: f32 = 0
   /** Semitones above `REFERENCE_HZ`. */
-  private targetNote: f32 = Infinity
-  private previousNote: f32 = 0
+  private targetNote: f32 = 0
+  private previousNote: f32 = Infinity
   private noteDurationMs: f32 = 0
   private correctionSemitones: f32 = 0
 
   constructor(private readonly sampleRate: f32) {}
 
   reset(): void {
-    this.targetNote = Infinity
-    this.previousNote = 0
+    this.previousNote = Infinity
     this.correctionSemitones = 0
   }
 
   computeRatio(periodFrames: f32): f32 {
     const frequencyHz = this.sampleRate / periodFrames
     const measuredNote: f32 = 12 * Mathf.log2(frequencyHz / REFERENCE_HZ)
-    const glideSemitones = clampValue(
-      measuredNote - this.previousNote,
-      -MAX_GLIDE_SEMITONES,
-      MAX_GLIDE_SEMITONES
-    )
-    const note = measuredNote + MEASUREMENT_LAG_PERIODS * glideSemitones
+    const stepSemitones = measuredNote - this.previousNote
+    const isLeap = abs(stepSemitones) > MAX_GLIDE_SEMITONES
+    const note = isLeap
+      ? measuredNote
+      : measuredNote + MEASUREMENT_LAG_PERIODS * stepSemitones
     this.previousNote = measuredNote
 
     this.noteDurationMs += 1000 / frequencyHz
     const maxErrorSemitones =
-      this.noteDurationMs < MIN_NOTE_MS
+      this.noteDurationMs < this.minNoteMs
         ? MAX_HELD_SEMITONES
         : 0.5 + HYSTERESIS_SEMITONES
-    if (abs(note - this.targetNote) > maxErrorSemitones) {
+    if (isLeap || abs(note - this.targetNote) > maxErrorSemitones) {
       this.targetNote = nearest<f32>(note)
       this.noteDurationMs = 0
     }

@@ -5,11 +5,12 @@ import {
   interpolateLinear,
 } from '../primitives/math'
 import { NoiseGenerator } from '../primitives/NoiseGenerator'
+import { JumpCorrection } from './JumpCorrection'
 import { MIN_READ_DELAY_FRAMES, ResamplingBuffer } from './ResamplingBuffer'
 import { VoiceAnalyzer } from './VoiceAnalyzer'
 
 /** Shortest crossfade, as a share of the time between splices. */
-const MIN_OVERLAP: f32 = 0.25
+const MIN_OVERLAP: f32 = 0.3
 const MAX_CROSSFADE_MS: f32 = 20
 /** Unvoiced jumps vary by ±50% around this length, because equal jumps would give noise a pitch. */
 const UNVOICED_JUMP_MS: f32 = 6
@@ -22,11 +23,12 @@ function computeHeadroom(delayFrames: f32): f32 {
 /**
  * Raises pitch and formants together. It reads the input fast, and crossfades back by one period
  * whenever the read position is about to overtake the input. The mean delay is `targetDelayMs`, or
- * 0.63 periods if that is longer. A tracking error roughens the sound but leaves the interval right.
+ * 0.65 periods if that is longer. A tracking error roughens the sound but leaves the interval right.
  */
 export class SpliceShifter {
   private readonly analyzer: VoiceAnalyzer
   private readonly buffer: ResamplingBuffer
+  private readonly jumpCorrection: JumpCorrection
   private readonly noise: NoiseGenerator = new NoiseGenerator(21)
   private readonly targetDelayFrames: f32
   private readonly maxCrossfadeFrames: f32
@@ -44,7 +46,9 @@ export class SpliceShifter {
   private fadeDecrement: f32 = 0
 
   constructor(sampleRate: f32, targetDelayMs: f32) {
-    this.analyzer = new VoiceAnalyzer(sampleRate)
+    const analyzer = new VoiceAnalyzer(sampleRate)
+    this.analyzer = analyzer
+    this.jumpCorrection = new JumpCorrection(analyzer)
     this.buffer = new ResamplingBuffer(sampleRate)
     this.targetDelayFrames = f32(convertMsToFrames(targetDelayMs, sampleRate))
     this.maxCrossfadeFrames = f32(
@@ -58,6 +62,7 @@ export class SpliceShifter {
   reset(): void {
     this.analyzer.reset()
     this.buffer.reset()
+    this.jumpCorrection.reset()
     this.noise.reset()
     this.delayFrames = this.targetDelayFrames
     this.unvoicedJumpFrames = this.meanUnvoicedJumpFrames
@@ -96,7 +101,9 @@ export class SpliceShifter {
         )
         this.fadePosition -= this.fadeDecrement
       }
-      this.delayFrames -= this.delayDecrement
+      const correctionFrames = this.jumpCorrection.advanceFrame()
+      this.jumpFrames += correctionFrames
+      this.delayFrames += correctionFrames - this.delayDecrement
       samples[index] = sample
     }
   }
@@ -129,11 +136,23 @@ export class SpliceShifter {
       this.maxCrossfadeFrames
     )
     const inputFrames = crossfadeFrames * (1 + this.delayDecrement)
-    this.jumpFrames = analyzer.isVoiced
-      ? analyzer.measurePeriod(
-          this.delayFrames + (analyzer.periodFrames - inputFrames) / 2
-        )
-      : this.unvoicedJumpFrames
+    if (analyzer.isVoiced) {
+      const centerDelayFrames =
+        this.delayFrames + (analyzer.periodFrames - inputFrames) / 2
+      this.jumpFrames = analyzer.measurePeriod(centerDelayFrames)
+      const intervalFrames = Mathf.min(
+        this.jumpFrames / this.delayDecrement,
+        this.maxCrossfadeFrames
+      )
+      this.jumpCorrection.scheduleCorrection(
+        this.jumpFrames,
+        centerDelayFrames,
+        i32(intervalFrames / 2)
+      )
+    } else {
+      this.jumpFrames = this.unvoicedJumpFrames
+      this.jumpCorrection.reset()
+    }
     this.delayFrames += this.jumpFrames
     this.fadePosition = 1
     this.fadeDecrement = 1 / crossfadeFrames
