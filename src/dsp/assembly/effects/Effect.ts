@@ -25,7 +25,7 @@ export abstract class Effect {
    */
   abstract reset(): void
 
-  /** @param intensity In [0, 1]. Called at control-block boundaries, only when the value changes. */
+  /** @param intensity In [0, 1]. Called before `reset`, and at control-block boundaries while it changes. */
   abstract setIntensity(intensity: f32): void
 
   /** Processes mono `samples` in place. `frameCount` is in [1, `CONTROL_BLOCK_FRAMES`]. */

@@ -7,9 +7,13 @@ import { Effect } from './Effect'
 import { ReverbLine } from './parts/ReverbLine'
 
 const LINE_COUNT = 8
+/** Each channel listens to its own group of lines, so the two tails are uncorrelated. */
+const GROUP_SIZE = 4
+/** 1 / √LINE_COUNT. */
+const MATRIX_GAIN: f32 = 0.35355339
 /** No two are in a simple ratio. The shortest is also the pre-delay that keeps words distinct. */
 const LINE_DELAYS_MS: StaticArray<f32> = [
-  23.3, 29.9, 37.1, 44.3, 53.9, 63.7, 76.1, 84.7,
+  23.3, 44.3, 53.9, 84.7, 29.9, 37.1, 63.7, 76.1,
 ]
 /** Not a row of the Hadamard matrix, so the first pass already spreads over every line. */
 const INPUT_SIGNS: StaticArray<f32> = [1, 1, 1, -1, 1, -1, -1, -1]
@@ -88,14 +92,12 @@ export class Reverb extends Effect {
       if (isControlUpdateDue) this.lines[index].updateControl()
       this.lines[index].readBlock(frameCount)
     }
+    this.mixGroup(0, this.leftTail, frameCount)
+    this.mixGroup(GROUP_SIZE, this.rightTail, frameCount)
+    this.crossGroups(frameCount)
     this.mixOutput(samples, this.sideSamples!, frameCount)
-    this.applyHadamardMatrix(frameCount)
     for (let index = 0; index < LINE_COUNT; index++) {
-      this.lines[index].writeBlock(
-        this.sendSamples,
-        INPUT_SIGNS[index],
-        frameCount
-      )
+      this.lines[index].writeBlock(frameCount)
     }
   }
 
@@ -108,7 +110,47 @@ export class Reverb extends Effect {
       this.diffusers[index].processBlock(sendSamples, frameCount)
   }
 
-  /** Even lines feed the left channel and odd lines the right, so the two are uncorrelated. */
+  /** Sums four lines into one channel's `tail`, and applies a four-point Hadamard transform. */
+  private mixGroup(
+    firstLineIndex: i32,
+    tail: StaticArray<f32>,
+    frameCount: i32
+  ): void {
+    const first = this.lines[firstLineIndex].samples
+    const second = this.lines[firstLineIndex + 1].samples
+    const third = this.lines[firstLineIndex + 2].samples
+    const fourth = this.lines[firstLineIndex + 3].samples
+    for (let index = 0; index < frameCount; index++) {
+      const lowerSum = first[index] + second[index]
+      const lowerDifference = first[index] - second[index]
+      const upperSum = third[index] + fourth[index]
+      const upperDifference = third[index] - fourth[index]
+      tail[index] = lowerSum + upperSum
+      first[index] = lowerSum + upperSum
+      second[index] = lowerDifference + upperDifference
+      third[index] = lowerSum - upperSum
+      fourth[index] = lowerDifference - upperDifference
+    }
+  }
+
+  /** The transform's last stage. It is orthonormal, so only the lines' gains set the decay. */
+  private crossGroups(frameCount: i32): void {
+    const sendSamples = this.sendSamples
+    for (let lineIndex = 0; lineIndex < GROUP_SIZE; lineIndex++) {
+      const left = this.lines[lineIndex].samples
+      const right = this.lines[lineIndex + GROUP_SIZE].samples
+      const leftSign = INPUT_SIGNS[lineIndex]
+      const rightSign = INPUT_SIGNS[lineIndex + GROUP_SIZE]
+      for (let index = 0; index < frameCount; index++) {
+        const sum = left[index] + right[index]
+        const difference = left[index] - right[index]
+        const send = sendSamples[index]
+        left[index] = MATRIX_GAIN * sum + leftSign * send
+        right[index] = MATRIX_GAIN * difference + rightSign * send
+      }
+    }
+  }
+
   private mixOutput(
     midSamples: StaticArray<f32>,
     sideSamples: StaticArray<f32>,
@@ -116,35 +158,11 @@ export class Reverb extends Effect {
   ): void {
     const left = this.leftTail
     const right = this.rightTail
-    left.fill(0)
-    right.fill(0)
-    for (let lineIndex = 0; lineIndex < LINE_COUNT; lineIndex++) {
-      const tail = lineIndex % 2 == 0 ? left : right
-      const lineSamples = this.lines[lineIndex].samples
-      for (let index = 0; index < frameCount; index++)
-        tail[index] += lineSamples[index]
-    }
     this.directGain.processBlock(midSamples, frameCount)
     for (let index = 0; index < frameCount; index++) {
       const halfGain = this.tailGain.advanceValue() / 2
       midSamples[index] += halfGain * (left[index] + right[index])
       sideSamples[index] = halfGain * (left[index] - right[index])
-    }
-  }
-
-  /** Fast Walsh-Hadamard transform. It is orthonormal, so only the lines' gains set the decay. */
-  private applyHadamardMatrix(frameCount: i32): void {
-    for (let stride = 1; stride < LINE_COUNT; stride *= 2) {
-      for (let lineIndex = 0; lineIndex < LINE_COUNT; lineIndex++) {
-        if ((lineIndex & stride) != 0) continue
-        const first = this.lines[lineIndex].samples
-        const second = this.lines[lineIndex + stride].samples
-        for (let index = 0; index < frameCount; index++) {
-          const sum = first[index] + second[index]
-          second[index] = Mathf.SQRT1_2 * (first[index] - second[index])
-          first[index] = Mathf.SQRT1_2 * sum
-        }
-      }
     }
   }
 }

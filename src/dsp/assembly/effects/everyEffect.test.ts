@@ -20,6 +20,7 @@ import {
   createSine,
   createSinging,
   createSpeech,
+  createVowel,
   estimateDelayMs,
   measureBandDb,
   measureToneDb,
@@ -93,6 +94,25 @@ describe.each(EFFECT_IDS)('%s', (effectId) => {
         measureBandDb(quietSpectrum, lowHz, 2 * lowHz)
       expect(Math.abs(differenceDb - 20)).toBeLessThan(1)
     }
+  })
+
+  test('keeps the soft, closed vowels of a quiet voice', async () => {
+    const options = {
+      sampleRate,
+      durationSeconds: 0.4,
+      f0Hz: 100,
+      formantRatio: 0.8,
+    }
+    const voice = concatenateSignals(
+      speech.subarray(0, sampleRate),
+      createVowel({ ...options, vowel: 'u', rmsDb: -28 })
+    )
+    const loudDb = measureSegmentDb(await applyEffect(effectId, voice), 1.2)
+    const quietDb = measureSegmentDb(
+      await applyEffect(effectId, applyGainDb(voice, -20)),
+      1.2
+    )
+    expect(Math.abs(loudDb - quietDb - 20)).toBeLessThan(1)
   })
 
   test('stays within its delay limit', async () => {

@@ -74,6 +74,8 @@ export class Limiter {
 
   @inline
   private computeGain(peak: f32): f32 {
+    const isReleased = this.gainSum == f64(this.lookAheadFrames)
+    if (isReleased && peak <= CEILING) return 1
     const heldGain = f64(
       this.minimumGain.pushValue(peak > CEILING ? CEILING / peak : 1)
     )

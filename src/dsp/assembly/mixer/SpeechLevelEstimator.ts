@@ -20,9 +20,10 @@ const MAX_PAUSE_THRESHOLD: f32 = 0.25
 
 const MIN_AVERAGING_SECONDS: f32 = 0.01
 const MAX_AVERAGING_SECONDS: f32 = 3
-/** The averaging time grows exponentially, and reaches its maximum after 0.9 s of speech. */
-const AVERAGING_GROWTH_PER_SECOND: f32 = 3.5
+/** The averaging time grows exponentially, and reaches its maximum after about 1 s of speech. */
+const AVERAGING_GROWTH_PER_SECOND: f32 = 4
 const AVERAGING_OFFSET_SECONDS: f32 = 0.14
+const CONFIDENCE_EXPONENT: f32 = 4
 /** 9 dB per second. */
 const MAX_SETTLED_CHANGE_PER_SECOND: f32 = 1
 
@@ -142,7 +143,13 @@ export class SpeechLevelEstimator {
 
   private updateAverage(rms: f32): void {
     const stepSeconds = this.stepSeconds
+    // The averaging time stays short while the estimate is still behind a rising first syllable.
+    const confidence = Mathf.pow(
+      Mathf.min(1, this.speechRms / rms),
+      CONFIDENCE_EXPONENT
+    )
     const growthRate =
+      confidence *
       AVERAGING_GROWTH_PER_SECOND *
       (this.averagingSeconds + AVERAGING_OFFSET_SECONDS)
     this.averagingSeconds = Mathf.min(

@@ -14,7 +14,7 @@ class OversamplingStage {
  * Soft clipper x / √(1 + x²) with unity small-signal gain. Against aliasing it runs oversampled
  * and uses first-order antiderivative anti-aliasing, which for this curve reduces to
  * (x₁ + x₀) / (√(1 + x₁²) + √(1 + x₀²)) and needs no special case for x₁ ≈ x₀.
- * Adds about three frames of delay.
+ * Adds three to five frames of delay when it oversamples.
  */
 export class Saturator {
   private readonly stages: OversamplingStage[] = []
