@@ -15,7 +15,7 @@ test('acceptance 8: bulk delete', async ({ app }) => {
   await expect(app.getText('Delete 2 recordings?')).toBeVisible()
   await app.tapButtons('Delete')
   await expect(app.getButton(/^Recording /)).toHaveCount(1)
-  expect(await app.listFiles('recordings')).toEqual(keptPaths)
+  await expect.poll(() => app.listFiles('recordings')).toEqual(keptPaths)
 })
 
 test('a recording is renamed by a swipe, played, shared and deleted', async ({

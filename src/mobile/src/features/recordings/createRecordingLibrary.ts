@@ -1,5 +1,4 @@
 import { format } from 'date-fns'
-import pLimit from 'p-limit'
 import type { CoreContext } from '@/features/core/createCore'
 import { createNameAllocator } from '@/features/core/names'
 import { updateRecord } from '@/features/core/records'
@@ -12,8 +11,6 @@ import {
   type Recording,
   type UnfinishedRecording,
 } from './recording'
-
-const DELETE_CONCURRENCY = 8
 
 export async function createRecordingLibrary({
   services: { fileSystem, audioCodec, mixRecorder, sharing },
@@ -53,6 +50,26 @@ export async function createRecordingLibrary({
     })
   }
 
+  /** A path stays in `deletedFilePaths` until its file is gone, so the next launch retries it. */
+  async function deleteFiles(filePaths: string[]) {
+    const removedPaths = new Set<string>()
+    for (const filePath of filePaths) {
+      await fileSystem.deleteFile(filePath).then(
+        () => removedPaths.add(filePath),
+        (error) => core.reportError('recordings', 'delete-failed', error)
+      )
+    }
+    if (removedPaths.size === 0) return
+    const { deletedFilePaths } = store.getState()
+    await store.updateState({
+      deletedFilePaths: deletedFilePaths.filter(
+        (path) => !removedPaths.has(path)
+      ),
+    })
+  }
+
+  void deleteFiles(store.getState().deletedFilePaths)
+
   return {
     store,
     finishRecording,
@@ -84,28 +101,20 @@ export async function createRecordingLibrary({
         }),
       }),
 
-    /** Resolves to whether the user confirmed. A record stays if its file cannot be deleted. */
+    /** Resolves to whether the user confirmed. The list changes at once, and the files are deleted afterwards. */
     async deleteRecordings(recordings: Recording[]): Promise<boolean> {
       const isConfirmed = await core.confirmations.confirmDeletion({
         title: t('recordings.deleteTitle', { count: recordings.length }),
         message: t('recordings.deleteMessage'),
       })
       if (!isConfirmed) return false
-      const deletedIds = new Set<string>()
-      async function deleteFile({ id, name, filePath }: Recording) {
-        try {
-          await fileSystem.deleteFile(filePath)
-          deletedIds.add(id)
-        } catch (error) {
-          core.reportError('recordings', 'delete-failed', error)
-          core.toasts.showToast(t('common.deleteFailed', { name }))
-        }
-      }
-      const limit = pLimit(DELETE_CONCURRENCY)
-      await Promise.all(recordings.map((item) => limit(deleteFile, item)))
+      const deletedIds = new Set(recordings.map(({ id }) => id))
+      const filePaths = recordings.map(({ filePath }) => filePath)
       await store.updateState({
         recordings: getRecordings().filter(({ id }) => !deletedIds.has(id)),
+        deletedFilePaths: [...store.getState().deletedFilePaths, ...filePaths],
       })
+      void deleteFiles(filePaths)
       return true
     },
 

@@ -152,7 +152,7 @@ describe('library', () => {
     ])
   })
 
-  test('deletion shows the count, and keeps the record of a file that cannot be deleted', async () => {
+  test('deletion shows the count, and the next launch retries a file that could not be deleted', async () => {
     const app = await createRecordingApp(3)
     const recordings = getRecordings(app)
     vi.spyOn(app.services.fileSystem, 'deleteFile').mockRejectedValueOnce(
@@ -162,7 +162,8 @@ describe('library', () => {
       app.library.deleteRecordings(recordings)
     )
     expect(title).toBe('Delete 3 recordings?')
-    expect(getRecordings(app)).toEqual([recordings[0]])
+    expect(getRecordings(app)).toEqual([])
+    expect((await relaunchTestApp(app)).services.disk.files.size).toBe(0)
     expect([...app.services.disk.files.keys()]).toEqual([
       recordings[0].filePath,
     ])

@@ -27,10 +27,12 @@ const recordingsSchema = z.object({
   recordings: z.array(recordingSchema),
   /** Stored before the first sample, so that a launch after a crash can recover the file. */
   unfinishedRecordings: z.array(unfinishedRecordingSchema),
+  /** Files of deleted recordings that may still exist. */
+  deletedFilePaths: z.array(z.string()),
 })
 
 export const recordingsFormat: StoredFormat<typeof recordingsSchema> = {
   key: 'recordings',
   schema: recordingsSchema,
-  defaults: { recordings: [], unfinishedRecordings: [] },
+  defaults: { recordings: [], unfinishedRecordings: [], deletedFilePaths: [] },
 }
