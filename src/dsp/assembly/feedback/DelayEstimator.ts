@@ -23,7 +23,7 @@ const FIRST_BIN: i32 = 10
 const CROSS_SPECTRUM_RETENTION: f32 = 0.97
 /** Peak over RMS. Noise reaches about 5 across all lags. */
 const MIN_CREST_FACTOR: f32 = 6
-/** Shorter lags hold the voice's own pitch period. */
+/** 14 ms. Shorter lags hold the voice's own pitch period. */
 const MIN_PEAK_DELAY_SAMPLES: i32 = 224
 const MIN_DISTINCT_RATIO: f32 = 1.6
 
@@ -132,6 +132,7 @@ export class DelayEstimator {
     this.fft.computeSamples(this.crossSpectra[lag])
     const correlation = this.fft.samples
     const halfWidth = CORRELATION_SIZE / 4
+
     let energy: f64 = 0
     let peakPower: f64 = 0
     let peakOffset = 0
@@ -147,7 +148,7 @@ export class DelayEstimator {
       f32(Math.sqrt(peakPower)) / computeWindowOverlap(f32(peakOffset))
     this.heights[lag] = height
     const isProminent =
-      peakPower * f64(2 * halfWidth) >
+      peakPower * f64(halfWidth * 2) >
       MIN_CREST_FACTOR * MIN_CREST_FACTOR * (energy + 1e-3)
     if (
       !isProminent ||

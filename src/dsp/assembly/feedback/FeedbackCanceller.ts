@@ -24,6 +24,7 @@ const MAX_DIRECT_TAP: i32 = 400
 const MIN_UNAMBIGUOUS_DELAY_SAMPLES: i32 = 640
 /** After 2 s with neither feedback nor a correlation peak, the filter returns to the hint. */
 const MAX_EMPTY_SCAN_COUNT: i32 = 10
+/** A filter that is cancelling is not moved if it would keep less of its energy. */
 const MIN_RETAINED_ENERGY_SHARE: f32 = 0.8
 const REALIGNED_RELATIVE_VARIANCE: f32 = 0.1
 const ENGAGE_RAMP_MS: f32 = 30
@@ -136,13 +137,12 @@ export class FeedbackCanceller {
     }
     this.tracker.invalidateSamples(GAP_TOLERANCE_SAMPLES)
     this.tracker.delayEstimator.reset()
-    if (frameCount < 0) {
-      this.pendingGapFrames -= frameCount
-      return
-    }
-    this.slipFrames += frameCount
-    this.sampleIndex += (this.phase + frameCount) / this.factor
-    this.phase = (this.phase + frameCount) % this.factor
+    // Dropped frames first cancel the inserted frames that have not been processed yet.
+    const droppedFrames = max(0, frameCount - this.pendingGapFrames)
+    this.pendingGapFrames += droppedFrames - frameCount
+    this.slipFrames += droppedFrames
+    this.sampleIndex += (this.phase + droppedFrames) / this.factor
+    this.phase = (this.phase + droppedFrames) % this.factor
     this.constrainDelay()
     this.advancePrediction()
   }

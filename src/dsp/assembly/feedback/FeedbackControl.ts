@@ -10,13 +10,17 @@ import {
 import { HowlSuppressor } from './HowlSuppressor'
 import { PowerMeter } from './PowerMeter'
 
+// The weight of the residual feedback rises around the knee, where the loop could oscillate.
 const VARIANCE_WEIGHT: f32 = 0.3
 const EXTRA_VARIANCE_WEIGHT: f32 = 1
 const KNEE_RESIDUAL_POWER: f32 = 8
+/** 13 dB of mean loop gain, about 23 dB above the point where an unprotected loop howls. */
 const MAX_LOOP_POWER: f32 = 20
 
+const DIVERGED_PATH_POWER: f32 = 1e7
 const ATTENUATION_RAMP_MS: f32 = 30
 const HINT_HOLD_SECONDS: f32 = 2
+/** An attenuation of 12 dB or more raises the hint. */
 const MAX_HINT_GAIN: f32 = 0.25
 /** After a howl, the loop is assumed to be this much stronger than the filter (20 dB). */
 const HOWL_LOOP_POWER: f32 = 100
@@ -30,7 +34,8 @@ function computeStableGain(loopPower: f32, residualLoopPower: f32): f32 {
   return (
     1 /
     Mathf.sqrt(
-      Mathf.max(1 + weight * residualLoopPower, loopPower / MAX_LOOP_POWER)
+      (1 + weight * residualLoopPower) *
+        Mathf.max(1, loopPower / MAX_LOOP_POWER)
     )
   )
 }
@@ -124,6 +129,7 @@ export class FeedbackControl {
     this.canceller.reference.pushFrames(samples, frameCount)
   }
 
+  /** Without a prediction, the mic holds the whole feedback, which can be louder than the voice. */
   private attenuateUncancelledFrame(): void {
     const tracker = this.canceller.tracker
     if (!tracker.detector.hasFeedback) return
@@ -137,6 +143,8 @@ export class FeedbackControl {
     this.updateSuppressor()
     const tracker = this.canceller.tracker
     const estimator = tracker.estimator
+    // Also true for NaN.
+    if (!(estimator.meanPower < DIVERGED_PATH_POWER)) this.canceller.reset()
     const hasFeedback = tracker.detector.hasFeedback
     this.highBand.updateControl(
       hasFeedback

@@ -1,12 +1,13 @@
-import { DENORMAL_OFFSET } from '../primitives/math'
+import { DENORMAL_OFFSET, interpolateLinear } from '../primitives/math'
 
 // Retentions and counts are per hop.
 const EVIDENCE_RETENTION: f32 = 0.85
 /** Above what the filter gains on a voice alone, whose pitch and reverberation are predictable. */
 const ONSET_EVIDENCE: f32 = 0.07
-/** Enough when the delay estimator also finds a direct sound at the start of the filter. */
+/** Enough together with a correlation peak or a direct sound in the filter. */
 const CORROBORATED_EVIDENCE: f32 = 0.012
 
+const CORROBORATING_DIRECT_SHARE: f32 = 0.12
 const RELEASE_HOPS: i32 = 200
 /** A path with less loop power (−15 dB) cannot howl, even at its peaks. */
 const HARMLESS_LOOP_POWER: f32 = 0.03
@@ -34,17 +35,21 @@ export class FeedbackDetector {
     this.remainingHops = RELEASE_HOPS
   }
 
-  /** @param cancellation See `Observation.measureCancellation`. */
-  analyzeHop(cancellation: f32, loopPower: f32, hasDirectSound: bool): void {
+  /**
+   * @param cancellation See `Observation.measureCancellation`.
+   * @param directShare See `PathFilter.measureDirectShare`; 1 if the delay estimator has a peak.
+   */
+  analyzeHop(cancellation: f32, loopPower: f32, directShare: f32): void {
     this.evidence =
       cancellation +
       EVIDENCE_RETENTION * (this.evidence - cancellation) +
       DENORMAL_OFFSET
+    const corroboration: f32 = this.hasFeedback
+      ? 1
+      : Mathf.min(1, directShare / CORROBORATING_DIRECT_SHARE)
     if (
       this.evidence >
-      (this.hasFeedback || hasDirectSound
-        ? CORROBORATED_EVIDENCE
-        : ONSET_EVIDENCE)
+      interpolateLinear(ONSET_EVIDENCE, CORROBORATED_EVIDENCE, corroboration)
     )
       this.confirmFeedback()
     else if (this.hasFeedback && loopPower < HARMLESS_LOOP_POWER)

@@ -16,13 +16,17 @@ const MAX_SHELF_DEPTH_DB: f32 = 48
 const SHELF_ATTACK_DB_PER_SECOND: f32 = 300
 const SHELF_RELEASE_DB_PER_SECOND: f32 = 30
 /** Longer than a sibilant. */
-const MIN_WHISTLE_SECONDS: f32 = 0.35
+const MIN_HOWL_SECONDS: f32 = 0.35
+/** −15 dBFS. Applies while no feedback is found in the cancelled band. */
+const MIN_ISOLATED_HOWL_POWER: f32 = 0.03
 /** −50 dBFS. */
-const MIN_WHISTLE_POWER: f32 = 1e-5
-/** White noise has up to 0.86 of its power above the band edge. */
-const MIN_WHISTLE_SHARE: f32 = 0.9
-const WHISTLE_ATTACK_DB_PER_SECOND: f32 = 60
-const WHISTLE_RELEASE_DB_PER_SECOND: f32 = 0.2
+const MIN_HOWL_POWER: f32 = 1e-5
+/** Relative to the band edge, where the measuring filter is then 12 dB down. */
+const LOW_BAND_CUTOFF_RATIO: f32 = 0.53
+/** White noise has up to 0.86 of its power above that filter at 48 kHz. */
+const MIN_HOWL_SHARE: f32 = 0.9
+const HOWL_ATTACK_DB_PER_SECOND: f32 = 60
+const HOWL_RELEASE_DB_PER_SECOND: f32 = 0.5
 
 /**
  * Keeps the loop stable above the cancelled band, with an eighth-order Butterworth shelf. Its depth
@@ -36,9 +40,9 @@ export class HighBandAttenuator {
   private readonly lowBandPower: PowerMeter
   private readonly edgeHz: f32
   private readonly controlSeconds: f32
-  depthDb: f32 = 0
+  private depthDb: f32 = 0
   private extraDepthDb: f32 = 0
-  private whistleSeconds: f32 = 0
+  private dominantSeconds: f32 = 0
 
   constructor(private readonly sampleRate: f32) {
     this.shelf = new BiquadCascade(sampleRate, SECTION_COUNT)
@@ -47,7 +51,10 @@ export class HighBandAttenuator {
     this.lowBandPower = new PowerMeter(sampleRate)
     this.edgeHz = BAND_EDGE * getDecimatedRate(sampleRate)
     this.controlSeconds = 1 / getControlRate(sampleRate)
-    this.lowpassFilter.setLowpass(0.55 * this.edgeHz, BUTTERWORTH_Q)
+    this.lowpassFilter.setLowpass(
+      LOW_BAND_CUTOFF_RATIO * this.edgeHz,
+      BUTTERWORTH_Q
+    )
   }
 
   reset(): void {
@@ -58,27 +65,27 @@ export class HighBandAttenuator {
     this.isHowling = false
     this.depthDb = 0
     this.extraDepthDb = 0
-    this.whistleSeconds = 0
+    this.dominantSeconds = 0
   }
 
   /** @param edgeLoopGain RMS loop gain below the band edge; 0 if there is no feedback. */
   updateControl(edgeLoopGain: f32): void {
     const totalPower = this.totalPower.updatePower()
     const lowBandPower = this.lowBandPower.updatePower()
-    const isWhistling =
-      edgeLoopGain > 0 &&
-      totalPower > MIN_WHISTLE_POWER &&
-      lowBandPower < (1 - MIN_WHISTLE_SHARE) * totalPower
-    this.whistleSeconds = isWhistling
-      ? this.whistleSeconds + this.controlSeconds
+    const isHighBandDominant =
+      totalPower >
+        (edgeLoopGain > 0 ? MIN_HOWL_POWER : MIN_ISOLATED_HOWL_POWER) &&
+      lowBandPower < (1 - MIN_HOWL_SHARE) * totalPower
+    this.dominantSeconds = isHighBandDominant
+      ? this.dominantSeconds + this.controlSeconds
       : 0
-    this.isHowling = this.whistleSeconds > MIN_WHISTLE_SECONDS
+    this.isHowling = this.dominantSeconds > MIN_HOWL_SECONDS
     this.extraDepthDb = clampValue(
       this.extraDepthDb +
         this.controlSeconds *
           (this.isHowling
-            ? WHISTLE_ATTACK_DB_PER_SECOND
-            : -WHISTLE_RELEASE_DB_PER_SECOND),
+            ? HOWL_ATTACK_DB_PER_SECOND
+            : -HOWL_RELEASE_DB_PER_SECOND),
       0,
       MAX_SHELF_DEPTH_DB
     )

@@ -121,7 +121,8 @@ export class HowlDetector {
     )
     return (
       this.clippedSeconds > MIN_RUNAWAY_SECONDS ||
-      (mayBeUnstable && this.surgeSeconds > MIN_RUNAWAY_SECONDS) ||
+      (mayBeUnstable &&
+        this.surgeSeconds > (hasRecentHowl ? 0 : MIN_RUNAWAY_SECONDS)) ||
       this.toneSeconds > MIN_TONE_SECONDS
     )
   }

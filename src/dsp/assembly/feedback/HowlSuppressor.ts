@@ -14,6 +14,7 @@ const MAX_BACKOFF_DB: f32 = 48
 /** After an isolated howl. Recent howls slow it down. */
 const BACKOFF_RELEASE_DB_PER_SECOND: f32 = 8
 const HOWL_MEMORY_SECONDS: f32 = 20
+const UNCONFIRMED_HOWL_WEIGHT: f32 = 0.2
 const MAX_RECENT_HOWL_COUNT: f32 = 5
 
 /**
@@ -91,7 +92,7 @@ export class HowlSuppressor {
     if (hasDecayed)
       this.recentHowlCount = Mathf.min(
         MAX_RECENT_HOWL_COUNT,
-        this.recentHowlCount + 1
+        this.recentHowlCount + (this.wasConfirmed ? 1 : UNCONFIRMED_HOWL_WEIGHT)
       )
     if (this.wasConfirmed)
       this.backoffDb = Mathf.min(

@@ -17,17 +17,19 @@ import { getWindowWeight } from './WindowedTransform'
 
 /** Before any observation, each partition is expected to hold this share of the previous one's energy. */
 const PRIOR_DECAY: f32 = 0.5
+/** As a loop power, like `MIN_PROCESS_NOISE`. */
 const INITIAL_VARIANCE: f32 = 0.02
 /** Windows overlap, so each brings less than a full observation's information. */
 const INFORMATION_SHARE: f32 = 0.7
 /** Makes up for the window's taper and for the part of an update that falls outside the partition. */
-const STEP_SCALE: f32 = 1.3
+const STEP_SCALE: f32 = 1.55
+// Retentions are per hop.
 const TREND_RETENTION: f32 = 0.94
 /** Process noise per squared trend: a bin whose updates agree is changing. */
 const TREND_NOISE_SCALE: f32 = 17
 const VELOCITY_RETENTION: f32 = 0.96
 /** The direct sound dominates the first partition and changes less than the reflections do. */
-const DIRECT_CHANGE_SHARE: f32 = 0.35
+const DIRECT_CHANGE_SHARE: f32 = 0.25
 /** Share of the mean power that is added to every band, so that a weak band can still change. */
 const BROADBAND_CHANGE_SHARE: f32 = 0.1
 

@@ -6,12 +6,13 @@ import { Observation } from './Observation'
 const CORRELATION_RETENTION: f32 = 0.7
 /** Overlapping windows give this much trend correlation in a static room. */
 const STATIC_CORRELATION: f32 = 0.165
-const MIN_CHANGE_RATE: f32 = 0.0005
+const MIN_CHANGE_RATE: f32 = 0.0003
 const MAX_CHANGE_RATE: f32 = 0.17
 const CHANGE_RATE_EXPONENT: f32 = 70
-const MAX_MOMENTUM: f32 = 1.5
+const MAX_MOMENTUM: f32 = 1
 /** From this trend correlation on, the error is mostly feedback and not voice. */
 const LOST_CORRELATION: f32 = 0.3
+/** While the path is lost, variances that account for less of the error are too small. */
 const MIN_LOST_RESIDUAL_SHARE: f32 = 0.35
 const MIN_UNMODELED_LOOP_POWER: f32 = 0.005
 const MAX_UNMODELED_LOOP_POWER: f32 = 100
@@ -20,7 +21,8 @@ const UNMODELED_RETENTION: f32 = 0.85
 const MIN_PRIOR_FORWARD_POWER: f32 = 0.1
 const GAIN_STEP_SIZE: f32 = 0.35
 /** Smaller gain errors are mostly estimation noise, and are left to the per-bin updates. */
-const GAIN_DEAD_ZONE: f32 = 0.06
+const GAIN_DEAD_ZONE: f32 = 0.03
+/** Proportional and integral gains of the loop that follows the delay. */
 const DELAY_STEP_SIZE: f32 = 0.05
 const DRIFT_STEP_SIZE: f32 = 0.003
 const MAX_CLOCK_DRIFT: f32 = 400e-6

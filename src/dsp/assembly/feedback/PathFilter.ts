@@ -147,6 +147,19 @@ export class PathFilter {
     return energy
   }
 
+  /** Share of the first partition's treble energy in its largest tap: about 0.02 by chance. */
+  measureDirectShare(): f32 {
+    const taps = this.taps
+    let energy: f32 = 0
+    let peakPower: f32 = 0
+    for (let tap = 1; tap < PARTITION_TAPS; tap++) {
+      const slope = taps[tap] - taps[tap - 1]
+      energy += slope * slope
+      if (slope * slope > peakPower) peakPower = slope * slope
+    }
+    return energy > 0 ? peakPower / energy : 0
+  }
+
   /** Moves the response `tapCount` taps toward the start, or toward the end if it is negative. */
   shiftTaps(tapCount: i32): void {
     const taps = this.taps

@@ -171,7 +171,7 @@ export class PathTracker {
       this.detector.analyzeHop(
         observation.measureCancellation(this.tonality),
         estimator.loopPower,
-        this.delayEstimator.hasPeak
+        this.delayEstimator.hasPeak ? 1 : this.filter.measureDirectShare()
       )
     } else if (step == REFERENCE_STEP) {
       estimator.beginWindow(

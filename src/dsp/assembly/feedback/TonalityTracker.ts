@@ -10,16 +10,16 @@ const PENALTY_SCALE: f32 = 4
 /** Bounds the penalty of a perfect sinusoid. */
 const MIN_INCOHERENCE: f32 = 0.04
 /** Share of a penalty that passes to the next bin. */
-const SIDE_LOBE_SHARE: f32 = 0.15
+const SIDE_LOBE_SHARE: f32 = 0.12
 
 /** A note's attack is over by the time its coherence reaches this value. */
 const MIN_TONE_COHERENCE: f32 = 0.5
 /** 5 dB beyond a crescendo. */
 const MAX_VOICE_GROWTH: f32 = 3
-const MIN_PENALTY: f32 = 0.07
+const MIN_PENALTY: f32 = 0.1
 
-/** The penalty of a tone grows with the square of its duration in this unit (0.5 s). */
-const SUSTAIN_HOPS: f32 = 30
+/** The penalty of a tone grows with the square of its duration in this unit (0.4 s). */
+const SUSTAIN_HOPS: f32 = 25
 const MAX_SUSTAIN: f32 = 100
 /** Otherwise a howl that grows slowly out of a steady hum would pass as a crescendo. */
 const MAX_CRESCENDO_SUSTAIN: f32 = 5
