@@ -8,6 +8,7 @@ export const MIN_PITCH_HZ: f32 = 55
 const MAX_PITCH_HZ: f32 = 1300
 const INITIAL_PITCH_HZ: f32 = 150
 const ANALYSIS_RATE_HZ: f32 = 6000
+/** Above the lowest pitch: a low voice still has its harmonics, and the bass of music is weakened. */
 const HIGHPASS_HZ: f32 = 110
 const HIGHPASS_Q: f32 = 0.6
 const LOWPASS_HZ: f32 = 900

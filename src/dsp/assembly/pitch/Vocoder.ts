@@ -4,6 +4,7 @@ import { createControlBlock } from '../primitives/ControlClock'
 import { EnvelopeFollower } from '../primitives/EnvelopeFollower'
 import { convertMsToFrames, interpolateExponential } from '../primitives/math'
 import { MovingRms } from '../primitives/MovingRms'
+import { OnePole } from '../primitives/OnePole'
 import { HARMONIC_COUNT, HarmonicOscillator } from './HarmonicOscillator'
 import { MIN_PITCH_HZ } from './PitchTracker'
 import { SpectralEnvelope } from './SpectralEnvelope'
@@ -17,13 +18,16 @@ const MAX_HARMONIC_HZ: f32 = 7000
 const BAND_WIDTH_HARMONICS: f32 = 0.5
 const HOP_MS: f32 = 3
 const MIN_LEVEL_WINDOW_MS: f32 = 4
+/** The long window of a low voice lags by more, and its level is extrapolated by the excess. */
+const MAX_LEVEL_LAG_MS: f32 = 3.2
+const LEVEL_SLOPE_MS: f32 = 12
 const VOICING_ATTACK_MS: f32 = 2
 const VOICING_RELEASE_MS: f32 = 8
 
 /**
  * Replaces the voiced sound below 5 kHz with a synthetic carrier that has its spectral envelope
  * and its level. Unvoiced sound and the band above pass unchanged, which keeps consonants clear.
- * The level lags by half a period, and the spectral envelope by about one period and 3 ms.
+ * The level lags by about 3 ms, and the spectral envelope by about one period and 3 ms.
  */
 export class Vocoder {
   /** 0 follows the input's pitch, and 1 holds `carrierHz`. */
@@ -33,12 +37,14 @@ export class Vocoder {
   private readonly highpassFilter: BiquadCascade
   private readonly envelope: SpectralEnvelope
   private readonly level: MovingRms
+  private readonly laggedLevel: OnePole
   private readonly voicing: EnvelopeFollower
   private readonly oscillator: HarmonicOscillator = new HarmonicOscillator()
   private readonly lowBand: StaticArray<f32> = createControlBlock()
   private readonly hopFrames: i32
   private remainingHopFrames: i32 = 0
   private levelWindowFrames: i32 = 1
+  private extrapolationGain: f32 = 0
 
   constructor(
     private readonly sampleRate: f32,
@@ -49,12 +55,14 @@ export class Vocoder {
     this.highpassFilter = new BiquadCascade(sampleRate, CROSSOVER_SECTION_COUNT)
     this.envelope = new SpectralEnvelope(sampleRate)
     this.level = new MovingRms(i32((1.1 * sampleRate) / MIN_PITCH_HZ))
+    this.laggedLevel = new OnePole(sampleRate)
     this.voicing = new EnvelopeFollower(
       sampleRate,
       VOICING_ATTACK_MS,
       VOICING_RELEASE_MS
     )
     this.hopFrames = convertMsToFrames(HOP_MS, sampleRate)
+    this.laggedLevel.setTimeConstant(LEVEL_SLOPE_MS)
     for (let index = 0; index < CROSSOVER_SECTION_COUNT; index++) {
       this.lowpassFilter.sections[index].setLowpass(CROSSOVER_HZ, BUTTERWORTH_Q)
       this.highpassFilter.sections[index].setHighpass(
@@ -70,6 +78,7 @@ export class Vocoder {
     this.highpassFilter.reset()
     this.envelope.reset()
     this.level.reset()
+    this.laggedLevel.reset()
     this.voicing.reset()
     this.oscillator.reset()
     this.remainingHopFrames = 0
@@ -89,13 +98,19 @@ export class Vocoder {
       const fadePosition: f32 =
         1 - f32(--this.remainingHopFrames) / f32(this.hopFrames)
       const synthetic =
-        this.oscillator.generateSample(fadePosition) *
-        this.level.processSample(low, this.levelWindowFrames)
+        this.oscillator.generateSample(fadePosition) * this.followLevel(low)
       const voicing = this.voicing.processSample(this.analyzer.isVoiced ? 1 : 0)
       // The two signals are uncorrelated, and these weights keep their power within 0.5 dB.
       samples[index] +=
         voicing * (2 - voicing) * synthetic + (1 - voicing * voicing) * low
     }
+  }
+
+  @inline
+  private followLevel(sample: f32): f32 {
+    const level = this.level.processSample(sample, this.levelWindowFrames)
+    const change = level - this.laggedLevel.processLowpass(level)
+    return Mathf.max(0, level + this.extrapolationGain * change)
   }
 
   private updateCarrier(): void {
@@ -121,6 +136,10 @@ export class Vocoder {
     this.levelWindowFrames = i32(
       periodFrames * Mathf.ceil(0.001 * MIN_LEVEL_WINDOW_MS * inputHz) + 0.5
     )
+    const levelLagMs: f32 =
+      (500 * f32(this.levelWindowFrames)) / this.sampleRate
+    this.extrapolationGain =
+      Mathf.max(0, levelLagMs - MAX_LEVEL_LAG_MS) / LEVEL_SLOPE_MS
     this.remainingHopFrames = this.hopFrames
   }
 }
