@@ -96,7 +96,7 @@ describe('Android project', () => {
     ['permission RECORD_AUDIO is not declared', manifest, [/.*RECORD_AUDIO.*/, '']],
     ['permission FOREGROUND_SERVICE_MICROPHONE', manifest, [/.*SERVICE_MICROPHONE.*/, '']],
     ['wear: resource drawable/ic_mic does not exist', 'ic_mic.xml', null],
-    ['resource string/mic_live does not exist', 'shared/res/values/strings.xml', ['mic_live', 'live']],
+    ['resource string/mic_live does not exist', 'common/res/values/strings.xml', ['mic_live', 'live']],
     ['invalid XML', 'activity_mic.xml', ['</LinearLayout>', '']],
     ['bridge.isResumed does not resolve', 'ModuleScope.kt', ['isResumed', 'isVisible']],
     ['path ../../node_modules/react-native does not', 'app/build.gradle', ['../../../../node_modules', '../../node_modules']],

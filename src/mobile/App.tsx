@@ -7,8 +7,8 @@ import { createFeatures, type Features } from '@/features/createFeatures'
 import { FeaturesContext } from '@/features/FeaturesContext'
 import { AppNavigator } from '@/navigation/AppNavigator'
 import { LaunchFailureScreen } from '@/screens/LaunchFailureScreen'
-import { ConfirmationHost } from '@/screens/shared/ConfirmationHost'
-import { ToastHost } from '@/screens/shared/ToastHost'
+import { ConfirmationHost } from '@/screens/common/ConfirmationHost'
+import { ToastHost } from '@/screens/common/ToastHost'
 import type { Services } from '@/services/Services'
 
 /**

@@ -8,8 +8,8 @@ import { Typography } from '@/components/Typography'
 import { useHardwareBack } from '@/components/useHardwareBack'
 import { useFeatures } from '@/features/FeaturesContext'
 import { UnlockSlider } from './lock/UnlockSlider'
-import { SessionMeter } from './shared/SessionMeter'
-import { SessionStatus } from './shared/SessionStatus'
+import { SessionMeter } from './common/SessionMeter'
+import { SessionStatus } from './common/SessionStatus'
 
 export function LockScreen() {
   const { t } = useTranslation()

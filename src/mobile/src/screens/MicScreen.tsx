@@ -14,10 +14,10 @@ import { OutputCard } from './mic/OutputCard'
 import { PermissionCard } from './mic/PermissionCard'
 import { SessionActions } from './mic/SessionActions'
 import { SettingChips } from './mic/SettingChips'
-import { NowPlayingBar } from './shared/NowPlayingBar'
-import { SessionMeter } from './shared/SessionMeter'
-import { SessionStatus } from './shared/SessionStatus'
-import { useIsPro } from './shared/useIsPro'
+import { NowPlayingBar } from './common/NowPlayingBar'
+import { SessionMeter } from './common/SessionMeter'
+import { SessionStatus } from './common/SessionStatus'
+import { useIsPro } from './common/useIsPro'
 
 /** Height of everything except the meter, the now playing bar included. */
 const CONTROLS_HEIGHT = 470

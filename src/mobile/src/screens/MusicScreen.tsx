@@ -16,7 +16,7 @@ import { SongList } from './music/SongList'
 import { StreamingList } from './music/StreamingList'
 import { TabBar } from './music/TabBar'
 import { TrackMenu } from './music/TrackMenu'
-import { NowPlayingBar } from './shared/NowPlayingBar'
+import { NowPlayingBar } from './common/NowPlayingBar'
 
 export function MusicScreen({ route, navigation }: ScreenProps<'Music'>) {
   const { t } = useTranslation()

@@ -11,7 +11,7 @@ import {
   listUsableRoutes,
 } from '@/features/session/routeRules'
 import type { ScreenProps } from '@/navigation/routes'
-import { ROUTE_ICONS } from './shared/routeIcons'
+import { ROUTE_ICONS } from './common/routeIcons'
 
 /** Only the system can switch the output, so every row opens its picker. */
 export function OutputScreen({ navigation }: ScreenProps<'Output'>) {

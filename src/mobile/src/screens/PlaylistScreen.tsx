@@ -9,7 +9,7 @@ import { Screen, ScrollContent } from '@/components/Screen'
 import { useFeatures } from '@/features/FeaturesContext'
 import type { ScreenProps } from '@/navigation/routes'
 import { PlaylistItemRow } from './playlist/PlaylistItemRow'
-import { NowPlayingBar } from './shared/NowPlayingBar'
+import { NowPlayingBar } from './common/NowPlayingBar'
 
 /** Above the scroll view's touch slop, so that a drag outside the handle scrolls on Android. */
 const DRAG_ACTIVATION_DISTANCE = 16

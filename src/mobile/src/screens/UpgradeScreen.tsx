@@ -13,7 +13,7 @@ import { spacing } from '@/components/tokens'
 import { Typography } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
 import { LEGAL_DOCUMENTS, type ScreenProps } from '@/navigation/routes'
-import { useIsPro } from './shared/useIsPro'
+import { useIsPro } from './common/useIsPro'
 import { ProductPicker } from './upgrade/ProductPicker'
 
 const BENEFITS = [

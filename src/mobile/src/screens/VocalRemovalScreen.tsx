@@ -14,7 +14,7 @@ import {
   type VocalRemovalJob,
 } from '@/features/vocal-removal/createVocalRemoval'
 import type { ScreenProps } from '@/navigation/routes'
-import { useRemovalAllowance } from './shared/useRemovalAllowance'
+import { useRemovalAllowance } from './common/useRemovalAllowance'
 
 function JobCard({
   job,

@@ -14,7 +14,7 @@ import {
 import { TouchTarget } from '@/components/TouchTarget'
 import { Typography } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
-import { useIsPro } from '../shared/useIsPro'
+import { useIsPro } from '../common/useIsPro'
 import { EffectIcon } from './EffectIcon'
 
 export function EffectTile({

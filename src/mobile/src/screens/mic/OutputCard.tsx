@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ListRow'
 import { Typography } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
 import { isWirelessRoute } from '@/features/session/routeRules'
-import { ROUTE_ICONS } from '../shared/routeIcons'
+import { ROUTE_ICONS } from '../common/routeIcons'
 
 export function OutputCard() {
   const { t } = useTranslation()

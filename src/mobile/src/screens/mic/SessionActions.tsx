@@ -7,7 +7,7 @@ import { palette, spacing, type ColorName } from '@/components/tokens'
 import { TouchTarget, type TouchTargetProps } from '@/components/TouchTarget'
 import { Typography } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
-import { useIsPro } from '../shared/useIsPro'
+import { useIsPro } from '../common/useIsPro'
 
 interface ActionProps extends TouchTargetProps {
   icon: IconName

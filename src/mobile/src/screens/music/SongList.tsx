@@ -7,7 +7,7 @@ import { List } from '@/components/List'
 import { useFeatures } from '@/features/FeaturesContext'
 import type { Song } from '@/features/music/song'
 import { createSongTrack } from '@/features/music/track'
-import { TrackRow } from '../shared/TrackRow'
+import { TrackRow } from '../common/TrackRow'
 import { MenuButton } from './MenuButton'
 import type { OpenTrackMenu } from './TrackMenu'
 

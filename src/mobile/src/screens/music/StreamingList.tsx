@@ -11,7 +11,7 @@ import { spacing } from '@/components/tokens'
 import { useFeatures } from '@/features/FeaturesContext'
 import type { StreamingBlocker } from '@/features/music/createStreamingBrowser'
 import { createStreamingTrack } from '@/features/music/track'
-import { TrackRow } from '../shared/TrackRow'
+import { TrackRow } from '../common/TrackRow'
 import { MenuButton } from './MenuButton'
 import type { OpenTrackMenu } from './TrackMenu'
 

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/Sheet'
 import { useFeatures } from '@/features/FeaturesContext'
 import { songTitleSchema } from '@/features/music/song'
 import type { Track } from '@/features/music/track'
-import { useRemovalAllowance } from '../shared/useRemovalAllowance'
+import { useRemovalAllowance } from '../common/useRemovalAllowance'
 import { PlaylistPicker } from './PlaylistPicker'
 
 export type OpenTrackMenu = (track: Track, onPlay: () => unknown) => void

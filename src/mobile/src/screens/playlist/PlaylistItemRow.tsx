@@ -5,7 +5,7 @@ import { IconButton } from '@/components/Button'
 import { spacing } from '@/components/tokens'
 import { useFeatures } from '@/features/FeaturesContext'
 import type { Track } from '@/features/music/track'
-import { TrackRow } from '../shared/TrackRow'
+import { TrackRow } from '../common/TrackRow'
 
 export function PlaylistItemRow({
   playlistId,
