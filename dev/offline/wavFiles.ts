@@ -93,7 +93,14 @@ export async function writeWav(
   { sampleRate, channels }: WavAudio
 ): Promise<void> {
   const wav = new wavefile.WaveFile()
-  wav.fromScratch(channels.length, sampleRate, '32f', channels)
+  wav.fromScratch(channels.length, sampleRate, '32f', [])
+  // wavefile encodes floats in software, which takes longer than the effect does.
+  const interleaved = new Float32Array(channels.length * channels[0].length)
+  channels.forEach((channel, channelIndex) => {
+    for (let index = 0; index < channel.length; index++)
+      interleaved[index * channels.length + channelIndex] = channel[index]
+  })
+  Object.assign(wav.data, { samples: new Uint8Array(interleaved.buffer) })
   const temporaryPath = `${path}.${process.pid}.tmp`
   try {
     await writeFile(temporaryPath, wav.toBuffer())

@@ -5,8 +5,8 @@
  */
 export abstract class Effect {
   /**
-   * False for a linear effect, whose input the host then leaves unscaled: it needs no reference
-   * level, and a changing scale would modulate its tail.
+   * False for an effect that sounds the same at any level. The host then leaves its input unscaled,
+   * because a changing scale would modulate its tail.
    */
   isLevelDependent: bool = true
 

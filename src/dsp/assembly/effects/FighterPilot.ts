@@ -82,7 +82,7 @@ export class FighterPilot extends Effect {
     this.maskResonances.sections[0].setPeak(950, 2, 5 * intensity)
     this.maskResonances.sections[1].setPeak(2300, 1.2, 11 * intensity)
     this.clipper.setCurve(interpolateExponential(0.5, 0.065, intensity), 0)
-    this.voiceGain = interpolateExponential(1.3, 2.7, intensity)
+    this.voiceGain = interpolateExponential(1.38, 2.95, intensity)
     this.cockpitGain = MAX_COCKPIT_RMS * intensity
     this.squelchGain = Mathf.sqrt(intensity)
     this.radioBand.setBand(

@@ -15,6 +15,8 @@ import { StereoBuffer } from './StereoBuffer'
 const CROSSFADE_MS: f32 = 22
 /** The input fades in too, or a delay line would replay its abrupt start after the crossfade. */
 const INPUT_FADE_FRACTION: f32 = 0.4
+/** The outputs cross only after this share of the time, in which the new effect fills its buffers. */
+const PRE_ROLL_FRACTION: f32 = 0.3
 /** Keeps up with a dragged slider. Faster, the steps of each control block would be audible. */
 const MAX_INTENSITY_CHANGE_PER_SECOND: f32 = 3
 /** An intensity change of 0.25 leaves 1/e of the weight of earlier loudness measurements. */
@@ -74,8 +76,11 @@ export class EffectSlot {
     if (this.intensity != this.targetIntensity) this.advanceIntensity(effect)
     if (speechLevel.historyWeight < 1)
       this.loudnessMatcher.scaleAdaptation(speechLevel.historyWeight)
-    if (speechLevel.isTrackingSpeech)
-      this.loudnessMatcher.adaptGain(speechLevel.speechRms)
+    if (speechLevel.isSpeechActive)
+      this.loudnessMatcher.adaptGain(
+        speechLevel.speechRms,
+        speechLevel.isRising
+      )
     const inputGain: f32 = effect.isLevelDependent
       ? NOMINAL_SPEECH_RMS / speechLevel.speechRms
       : 1
@@ -104,7 +109,7 @@ export class EffectSlot {
     frameCount: i32
   ): void {
     for (let index = 0; index < frameCount; index++) {
-      const sample = drySamples[index] * this.getFadeGain(index, 1)
+      const sample = drySamples[index] * this.getOutputFadeGain(index)
       output.left[index] += sample
       output.right[index] += sample
     }
@@ -120,7 +125,7 @@ export class EffectSlot {
     for (let index = 0; index < frameCount; index++) {
       const fadeGain: f32 = this.isFadingOut
         ? 1
-        : this.getFadeGain(index, INPUT_FADE_FRACTION)
+        : this.getFadeProgress(index, 0, INPUT_FADE_FRACTION)
       samples[index] =
         drySamples[index] * fadeGain * this.inputGain.advanceValue()
     }
@@ -132,22 +137,33 @@ export class EffectSlot {
       const left = (samples[index] + side) * restoringGain
       const right = (samples[index] - side) * restoringGain
       this.loudnessMatcher.analyzeFrame(drySamples[index], left)
-      const gain = this.makeUpGain.advanceValue() * this.getFadeGain(index, 1)
+      const gain =
+        this.makeUpGain.advanceValue() * this.getOutputFadeGain(index)
       output.left[index] += left * gain
       output.right[index] += right * gain
     }
   }
 
-  /** Gain at `index` of the current block, for a fade over `durationFraction` of the crossfade. */
   @inline
-  private getFadeGain(index: i32, durationFraction: f32): f32 {
-    if (this.remainingFadeFrames == 0) return this.isFadingOut ? 0 : 1
+  private getOutputFadeGain(index: i32): f32 {
+    const progress = this.getFadeProgress(index, PRE_ROLL_FRACTION, 1)
+    return this.isFadingOut ? 1 - progress : progress
+  }
+
+  /** At `index` of the current block: rises from 0 to 1 between two fractions of the crossfade. */
+  @inline
+  private getFadeProgress(
+    index: i32,
+    startFraction: f32,
+    endFraction: f32
+  ): f32 {
+    if (this.remainingFadeFrames == 0) return 1
     const elapsedFrames =
       this.crossfadeFrames - this.remainingFadeFrames + index
-    const gain = applySmoothstep(
-      f32(elapsedFrames) / (durationFraction * f32(this.crossfadeFrames))
+    const fraction = f32(elapsedFrames) / f32(this.crossfadeFrames)
+    return applySmoothstep(
+      (fraction - startFraction) / (endFraction - startFraction)
     )
-    return this.isFadingOut ? 1 - gain : gain
   }
 
   private advanceIntensity(effect: Effect): void {

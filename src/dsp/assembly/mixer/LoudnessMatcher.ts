@@ -96,12 +96,14 @@ export class LoudnessMatcher {
   }
 
   /** Call once per control block of active speech. */
-  adaptGain(speechRms: f32): void {
+  adaptGain(speechRms: f32, isLevelRising: bool): void {
     // Without the normalisation, one loud passage would dominate the averages long after it ended.
     const speechPower = speechRms * speechRms
     const dryPower = this.dryDetector.meanSquare.value / speechPower
     const wetPower = this.wetDetector.meanSquare.value / speechPower
-    if (wetPower < MIN_POWER_RATIO * dryPower) return
+    // While the level estimate rises, a deficit is temporary, but an excess must be removed at once.
+    const minPowerRatio: f32 = isLevelRising ? 1 : MIN_POWER_RATIO
+    if (wetPower < minPowerRatio * dryPower) return
     const coefficient = this.stepSeconds / AVERAGING_SECONDS
     this.dryPower += coefficient * (dryPower - this.dryPower)
     this.wetPower += coefficient * (wetPower - this.wetPower)

@@ -1,11 +1,16 @@
 import { expect, test } from 'vitest'
-import { applyEffect, sampleRate } from '../../../../dev/offline/probeEffect'
+import {
+  applyEffect,
+  measureSegmentDb,
+  sampleRate,
+} from '../../../../dev/offline/probeEffect'
 import {
   computeLoudnessDb,
   concatenateSignals,
   createNoise,
   createSine,
   createSpeech,
+  mixSignals,
 } from '../../../../dev/signals'
 
 const createTalker = (rmsDb: number, durationSeconds: number) =>
@@ -26,15 +31,28 @@ async function measureLevelErrorDb(
   )
 }
 
-// A louder voice would also measure the limiter.
 test.each([-18, -45])(
   'finds a voice at %i dBFS within its first half second',
   async (rmsDb) => {
+    const talker = createTalker(rmsDb, 3)
+    const output = await applyEffect(
+      'fighter-pilot',
+      concatenateSignals(talker, talker)
+    )
     expect(
-      await measureLevelErrorDb([], createTalker(rmsDb, 0.5))
+      Math.abs(
+        measureSegmentDb(output, 0, 0.5) - measureSegmentDb(output, 3, 3.5)
+      )
     ).toBeLessThan(3)
   }
 )
+
+test('finds the first talker in a noisy room', async () => {
+  const createRoomNoise = (durationSeconds: number) =>
+    createNoise({ sampleRate, durationSeconds, rmsDb: -35, cutoffHz: 800 })
+  const voice = mixSignals(createTalker(-22, 1), createRoomNoise(1))
+  expect(await measureLevelErrorDb([createRoomNoise(3)], voice)).toBeLessThan(3)
+})
 
 test('is frozen during 10 s of room noise', async () => {
   const noise = createNoise({ sampleRate, durationSeconds: 10, rmsDb: -55 })

@@ -31,6 +31,8 @@ const MAX_SETTLED_CHANGE_PER_SECOND: f32 = 1
 const LOUDER_TALKER_RATIO: f32 = 5
 /** Each 4 dB beyond that ratio divides the averaging time by ten. */
 const LOUDER_TALKER_EXPONENT: f32 = 5
+/** +13 dB over a sound that has never paused replaces the estimate outright. */
+const FIRST_TALKER_RATIO: f32 = 4.5
 /** +12 dB above the noise floor. */
 const QUIETER_TALKER_MARGIN: f32 = 4
 const QUIETER_TALKER_AVERAGING_SECONDS: f32 = 0.09
@@ -46,8 +48,10 @@ const MAX_QUIETER_TALKER_TIMEOUT_SECONDS: f32 = 1.5
  */
 export class SpeechLevelEstimator {
   speechRms: f32 = NOMINAL_SPEECH_RMS
-  /** Speech is active, and the estimate is not still converging on it. */
-  isTrackingSpeech: bool = false
+  /** False in pauses, and while the estimate is falling toward a quieter talker. */
+  isSpeechActive: bool = false
+  /** The estimate is still rising quickly toward the speech. */
+  isRising: bool = false
   /** Weight that the latest update left to earlier input: below 1 while a louder talker takes over. */
   historyWeight: f32 = 1
   /** Fraction of `speechRms` that separates the softest speech from room noise. */
@@ -61,6 +65,8 @@ export class SpeechLevelEstimator {
   private supportingSeconds: f32 = 0
   /** Sound above the noise since the input last came near the estimate. */
   private contradictingSeconds: f32 = 0
+  /** Until the input has fallen well below the estimate once, it may be only a noisy room. */
+  private hasPaused: bool = false
 
   constructor(sampleRate: f32) {
     const controlRate = getControlRate(sampleRate)
@@ -75,12 +81,14 @@ export class SpeechLevelEstimator {
 
   updateControl(): void {
     const rms = this.detector.rms
-    this.isTrackingSpeech = false
+    this.isSpeechActive = false
     this.historyWeight = 1
     if (this.detectOverload(rms)) return
     if (this.averagingSeconds == 0 && rms > MIN_SPEECH_RMS) this.speechRms = rms
 
     const previousRms = this.speechRms
+    if (this.averagingSeconds > 0 && rms < MAX_AVERAGING_GATE * previousRms)
+      this.hasPaused = true
     const noiseFloorRms = this.noiseFloor.updateEstimate(rms, previousRms)
     const noiseCeiling = (NOISE_MARGIN * noiseFloorRms) / previousRms
     const gateRms =
@@ -99,9 +107,10 @@ export class SpeechLevelEstimator {
     }
     this.followLouderTalker(rms)
     this.updateAverage(rms)
-    this.isTrackingSpeech =
-      Mathf.abs(this.speechRms / previousRms - 1) <
-      MAX_SETTLED_CHANGE_PER_SECOND * this.stepSeconds
+    const changePerSecond =
+      (this.speechRms / previousRms - 1) / this.stepSeconds
+    this.isSpeechActive = changePerSecond > -MAX_SETTLED_CHANGE_PER_SECOND
+    this.isRising = changePerSecond > MAX_SETTLED_CHANGE_PER_SECOND
   }
 
   private detectOverload(rms: f32): bool {
@@ -133,10 +142,13 @@ export class SpeechLevelEstimator {
   }
 
   private followLouderTalker(rms: f32): void {
-    const excess = rms / (LOUDER_TALKER_RATIO * this.speechRms)
+    const maxRatio = this.hasPaused ? LOUDER_TALKER_RATIO : FIRST_TALKER_RATIO
+    const excess = rms / (maxRatio * this.speechRms)
     if (excess <= 1) return
     this.speechRms *= excess
-    this.historyWeight = Mathf.pow(excess, -LOUDER_TALKER_EXPONENT)
+    this.historyWeight = this.hasPaused
+      ? Mathf.pow(excess, -LOUDER_TALKER_EXPONENT)
+      : 0
     this.averagingSeconds *= this.historyWeight
     this.supportingSeconds = 0
   }

@@ -9,6 +9,8 @@ const DETECTOR_MS: f32 = 6
 const ATTACK_MS: f32 = 1
 /** Relative to the nominal speech level. */
 const THRESHOLD_DB: f32 = -12
+/** Above it the gain recovers at once, so a plosive or a first onset does not duck the next vowel. */
+const MAX_HELD_RMS: f32 = 2 * NOMINAL_SPEECH_RMS
 
 /**
  * Feed-forward RMS compressor with unity gain at the nominal speech level. It withdraws its boost
@@ -53,7 +55,11 @@ export class Compressor {
   }
 
   private updateGain(speechPresence: f32): void {
-    const level = this.envelope.processSample(Mathf.sqrt(this.meanSquare.value))
+    const rms = Mathf.sqrt(this.meanSquare.value)
+    const level = Mathf.max(
+      rms,
+      this.envelope.processSample(Mathf.min(rms, MAX_HELD_RMS))
+    )
     const levelDb = Mathf.max(
       convertGainToDb(level / NOMINAL_SPEECH_RMS),
       THRESHOLD_DB

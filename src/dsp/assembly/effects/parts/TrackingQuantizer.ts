@@ -1,4 +1,3 @@
-import { NOMINAL_SPEECH_RMS } from '../../constants'
 import { EnvelopeFollower } from '../../primitives/EnvelopeFollower'
 import { clampValue } from '../../primitives/math'
 import { Quantizer } from '../../primitives/SampleAndHold'
@@ -7,11 +6,11 @@ const ATTACK_MS: f32 = 0.2
 /** Slower than a syllable's decay, which therefore ends in the coarse steps of an old sampler. */
 const RELEASE_MS: f32 = 160
 const HEADROOM: f32 = 1.5
-/** Room noise stays below half a step, and so becomes silence. */
-const MIN_FULL_SCALE: f32 = 0.5 * NOMINAL_SPEECH_RMS
 
 /** Uniform mid-tread quantiser whose full scale follows the peak level, so quiet words keep their bits. */
 export class TrackingQuantizer extends Quantizer {
+  /** Greater than 0. Keeps the steps coarse in pauses, so that faint room noise becomes silence. */
+  minFullScale: f32 = 1
   readonly peakEnvelope: EnvelopeFollower
   private maxCode: f32 = 1
 
@@ -27,7 +26,7 @@ export class TrackingQuantizer extends Quantizer {
 
   quantizeSample(sample: f32): f32 {
     const step =
-      Mathf.max(HEADROOM * this.peakEnvelope.value, MIN_FULL_SCALE) /
+      Mathf.max(HEADROOM * this.peakEnvelope.value, this.minFullScale) /
       this.maxCode
     return (
       step *
