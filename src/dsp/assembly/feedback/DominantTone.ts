@@ -7,7 +7,8 @@ const MIN_DOMINANT_BIN_SHARE: f32 = 0.15
 const ATTACK_HOPS: i32 = 10
 /** A syllable or a second howling frequency can dominate for this long. */
 const MAX_ABSENT_HOPS: i32 = 6
-/** 17 dB beyond a crescendo. */
+/** 5 and 17 dB beyond a crescendo. */
+const MIN_GROWTH: f32 = 3
 const MIN_HOWL_GROWTH: f32 = 50
 /** A voice in the mic keeps the trend correlation below this value, however wrong the filter is. */
 const MIN_HOWL_CORRELATION: f32 = 0.48
@@ -16,6 +17,7 @@ const MIN_HOWL_CORRELATION: f32 = 0.48
 export class DominantTone {
   /** 0 if no tone dominates. */
   ageHops: i32 = 0
+  isGrowing: bool = false
   /** Stays set while the tone lasts, because a howl stops growing when the loudspeaker saturates. */
   isSelfExcited: bool = false
   private absentHops: i32 = 0
@@ -24,6 +26,7 @@ export class DominantTone {
 
   reset(): void {
     this.ageHops = 0
+    this.isGrowing = false
     this.isSelfExcited = false
   }
 
@@ -58,6 +61,7 @@ export class DominantTone {
       peakPower,
       CRESCENDO_PER_HOP * this.baselinePower
     )
+    this.isGrowing = peakPower > MIN_GROWTH * this.baselinePower
     if (
       peakPower > MIN_HOWL_GROWTH * this.baselinePower ||
       trendCorrelation > MIN_HOWL_CORRELATION

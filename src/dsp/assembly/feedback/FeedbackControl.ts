@@ -7,11 +7,11 @@ import {
   HowlDetector,
   SATURATED_MIC_POWER,
 } from './HowlDetector'
-import { HowlSuppressor } from './HowlSuppressor'
+import { DuckResult, HowlSuppressor } from './HowlSuppressor'
 import { PowerMeter } from './PowerMeter'
 
 // The weight of the residual feedback rises around the knee, where the loop could oscillate.
-const VARIANCE_WEIGHT: f32 = 0.3
+const VARIANCE_WEIGHT: f32 = 0.22
 const EXTRA_VARIANCE_WEIGHT: f32 = 1
 const KNEE_RESIDUAL_POWER: f32 = 8
 /** 13 dB of mean loop gain, about 23 dB above the point where an unprotected loop howls. */
@@ -188,11 +188,11 @@ export class FeedbackControl {
       this.howlDetector.clearTimers()
       suppressor.startDuck(this.canceller.maxLoopDelaySeconds)
     }
-    if (!suppressor.updateControl(micPower, tracker.hearsLoudspeaker)) return
-    if (suppressor.wasConfirmed) {
+    const result = suppressor.updateControl(micPower, tracker.hearsLoudspeaker)
+    if (result == DuckResult.Confirmed) {
       tracker.assumeNewPath(HOWL_LOOP_POWER)
       this.howlDetector.confirmHowl()
-    } else {
+    } else if (result == DuckResult.FalseAlarm) {
       this.howlDetector.reportFalseAlarm()
     }
   }

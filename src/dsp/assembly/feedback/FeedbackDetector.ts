@@ -4,7 +4,7 @@ import { DENORMAL_OFFSET, interpolateLinear } from '../primitives/math'
 const EVIDENCE_RETENTION: f32 = 0.85
 /** Above what the filter gains on a voice alone, whose pitch and reverberation are predictable. */
 const ONSET_EVIDENCE: f32 = 0.07
-/** Enough together with a correlation peak or a direct sound in the filter. */
+/** Enough together with a correlation peak, a growing tone or a direct sound in the filter. */
 const CORROBORATED_EVIDENCE: f32 = 0.012
 
 const CORROBORATING_DIRECT_SHARE: f32 = 0.12
@@ -37,7 +37,7 @@ export class FeedbackDetector {
 
   /**
    * @param cancellation See `Observation.measureCancellation`.
-   * @param directShare See `PathFilter.measureDirectShare`; 1 if the delay estimator has a peak.
+   * @param directShare See `PathFilter.measureDirectShare`; 1 for either other corroboration.
    */
   analyzeHop(cancellation: f32, loopPower: f32, directShare: f32): void {
     this.evidence =

@@ -16,7 +16,9 @@ const MAX_SHELF_DEPTH_DB: f32 = 48
 const SHELF_ATTACK_DB_PER_SECOND: f32 = 300
 const SHELF_RELEASE_DB_PER_SECOND: f32 = 30
 /** Longer than a sibilant. */
-const MIN_HOWL_SECONDS: f32 = 0.35
+const MIN_HOWL_SECONDS: f32 = 0.3
+/** −8 dBFS. */
+const MAX_SIBILANT_POWER: f32 = 0.16
 /** −15 dBFS. Applies while no feedback is found in the cancelled band. */
 const MIN_ISOLATED_HOWL_POWER: f32 = 0.03
 /** −50 dBFS. */
@@ -25,7 +27,7 @@ const MIN_HOWL_POWER: f32 = 1e-5
 const LOW_BAND_CUTOFF_RATIO: f32 = 0.53
 /** White noise has up to 0.86 of its power above that filter at 48 kHz. */
 const MIN_HOWL_SHARE: f32 = 0.9
-const HOWL_ATTACK_DB_PER_SECOND: f32 = 60
+const HOWL_ATTACK_DB_PER_SECOND: f32 = 200
 const HOWL_RELEASE_DB_PER_SECOND: f32 = 0.5
 
 /**
@@ -76,9 +78,10 @@ export class HighBandAttenuator {
       totalPower >
         (edgeLoopGain > 0 ? MIN_HOWL_POWER : MIN_ISOLATED_HOWL_POWER) &&
       lowBandPower < (1 - MIN_HOWL_SHARE) * totalPower
-    this.dominantSeconds = isHighBandDominant
-      ? this.dominantSeconds + this.controlSeconds
-      : 0
+    if (!isHighBandDominant) this.dominantSeconds = 0
+    else if (totalPower > MAX_SIBILANT_POWER)
+      this.dominantSeconds += MIN_HOWL_SECONDS
+    else this.dominantSeconds += this.controlSeconds
     this.isHowling = this.dominantSeconds > MIN_HOWL_SECONDS
     this.extraDepthDb = clampValue(
       this.extraDepthDb +

@@ -98,7 +98,10 @@ export class HowlDetector {
     if (!hasLostPath) this.trackVoicePeak(voicePower)
 
     const isClipped =
-      micPower > (hasLostPath ? CLIPPED_MIC_POWER : SATURATED_MIC_POWER)
+      micPower >
+      (hasLostPath || hearsLoudspeaker
+        ? CLIPPED_MIC_POWER
+        : SATURATED_MIC_POWER)
     if (this.remainingHoldOffSeconds > 0) {
       this.remainingHoldOffSeconds =
         isClipped && !hearsLoudspeaker

@@ -12,10 +12,17 @@ const DUCK_RELEASE_DB_PER_SECOND: f32 = 100
 const BACKOFF_STEP_DB: f32 = 6
 const MAX_BACKOFF_DB: f32 = 48
 /** After an isolated howl. Recent howls slow it down. */
-const BACKOFF_RELEASE_DB_PER_SECOND: f32 = 8
+const BACKOFF_RELEASE_DB_PER_SECOND: f32 = 6
 const HOWL_MEMORY_SECONDS: f32 = 20
 const UNCONFIRMED_HOWL_WEIGHT: f32 = 0.2
 const MAX_RECENT_HOWL_COUNT: f32 = 5
+
+export enum DuckResult {
+  /** Also a first decay with no other sign of feedback: the sound can have ended by chance. */
+  None,
+  FalseAlarm,
+  Confirmed,
+}
 
 /**
  * Breaks a howl by ducking the voice until the room has decayed. The duck is also a test: if the
@@ -23,8 +30,6 @@ const MAX_RECENT_HOWL_COUNT: f32 = 5
  * can learn the path. Otherwise the gain returns at once.
  */
 export class HowlSuppressor {
-  /** Whether the latest completed duck showed the sound to be feedback. */
-  wasConfirmed: bool = false
   isDucking: bool = false
   private readonly controlSeconds: f32
   private remainingDuckSeconds: f32 = 0
@@ -59,8 +64,7 @@ export class HowlSuppressor {
     this.depthDb = DUCK_DEPTH_DB + this.backoffDb
   }
 
-  /** Returns whether a duck has just ended. */
-  updateControl(micPower: f32, hearsLoudspeaker: bool): bool {
+  updateControl(micPower: f32, hearsLoudspeaker: bool): DuckResult {
     const elapsedSeconds = this.controlSeconds
     if (!this.isDucking) {
       const slowdown = Mathf.max(1, this.recentHowlCount * this.recentHowlCount)
@@ -77,28 +81,30 @@ export class HowlSuppressor {
         this.backoffDb,
         this.depthDb - DUCK_RELEASE_DB_PER_SECOND * elapsedSeconds
       )
-      return false
+      return DuckResult.None
     }
     this.peakMicPower = Mathf.max(this.peakMicPower, micPower)
     this.remainingDuckSeconds -= elapsedSeconds
     const hasDecayed = micPower < DECAYED_POWER_RATIO * this.peakMicPower
     const extensionSeconds: f32 =
       hearsLoudspeaker && !hasDecayed ? MAX_DUCK_EXTENSION_SECONDS : 0
-    if (this.remainingDuckSeconds + extensionSeconds > 0) return false
+    if (this.remainingDuckSeconds + extensionSeconds > 0) return DuckResult.None
 
     this.isDucking = false
-    // A loud sound can also end during the duck by chance, so one decay alone is no proof.
-    this.wasConfirmed = hasDecayed && (hearsLoudspeaker || this.hasRecentHowl)
-    if (hasDecayed)
-      this.recentHowlCount = Mathf.min(
-        MAX_RECENT_HOWL_COUNT,
-        this.recentHowlCount + (this.wasConfirmed ? 1 : UNCONFIRMED_HOWL_WEIGHT)
-      )
-    if (this.wasConfirmed)
-      this.backoffDb = Mathf.min(
-        MAX_BACKOFF_DB,
-        this.backoffDb + BACKOFF_STEP_DB * this.recentHowlCount
-      )
-    return true
+    if (!hasDecayed) return DuckResult.FalseAlarm
+    if (!hearsLoudspeaker && !this.hasRecentHowl) {
+      this.recentHowlCount = UNCONFIRMED_HOWL_WEIGHT
+      this.depthDb = 0
+      return DuckResult.None
+    }
+    this.recentHowlCount = Mathf.min(
+      MAX_RECENT_HOWL_COUNT,
+      this.recentHowlCount + 1
+    )
+    this.backoffDb = Mathf.min(
+      MAX_BACKOFF_DB,
+      this.backoffDb + BACKOFF_STEP_DB * this.recentHowlCount
+    )
+    return DuckResult.Confirmed
   }
 }

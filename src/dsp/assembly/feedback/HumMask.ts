@@ -1,5 +1,6 @@
 import { DENORMAL_OFFSET } from '../primitives/math'
 import { BIN_COUNT, computeBinPower, MIN_BIN_POWER } from './dimensions'
+import { TonalityTracker } from './TonalityTracker'
 
 // Rates and retentions are per hop.
 const MIC_POWER_RETENTION: f32 = 0.85
@@ -36,7 +37,7 @@ export class HumMask {
     this.floors.fill(MAX_FLOOR_POWER)
   }
 
-  applyMask(micSpectrum: StaticArray<f32>, penalties: StaticArray<f32>): void {
+  applyMask(micSpectrum: StaticArray<f32>, tonality: TonalityTracker): void {
     const powers = this.powers
     const floors = this.floors
     const restingHops = this.restingHops
@@ -48,7 +49,8 @@ export class HumMask {
       const floor = floors[bin]
       const isMasked = bin <= lastHumBin && power < MASK_POWER_RATIO * floor
       powers[bin] = power
-      if (isMasked) penalties[bin] = MASK_PENALTY
+      if (isMasked && !tonality.isGrowing(bin))
+        tonality.penalties[bin] = MASK_PENALTY
       const retention = power < floor ? power / floor : RESTING_RETENTION
       restingHops[bin] =
         retention * restingHops[bin] +

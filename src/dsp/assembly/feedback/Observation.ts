@@ -12,10 +12,16 @@ import { TonalityTracker } from './TonalityTracker'
 /** Share of each neighbouring bin in the estimate of the voice's power. */
 const NEIGHBOR_WEIGHT: f32 = 0.14
 const NOISE_SCALE: f32 = 1.3
+/** A tone gets the full update in every bin of its main lobe, and would otherwise overshoot. */
+const RESIDUAL_SCALE: f32 = 1.35
 /** Bounds the weight of one bin in the broadband regressions. */
 const MIN_RELATIVE_ERROR_POWER: f32 = 0.03
 /** Pulls a broadband regression to zero while few bins carry feedback. */
 const REGRESSION_PRIOR: f32 = 30
+
+/** The trend correlation omits the bins that a band-limited effect leaves out of the reference. */
+const MIN_EXCITED_POWER_RATIO: f32 = 0.0002
+const MIN_EXCITED_WEIGHT: f32 = 0.3
 
 const EDGE_BIN: i32 = i32(BAND_EDGE * f32(WINDOW_SAMPLES))
 
@@ -67,6 +73,7 @@ export class Observation {
     const residualPowers = this.residualPowers
     const precisions = this.precisions
     let trendCorrelation: f32 = 0
+    let excitedWeight: f32 = 0
     let residualShare: f32 = 0
     let gainSum: f32 = 0
     let gainNorm = REGRESSION_PRIOR
@@ -85,22 +92,26 @@ export class Observation {
       const noisePower = tonalityPenalties[bin] * voicePower + MIN_BIN_POWER
       const binWeight = getBinWeight(bin)
       const residualPower = residualPowers[bin]
-      const precision: f32 = 1 / (residualPower + NOISE_SCALE * noisePower)
+      const precision: f32 =
+        1 / (RESIDUAL_SCALE * residualPower + NOISE_SCALE * noisePower)
       precisions[bin] = precision
       residualShare += binWeight * residualPower * precision
 
       const errorReal = errorSpectrum[2 * bin]
       const errorImag = errorSpectrum[2 * bin + 1]
-      const trendReal = f64(trendSpectrum[2 * bin])
-      const trendImag = f64(trendSpectrum[2 * bin + 1])
-      const trendPower =
-        trendReal * trendReal + trendImag * trendImag + 1e-6 * MIN_BIN_POWER
-      trendCorrelation +=
-        binWeight *
-        f32(
-          (trendReal * errorReal + trendImag * errorImag) /
-            Math.sqrt(trendPower * (errorPower + MIN_BIN_POWER))
-        )
+      if (residualPower > MIN_EXCITED_POWER_RATIO * voicePower) {
+        excitedWeight += binWeight
+        const trendReal = f64(trendSpectrum[2 * bin])
+        const trendImag = f64(trendSpectrum[2 * bin + 1])
+        const trendPower =
+          trendReal * trendReal + trendImag * trendImag + 1e-6 * MIN_BIN_POWER
+        trendCorrelation +=
+          binWeight *
+          f32(
+            (trendReal * errorReal + trendImag * errorImag) /
+              Math.sqrt(trendPower * (errorPower + MIN_BIN_POWER))
+          )
+      }
 
       if (bin < EDGE_BIN) {
         const feedbackReal = micSpectrum[2 * bin] - errorReal
@@ -124,8 +135,10 @@ export class Observation {
       lowerPower = errorPower
       errorPower = upperPower
     }
-    this.trendCorrelation = tonality.aperiodicity * trendCorrelation
-    this.residualShare = residualShare
+    this.trendCorrelation =
+      (tonality.aperiodicity * trendCorrelation) /
+      Mathf.max(MIN_EXCITED_WEIGHT, excitedWeight)
+    this.residualShare = RESIDUAL_SCALE * residualShare
     this.gainError = (tonality.aperiodicity * gainSum) / gainNorm
     this.delayErrorSamples = (tonality.aperiodicity * delaySum) / delayNorm
   }

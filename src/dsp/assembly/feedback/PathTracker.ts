@@ -140,7 +140,7 @@ export class PathTracker {
           ? observation.priorErrorSpectrum
           : observation.micSpectrum
       )
-      this.humMask.applyMask(observation.micSpectrum, this.tonality.penalties)
+      this.humMask.applyMask(observation.micSpectrum, this.tonality)
       this.dominantTone.analyzeHop(
         this.tonality.powers,
         this.estimator.dynamics.trendCorrelation
@@ -171,7 +171,9 @@ export class PathTracker {
       this.detector.analyzeHop(
         observation.measureCancellation(this.tonality),
         estimator.loopPower,
-        this.delayEstimator.hasPeak ? 1 : this.filter.measureDirectShare()
+        this.delayEstimator.hasPeak || this.dominantTone.isGrowing
+          ? 1
+          : this.filter.measureDirectShare()
       )
     } else if (step == REFERENCE_STEP) {
       estimator.beginWindow(

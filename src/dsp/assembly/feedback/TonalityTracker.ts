@@ -22,7 +22,8 @@ const MIN_PENALTY: f32 = 0.1
 const SUSTAIN_HOPS: f32 = 25
 const MAX_SUSTAIN: f32 = 100
 /** Otherwise a howl that grows slowly out of a steady hum would pass as a crescendo. */
-const MAX_CRESCENDO_SUSTAIN: f32 = 5
+const MAX_CRESCENDO_SUSTAIN: f32 = 12
+const MIN_PERIODIC_SUSTAIN: f32 = 0.35
 const MIN_SUSTAIN_COHERENCE: f32 = 0.7
 const SUSTAIN_RETENTION: f32 = 0.7
 /** A sound with sustained tones in this share of the bins counts as fully periodic. */
@@ -62,6 +63,10 @@ export class TonalityTracker {
     this.convertCoherencesToPenalties()
     this.spreadPenalties(0, 1)
     this.spreadPenalties(BIN_COUNT - 1, -1)
+  }
+
+  isGrowing(bin: i32): bool {
+    return this.powers[bin] > MAX_VOICE_GROWTH * this.baselinePowers[bin]
   }
 
   private computeCoherences(
@@ -124,20 +129,18 @@ export class TonalityTracker {
       baselinePowers[bin] = baselinePower
       const voiceShare = (MAX_VOICE_GROWTH * baselinePower) / power
 
-      if (coherence < MIN_SUSTAIN_COHERENCE || voiceShare < 1)
-        sustain *= SUSTAIN_RETENTION
+      if (coherence < MIN_SUSTAIN_COHERENCE) sustain *= SUSTAIN_RETENTION
       if (sustain < MAX_SUSTAIN) sustain += 1 / SUSTAIN_HOPS
-      if (sustain > 0.5) sustainedBinCount++
+      if (sustain > MIN_PERIODIC_SUSTAIN) sustainedBinCount++
       sustains[bin] = sustain
 
-      const penalty: f32 =
-        1 +
-        (PENALTY_SCALE * (1 + sustain * sustain) * coherence * coherence) /
-          (1 + MIN_INCOHERENCE - coherence)
+      const tonality =
+        (PENALTY_SCALE * coherence * coherence) /
+        (1 + MIN_INCOHERENCE - coherence)
       penalties[bin] =
         voiceShare < 1
-          ? Mathf.max(MIN_PENALTY, penalty * voiceShare * voiceShare)
-          : penalty
+          ? Mathf.max(MIN_PENALTY, (1 + tonality) * voiceShare * voiceShare)
+          : 1 + tonality * (1 + sustain * sustain)
     }
     this.aperiodicity = Mathf.max(
       0,
