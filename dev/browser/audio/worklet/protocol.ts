@@ -30,3 +30,9 @@ export interface OutputCapture {
   left: Float32Array
   right: Float32Array
 }
+
+/** Sent to the capture processor with empty arrays, and returned with filled ones. */
+export interface CaptureRequest {
+  id: number
+  capture: OutputCapture
+}
