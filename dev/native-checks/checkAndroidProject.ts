@@ -106,7 +106,7 @@ function* checkManifest(
 }
 
 function* checkModule(files: ProjectFiles, moduleName: string): Problems {
-  const sourceSet = `^android/(${moduleName}/src/main|shared)/`
+  const sourceSet = `^android/(${moduleName}/src/main|common)/`
   const sources = files.readTexts(new RegExp(`${sourceSet}.*\\.kt$`))
   const kotlin = sources.join('\n')
   yield* checkManifest(files, moduleName, sources)
