@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config'
-import unitTestConfig from './vitest.config'
+import unitTestConfig from './vitest.config.ts'
 
 const BUILD_TIMEOUT_MS = 20 * 60_000
 
