@@ -77,6 +77,23 @@ describe.each(EFFECT_IDS)('%s', (effectId) => {
     }
   )
 
+  test('does not boost speech that follows hum or noise', async () => {
+    const options = { sampleRate, durationSeconds: 1, rmsDb: -22 }
+    for (const sound of [
+      createSine({ ...options, frequencyHz: 150 }),
+      createNoise(options),
+    ]) {
+      const output = await applyEffect(
+        effectId,
+        concatenateSignals(sound, speech)
+      )
+      expect(
+        computeLoudnessDb(output.subarray(sound.length), sampleRate) -
+          computeLoudnessDb(speech, sampleRate)
+      ).toBeLessThan(3)
+    }
+  })
+
   test('gives a voice that is 20 dB quieter the same spectrum', async () => {
     const loudSpectrum = computePowerSpectrum(
       await applyEffect(effectId, speech),

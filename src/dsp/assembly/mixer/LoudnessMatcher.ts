@@ -18,6 +18,13 @@ const INITIAL_SLEW_DB_PER_SECOND: f32 = 10
 /** Too slow to undo a compressor or to be heard as pumping. */
 const SETTLED_SLEW_DB_PER_SECOND: f32 = 2
 const SETTLING_SECONDS: f32 = 0.8
+const RECENT_SECONDS: f32 = 0.25
+/** 3 dB. A boost that makes the recent output louder than this was learnt on noise or a tone. */
+const MAX_RECENT_POWER_RATIO: f32 = 2
+/** Relative to the speech level. A compressor is expected to lift passages quieter than this. */
+const MIN_RECENT_DRY_POWER: f32 = 0.25
+const MIN_WITHDRAWN_GAIN_DB: f32 = 1
+const WITHDRAWAL_SECONDS: f32 = 0.1
 
 /** Short-term mean square behind the K-weighting filter of ITU-R BS.1770. */
 class LoudnessDetector {
@@ -61,6 +68,9 @@ export class LoudnessMatcher {
   private gainDb: f32 = 0
   private dryPower: f32 = 0
   private wetPower: f32 = 0
+  private recentDryPower: f32 = 0
+  private recentWetPower: f32 = 0
+  private isWithdrawing: bool = false
   private measuredSeconds: f32 = 0
 
   constructor(sampleRate: f32) {
@@ -72,6 +82,9 @@ export class LoudnessMatcher {
   reset(): void {
     this.dryDetector.reset()
     this.wetDetector.reset()
+    this.isWithdrawing = false
+    this.recentDryPower = 0
+    this.recentWetPower = 0
     this.scaleAdaptation(0)
   }
 
@@ -95,12 +108,27 @@ export class LoudnessMatcher {
     this.wetDetector.analyzeSample(wetSample)
   }
 
+  private withdrawExcessBoost(dryPower: f32, wetPower: f32): void {
+    const coefficient = this.stepSeconds / RECENT_SECONDS
+    this.recentDryPower += coefficient * (dryPower - this.recentDryPower)
+    this.recentWetPower += coefficient * (wetPower - this.recentWetPower)
+    const maxRatio: f32 = this.isWithdrawing ? 1 : MAX_RECENT_POWER_RATIO
+    const maxPower =
+      maxRatio * Mathf.max(this.recentDryPower, MIN_RECENT_DRY_POWER)
+    this.isWithdrawing =
+      this.gainDb > MIN_WITHDRAWN_GAIN_DB &&
+      this.gain * this.gain * this.recentWetPower > maxPower
+    if (this.isWithdrawing)
+      this.scaleAdaptation(1 - this.stepSeconds / WITHDRAWAL_SECONDS)
+  }
+
   /** Call once per control block of active speech. */
   adaptGain(speechRms: f32, isLevelRising: bool): void {
     // Without the normalisation, one loud passage would dominate the averages long after it ended.
     const speechPower = speechRms * speechRms
     const dryPower = this.dryDetector.meanSquare.value / speechPower
     const wetPower = this.wetDetector.meanSquare.value / speechPower
+    this.withdrawExcessBoost(dryPower, wetPower)
     // While the level estimate rises, a deficit is temporary, but an excess must be removed at once.
     const minPowerRatio: f32 = isLevelRising ? 1 : MIN_POWER_RATIO
     if (wetPower < minPowerRatio * dryPower) return
