@@ -26,8 +26,8 @@ const REFERENCE_STEP: i32 = OUTPUT_STEP + 1
 const RESIDUAL_STEP: i32 = REFERENCE_STEP + 1
 const STATISTICS_STEP: i32 = RESIDUAL_STEP + PARTITION_COUNT / 2
 const ADAPTATION_STEP: i32 = STATISTICS_STEP + 1
-const DELAY_STEP: i32 = ADAPTATION_STEP + PARTITION_COUNT
-const IDLE_STEP: i32 = DELAY_STEP + BATCH_COUNT / 2
+/** After the first partition, the partitions alternate with the delay estimator's lighter batches. */
+const DELAY_STEP: i32 = ADAPTATION_STEP + 4
 
 /** Analyses each hop's window and adapts the path filter, a step at a time during the next hop. */
 export class PathTracker {
@@ -118,8 +118,8 @@ export class PathTracker {
     const endIndex = sampleIndex & ~(HOP_SAMPLES - 1)
     const step = (sampleIndex - endIndex) / STEP_SAMPLES
     if (step == 0) this.isWindowValid = this.validSampleCount >= WINDOW_SAMPLES
-    if (step >= DELAY_STEP)
-      return step < IDLE_STEP && this.runDelayStep(endIndex, step - DELAY_STEP)
+    if (step >= DELAY_STEP && (step - DELAY_STEP) % 2 == 0)
+      return this.runDelayStep(endIndex, (step - DELAY_STEP) / 2)
 
     // The delay estimator needs these spectra for every window, also one that the filter skips.
     const observation = this.observation
@@ -190,8 +190,8 @@ export class PathTracker {
         observation,
         this.detector.hasFeedback
       )
-    } else if (step >= ADAPTATION_STEP) {
-      estimator.adaptPartition(endIndex, step - ADAPTATION_STEP)
+    } else if (step == ADAPTATION_STEP || (step - ADAPTATION_STEP) % 2 == 1) {
+      estimator.adaptPartition(endIndex, (step - ADAPTATION_STEP + 1) / 2)
     }
   }
 

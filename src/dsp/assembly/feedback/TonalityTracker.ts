@@ -22,7 +22,7 @@ const MIN_PENALTY: f32 = 0.1
 const SUSTAIN_HOPS: f32 = 25
 const MAX_SUSTAIN: f32 = 100
 /** Otherwise a howl that grows slowly out of a steady hum would pass as a crescendo. */
-const MAX_CRESCENDO_SUSTAIN: f32 = 12
+const MAX_CRESCENDO_SUSTAIN: f32 = 4
 const MIN_PERIODIC_SUSTAIN: f32 = 0.35
 const MIN_SUSTAIN_COHERENCE: f32 = 0.7
 const SUSTAIN_RETENTION: f32 = 0.7

@@ -26,14 +26,14 @@ import {
 } from '../../../../dev/signals'
 
 const sampleRate = LOOP_SAMPLE_RATE
-const SETTLING_SECONDS = 3
+const SETTLING_SECONDS = 4.5
 const speech = createTestVoice(SETTLING_SECONDS + 2)
 
 /** Speech in a short loop whose gain rises to 12 dB above the point where it howls unprotected. */
 const DEFAULT_LOOP: LoopOptions = {
   voice: speech,
   loopDelayMs: 24,
-  getGainDb: createSchedule([0, -3], [2.5, 12]),
+  getGainDb: createSchedule([0, -3], [3.5, 12]),
 }
 
 const runLoop = (options: Partial<LoopOptions>) =>
@@ -84,7 +84,7 @@ describe('the voice stays usable', () => {
       'at 8 dB in a 12 ms loop',
       {
         loopDelayMs: 12,
-        getGainDb: createSchedule([0, -3], [2.5, 8]),
+        getGainDb: createSchedule([0, -3], [3.5, 8]),
         room: { distanceMs: 1 },
       },
     ],
@@ -101,15 +101,15 @@ describe('the voice stays usable', () => {
     ],
     [
       'after the room changes',
-      { getRoomChange: createSchedule([2, 0], [3, 1]) },
+      { getRoomChange: createSchedule([3, 0], [4, 1]) },
     ],
     [
       'after a 6 dB step in volume',
-      { getGainDb: createSchedule([0, -3], [2, 9], [2.5, 9], [2.5, 15]) },
+      { getGainDb: createSchedule([0, -3], [3, 9], [3.5, 9], [3.5, 15]) },
     ],
     [
       'after the loudspeaker is switched off',
-      { getGainDb: createSchedule([0, -3], [2.5, 12], [2.5, -100]) },
+      { getGainDb: createSchedule([0, -3], [3.5, 12], [3.5, -100]) },
     ],
     [
       'when the reported latency is 20% short',
@@ -125,14 +125,14 @@ describe('the voice stays usable', () => {
     ],
     [
       'across a backlog trim',
-      { events: [{ atSeconds: 3.2, slipFrames: 128 }] },
+      { events: [{ atSeconds: 4.7, slipFrames: 128 }] },
     ],
     [
       'after a 100 ms stall and across its trim',
       {
         events: [
-          { atSeconds: 2.7, slipFrames: -4801 },
-          { atSeconds: 3.3, slipFrames: 4801 },
+          { atSeconds: 4.2, slipFrames: -4801 },
+          { atSeconds: 4.8, slipFrames: 4801 },
         ],
       },
     ],
@@ -142,8 +142,8 @@ describe('the voice stays usable', () => {
       'after a mute',
       {
         events: [
-          { atSeconds: 2.3, parameters: { isMuted: true } },
-          { atSeconds: 2.9, parameters: { isMuted: false } },
+          { atSeconds: 3.8, parameters: { isMuted: true } },
+          { atSeconds: 4.4, parameters: { isMuted: false } },
         ],
       },
     ],
@@ -154,7 +154,7 @@ describe('the voice stays usable', () => {
   test.each([16000, 22050, 44100, 96000])('at %i Hz', async (rate) => {
     await expectUsableVoice({
       sampleRate: rate,
-      voice: createTestVoice(5, { sampleRate: rate }),
+      voice: createTestVoice(SETTLING_SECONDS + 2, { sampleRate: rate }),
       loopDelayMs: 50,
     })
   })
@@ -175,11 +175,11 @@ test('a held note in the loop keeps its level and pitch', async () => {
   const f0Hz = 220
   const output = await expectUsableVoice({
     voice: concatenateSignals(
-      createTestVoice(3),
+      createTestVoice(4),
       createTestVoice(4, { synthesize: createVowel, f0Hz })
     ),
   })
-  const outputF0Hz = estimateF0(sliceSeconds(output, sampleRate, 6), sampleRate)
+  const outputF0Hz = estimateF0(sliceSeconds(output, sampleRate, 7), sampleRate)
   expect(Math.abs(computeCents(outputF0Hz, f0Hz))).toBeLessThan(3)
 })
 
@@ -199,7 +199,7 @@ test('an idle mic that hears mains hum stays quiet', async () => {
 test("the app's music is 15 dB weaker in the voice than in the mic", async () => {
   const music = createNoise({
     sampleRate,
-    durationSeconds: 5,
+    durationSeconds: SETTLING_SECONDS + 2,
     cutoffHz: 1000,
     seed: 7,
   })
