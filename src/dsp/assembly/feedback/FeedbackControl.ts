@@ -77,6 +77,10 @@ export class FeedbackControl {
     return this.remainingHintSeconds > 0
   }
 
+  get isDucking(): bool {
+    return this.suppressor.isDucking
+  }
+
   /** Call it at a control-block boundary. Keeps the latency and the forward gain. */
   reset(): void {
     this.canceller.reset()

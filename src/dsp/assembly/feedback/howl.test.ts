@@ -32,6 +32,23 @@ test.each(['none', ...EFFECT_IDS] as const)(
   }
 )
 
+test.each(['echo', 'reverb'] as const)(
+  'the longest tail of %s does not prolong a howl',
+  async (effectId) => {
+    const loop = createHowlingLoop(1)
+    await expectHowlToEnd({
+      ...loop,
+      voice,
+      loopDelayMs: 24,
+      effectId,
+      events: [
+        { atSeconds: 0, parameters: { effectIntensity: 100 } },
+        ...(loop.events ?? []),
+      ],
+    })
+  }
+)
+
 test.each<[string, Partial<LoopOptions>]>([
   ['from the start', {}],
   [

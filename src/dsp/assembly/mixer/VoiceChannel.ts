@@ -29,6 +29,7 @@ export class VoiceChannel {
   private readonly meter: LevelMeter
   private readonly fadeGain: Ramp
   private isRunning: bool = false
+  private wasDucking: bool = false
   private isFeedbackControlRunning: bool = false
 
   constructor(sampleRate: f32) {
@@ -84,7 +85,11 @@ export class VoiceChannel {
     this.isRunning = shouldRun
     this.isFeedbackControlRunning = shouldRunFeedbackControl
     if (!shouldRun) return
-    this.fadeGain.setTarget(this.isMicOpen ? 1 : 0)
+    // An echo or reverb would repeat a howl, so a duck also fades the effect out and clears it.
+    const isDucking = shouldRunFeedbackControl && this.feedbackControl.isDucking
+    if (this.wasDucking && !isDucking) this.effectHost.reset()
+    this.wasDucking = isDucking
+    this.fadeGain.setTarget(this.isMicOpen && !isDucking ? 1 : 0)
     this.feedbackControl.setForwardGain(this.micGain.value * masterGain)
     this.meter.updateControl(this.micGain.value)
     this.effectHost.updateControl()
