@@ -4,10 +4,10 @@ import { Observation } from './Observation'
 
 // Rates and retentions are per hop.
 const CORRELATION_RETENTION: f32 = 0.7
-/** Overlapping windows give this much trend correlation in a static room. */
-const STATIC_CORRELATION: f32 = 0.165
+/** Overlapping windows give about this much trend correlation in a static room. */
+const STATIC_CORRELATION: f32 = 0.155
 const MIN_CHANGE_RATE: f32 = 0.0003
-const MAX_CHANGE_RATE: f32 = 0.17
+const MAX_CHANGE_RATE: f32 = 0.22
 const CHANGE_RATE_EXPONENT: f32 = 70
 const MAX_MOMENTUM: f32 = 1
 /** From this trend correlation on, the error is mostly feedback and not voice. */
