@@ -45,6 +45,7 @@ export function Header({ title, hasBackButton, children }: HeaderProps) {
 const styles = StyleSheet.create({
   header: {
     minHeight: 60,
+    paddingVertical: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },

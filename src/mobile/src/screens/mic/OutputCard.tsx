@@ -30,7 +30,11 @@ export function OutputCard() {
       subtitle={note}
       maxLineCount={1}
       trailing={
-        <Typography variant="labelSmall" color="accent">
+        <Typography
+          variant="labelSmall"
+          color="accent"
+          allowFontScaling={false}
+        >
           {t('output.change')}
         </Typography>
       }
