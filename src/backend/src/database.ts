@@ -10,7 +10,10 @@ const QUERY_TIMEOUT_MS = 5000
 
 export interface Database {
   /** Runs one auto-committed statement. Any failure rejects with a 503 `HttpError`. */
-  runQuery(text: string, values?: unknown[]): Promise<pg.QueryResult>
+  runQuery(
+    query: string | pg.QueryConfig,
+    values?: unknown[]
+  ): Promise<pg.QueryResult>
   close(): Promise<void>
 }
 
@@ -64,8 +67,8 @@ export function createDatabase(
   )
 
   return {
-    runQuery: (text, values) =>
-      pool.query(text, values).catch((error: unknown) => {
+    runQuery: (query, values) =>
+      pool.query(query, values).catch((error: unknown) => {
         throw new HttpError(503, 'database unavailable', describeError(error))
       }),
     close: () => pool.end(),

@@ -25,9 +25,12 @@ export function registerEventRoutes(app: FastifyInstance, database: Database) {
       EVENTS_PATH,
       { schema: { body: eventBatchSchema } },
       async ({ body }) => {
-        const { rowCount } = await database.runQuery(INSERT_EVENTS, [
-          JSON.stringify(body.events),
-        ])
+        const { rowCount } = await database.runQuery({
+          // A named statement is parsed and planned once per connection.
+          name: 'insert-events',
+          text: INSERT_EVENTS,
+          values: [JSON.stringify(body.events)],
+        })
         return { insertedCount: rowCount }
       }
     )
