@@ -45,7 +45,6 @@ export function createBrowserServices() {
     keyValueStorage: {
       getItem: async (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),
-      removeItem: async (key) => localStorage.removeItem(key),
     },
     locale: { languageTag: navigator.language, uses24HourClock: false },
     config: {

@@ -50,7 +50,6 @@ export function createFakeServices(storedValues = new Map<string, string>()) {
     keyValueStorage: {
       getItem: async (key) => storedValues.get(key) ?? null,
       setItem: async (key, value) => void storedValues.set(key, value),
-      removeItem: async (key) => void storedValues.delete(key),
     },
     permissions: {
       getMicPermission: async () => micPermission.status,

@@ -29,7 +29,7 @@ let scratchDirectory: string
 let scratchFileCount = 0
 
 /** The environment with the FFmpeg release that react-native-audio-api ships, and with folly. */
-export function getNativePrefix(): string {
+function getNativePrefix(): string {
   const prefix = process.env.LINUX_ENGINE_PREFIX
   if (prefix && existsSync(join(prefix, 'lib/libavcodec.so.62')))
     return resolve(prefix)

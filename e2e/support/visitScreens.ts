@@ -2,7 +2,7 @@ import { expect } from '@playwright/test'
 import type { AppDriver } from './AppDriver'
 import { createSongFiles } from './createSongFiles'
 
-export const LONG_NAME =
+const LONG_NAME =
   'The very long name of a song that somebody really saved, with all eighty letters'
 
 /** Opens every screen and state, and awaits `inspectScreen` on each. */

@@ -21,7 +21,6 @@ export const HOP_SAMPLES: i32 = 256
 
 /** The work of one hop is divided into steps of this length, which evens out the CPU load. */
 export const STEP_SAMPLES: i32 = 8
-export const STEP_COUNT: i32 = HOP_SAMPLES / STEP_SAMPLES
 
 /** The filter (320 ms) adapts in partitions, each with its own uncertainty per bin. */
 export const PARTITION_TAPS: i32 = 512

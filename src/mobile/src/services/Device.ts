@@ -3,7 +3,6 @@ import type { EventSource } from './EventSource'
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>
   setItem(key: string, value: string): Promise<void>
-  removeItem(key: string): Promise<void>
 }
 
 export interface AppLifecycleEvents {
