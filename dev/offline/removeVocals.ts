@@ -1,10 +1,11 @@
 import { accessSync, constants, statSync } from 'node:fs'
 import { rename, rm } from 'node:fs/promises'
-import { dirname, join, resolve } from 'node:path'
+import { dirname, join } from 'node:path'
 import { parseArgs } from 'node:util'
 import { removeVocals } from '@/features/vocal-removal/pipeline/removeVocals'
 import { createNodeInferenceRuntime } from '../separation/createNodeInferenceRuntime'
 import { wavCodec } from '../separation/wav/wavCodec'
+import { assertDistinctFiles, resolvePathArgument } from './pathArguments'
 
 const USAGE =
   'usage: npm run remove-vocals -- [--guide-level 0..100] [--generated-model] INPUT.wav OUTPUT.wav'
@@ -27,10 +28,7 @@ function parseOptions() {
   if (positionals.length !== 2) {
     throw new Error(`expected 2 file paths, got ${positionals.length}`)
   }
-  // npm changes to the project root, and keeps the original working directory in INIT_CWD.
-  const [inputPath, outputPath] = positionals.map((path) =>
-    resolve(process.env.INIT_CWD ?? '.', path)
-  )
+  const [inputPath, outputPath] = positionals.map(resolvePathArgument)
   return {
     inputPath,
     outputPath,
@@ -40,15 +38,11 @@ function parseOptions() {
 }
 
 function assertReplaceableOutput(inputPath: string, outputPath: string): void {
-  const input = statSync(inputPath)
+  assertDistinctFiles(inputPath, outputPath)
   const output = statSync(outputPath, { throwIfNoEntry: false })
   accessSync(dirname(outputPath), constants.W_OK)
-  if (!output) return
-  if (!output.isFile()) {
+  if (output && !output.isFile()) {
     throw new Error(`the output must be a regular file, got ${outputPath}`)
-  }
-  if (output.dev === input.dev && output.ino === input.ino) {
-    throw new Error(`the output would overwrite the input, ${inputPath}`)
   }
 }
 

@@ -1,7 +1,6 @@
-import { statSync } from 'node:fs'
-import { resolve } from 'node:path'
 import { parseArgs } from 'node:util'
 import { MAX_SAMPLE_RATE, MIN_SAMPLE_RATE, type EffectId } from '@belter/dsp'
+import { assertDistinctFiles, resolvePathArgument } from './pathArguments'
 import { renderVoice } from './renderVoice'
 import { resampleSignal } from '../signals'
 import { readMonoWav, writeWav } from './wavFiles'
@@ -16,12 +15,6 @@ function parseIntensity(text: string | undefined): number | undefined {
     throw new Error(`intensity must be a number, got ${JSON.stringify(text)}`)
   }
   return Number(text)
-}
-
-function isSameFile(existingPath: string, otherPath: string): boolean {
-  const existing = statSync(existingPath)
-  const other = statSync(otherPath, { throwIfNoEntry: false })
-  return existing.dev === other?.dev && existing.ino === other.ino
 }
 
 async function renderFile(): Promise<void> {
@@ -40,13 +33,9 @@ async function renderFile(): Promise<void> {
       `expected 2 file paths, got ${positionals.length}\n${USAGE}`
     )
 
-  // npm runs scripts in the project root and passes the caller's directory in INIT_CWD.
-  const [inputPath, outputPath] = positionals.map((path) =>
-    resolve(process.env.INIT_CWD ?? '.', path)
-  )
+  const [inputPath, outputPath] = positionals.map(resolvePathArgument)
   const input = await readMonoWav(inputPath)
-  if (isSameFile(inputPath, outputPath))
-    throw new Error(`the output would overwrite the input, ${inputPath}`)
+  assertDistinctFiles(inputPath, outputPath)
 
   const isRateSupported =
     input.sampleRate >= MIN_SAMPLE_RATE && input.sampleRate <= MAX_SAMPLE_RATE

@@ -6,7 +6,8 @@ import {
   type InputAudioTrack,
   WAVE,
 } from 'mediabunny'
-import type { PcmReader, StereoPcm } from '@/services/AudioCodec'
+import type { PcmReader } from '@/services/AudioCodec'
+import { createPcmReader } from '../../browser/audio/codec/createPcmReader'
 import {
   MAX_INPUT_SAMPLE_RATE,
   StereoResampler,
@@ -23,29 +24,11 @@ export async function openWavReader(path: string): Promise<PcmReader> {
     throw new Error(`cannot read ${path} as WAV: ${cause.message}`, { cause })
   }
   const [track] = await input.getAudioTracks().catch(throwReadError)
-  const blocks = decodeTrack(track)
-  let unreadSamples: Float32Array = new Float32Array(0)
-
+  const reader = createPcmReader(input, decodeTrack(track))
   return {
-    async readFrames(frameCount) {
-      const samples = new Float32Array(2 * frameCount)
-      let sampleCount = 0
-      while (sampleCount < samples.length) {
-        const block = unreadSamples.length
-          ? unreadSamples
-          : (await blocks.next().catch(throwReadError)).value
-        if (!block) break
-        const copyCount = Math.min(block.length, samples.length - sampleCount)
-        samples.set(block.subarray(0, copyCount), sampleCount)
-        unreadSamples = block.subarray(copyCount)
-        sampleCount += copyCount
-      }
-      return deinterleaveStereo(samples.subarray(0, sampleCount))
-    },
-    async close() {
-      await blocks.return()
-      input.dispose()
-    },
+    ...reader,
+    readFrames: (frameCount) =>
+      reader.readFrames(frameCount).catch(throwReadError),
   }
 }
 
@@ -86,14 +69,4 @@ function convertToStereo(block: AudioSample): Float32Array {
     }
     return sum
   })
-}
-
-function deinterleaveStereo(samples: Float32Array): StereoPcm {
-  const left = new Float32Array(samples.length / 2)
-  const right = new Float32Array(left.length)
-  for (let index = 0; index < left.length; index++) {
-    left[index] = samples[2 * index]
-    right[index] = samples[2 * index + 1]
-  }
-  return [left, right]
 }

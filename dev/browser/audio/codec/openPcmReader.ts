@@ -1,6 +1,7 @@
 import { type AudioSample, AudioSampleSink } from 'mediabunny'
 import type { PcmReader } from '@/services/AudioCodec'
 import { getFile } from '../../files/opfs'
+import { createPcmReader } from './createPcmReader'
 import { openAudioInput } from './openAudioInput'
 import { StereoResampler } from './StereoResampler'
 
@@ -48,30 +49,5 @@ export async function openPcmReader(path: string): Promise<PcmReader> {
     input.dispose()
     throw new Error(`path "${path}" has no audio track`)
   }
-  const chunks = decodeChunks(new AudioSampleSink(track))
-  let chunk: Float32Array = new Float32Array(0)
-  let chunkOffset = 0
-
-  return {
-    async readFrames(frameCount) {
-      const left = new Float32Array(frameCount)
-      const right = new Float32Array(frameCount)
-      for (let frame = 0; frame < frameCount; frame++) {
-        while (chunkOffset === chunk.length) {
-          const { value } = await chunks.next()
-          if (!value) return [left.slice(0, frame), right.slice(0, frame)]
-          chunk = value
-          chunkOffset = 0
-        }
-        left[frame] = chunk[chunkOffset++]
-        right[frame] = chunk[chunkOffset++]
-      }
-      return [left, right]
-    },
-
-    async close() {
-      await chunks.return()
-      input.dispose()
-    },
-  }
+  return createPcmReader(input, decodeChunks(new AudioSampleSink(track)))
 }
