@@ -43,7 +43,16 @@ const PHONE_ONLY_LIBRARIES = [
 ]
 
 const zones = [
-  { target: './src', from: ['./dev', './e2e', './bench'] },
+  { target: './src', from: ['./dev', './tests', './bin'] },
+  { target: ['./src', './dev', './tests', './bin'], from: './bench' },
+  { target: './tests/support', from: ['./dev', './bin'] },
+  {
+    target: ['./dev', './bin', './tests/support'],
+    from: './tests',
+    except: ['./support'],
+  },
+  { target: './dev/fakes', from: './dev', except: ['./fakes'] },
+  { target: './dev/browser', from: './dev', except: ['./browser', './fakes'] },
   { target: './src/dsp', from: './src', except: ['./dsp'] },
   { target: './src/api-schema', from: './src', except: ['./api-schema'] },
   { target: './src/mobile/App.tsx', from: `${MOBILE}/native` },
@@ -92,9 +101,12 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
-    files: ['**/*.test.{ts,tsx}', 'e2e/**'],
+    files: ['**/*.test.{ts,tsx}', 'tests/e2e/**'],
     rules: {
-      'import-x/no-restricted-paths': 'off',
+      'import-x/no-restricted-paths': [
+        'error',
+        { zones: [{ target: '.', from: './bench' }] },
+      ],
       '@typescript-eslint/no-explicit-any': 'off',
     },
   },

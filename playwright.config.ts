@@ -1,10 +1,10 @@
 import { defineConfig } from '@playwright/test'
-import { CHROMIUM_LAUNCH_OPTIONS } from './dev/chromiumLaunchOptions'
+import { CHROMIUM_LAUNCH_OPTIONS } from './tests/support/drivers/chromiumLaunchOptions'
 
 const port = Number(process.env.E2E_PORT ?? 4173)
 
 export default defineConfig({
-  testDir: 'e2e',
+  testDir: 'tests/e2e',
   outputDir: `test-results/${port}`,
   reporter: 'list',
   // Audio renders in real time, and a second browser would make it miss its deadline.
@@ -19,7 +19,7 @@ export default defineConfig({
     actionTimeout: 20_000,
   },
   webServer: {
-    command: `tsx e2e/support/serveApp.ts ${port}`,
+    command: `tsx tests/e2e/support/serveApp.ts ${port}`,
     port,
     reuseExistingServer: 'E2E_PORT' in process.env,
     timeout: 300_000,

@@ -6,7 +6,7 @@ export default defineConfig({
     alias: { '@': fileURLToPath(new URL('src/mobile/src', import.meta.url)) },
   },
   test: {
-    include: ['{src,dev,bin}/**/*.test.ts'],
+    include: ['{src,dev,tests,bin}/**/*.test.ts'],
     exclude: ['**/node_modules/**', '**/build/**', '**/*.native.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -1,6 +1,6 @@
 import pg from 'pg'
-import { findChromium } from './findChromium'
-import { TEST_DATABASE_URL } from './testDatabaseUrl'
+import { findChromium } from '../tests/support/drivers/findChromium'
+import { TEST_DATABASE_URL } from '../tests/support/backend/testDatabaseUrl'
 
 if (!findChromium()) {
   console.error(

@@ -3,7 +3,7 @@ import { createServer } from 'vite'
 import { readConfig } from '../src/backend/src/config'
 import { describeError } from '../src/backend/src/errors'
 import { startServer } from '../src/backend/src/startServer'
-import { startAnalyticsStandIn } from './backend/startAnalyticsStandIn'
+import { startAnalyticsStandIn } from './fakes/startAnalyticsStandIn'
 import { createViteConfig } from './browser/createViteConfig'
 
 try {

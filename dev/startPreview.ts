@@ -1,5 +1,5 @@
 import { build, preview } from 'vite'
-import { startAnalyticsStandIn } from './backend/startAnalyticsStandIn'
+import { startAnalyticsStandIn } from './fakes/startAnalyticsStandIn'
 import { createViteConfig } from './browser/createViteConfig'
 
 /** Builds the browser app for production and serves it, for end-to-end tests and benchmarks. */

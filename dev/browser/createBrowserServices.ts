@@ -5,7 +5,7 @@ import { createFakeBilling } from '../fakes/createFakeBilling'
 import { createFakeDevice } from '../fakes/createFakeDevice'
 import { createFakeStreamingLibrary } from '../fakes/createFakeStreamingLibrary'
 import { createFakeSystemControls } from '../fakes/createFakeSystemControls'
-import { createBrowserInferenceRuntime } from '../separation/createBrowserInferenceRuntime'
+import { createBrowserInferenceRuntime } from './separation/createBrowserInferenceRuntime'
 import { createBrowserAudioServices } from './audio/createBrowserAudioServices'
 import { createBrowserFileServices } from './files/createBrowserFileServices'
 

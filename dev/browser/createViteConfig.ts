@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url'
 import type { InlineConfig } from 'vite'
 import { rnw } from 'vite-plugin-rnw'
-import { serveSeparationModel } from '../separation/serveSeparationModel'
+import { serveSeparationModel } from './separation/serveSeparationModel'
 import { compileWorklets } from './compileWorklets'
 
 const resolvePath = (path: string) =>

@@ -43,7 +43,7 @@ export function createFakeServices(storedValues = new Map<string, string>()) {
       async createSession(model) {
         // Loading ONNX Runtime is slow, and most tests never use it.
         const { createNodeInferenceRuntime } =
-          await import('../separation/createNodeInferenceRuntime')
+          await import('./separation/createNodeInferenceRuntime')
         return createNodeInferenceRuntime('generated').createSession(model)
       },
     },

@@ -2,9 +2,9 @@ import { spawnSync } from 'node:child_process'
 import { readdir, readFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { beforeEach, expect, it } from 'vitest'
-import { createTestDirectory } from '../separation/testFixtures'
-import { computeRms, createSine } from '../signals'
-import { readWav, writeWav } from './wavFiles'
+import { createTestDirectory } from '../../tests/support/testFixtures'
+import { computeRms, createSine } from '../../tests/support/signals'
+import { readWav, writeWav } from '../../tests/support/wav/wavFiles'
 
 const INPUT_NAME = 'Für Elise (100% live).wav'
 const vocals = createSine({

@@ -3,8 +3,8 @@ import { rename, rm } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 import { parseArgs } from 'node:util'
 import { removeVocals } from '@/features/vocal-removal/pipeline/removeVocals'
-import { createNodeInferenceRuntime } from '../separation/createNodeInferenceRuntime'
-import { wavCodec } from '../separation/wav/wavCodec'
+import { createNodeInferenceRuntime } from '../fakes/separation/createNodeInferenceRuntime'
+import { wavCodec } from './wav-codec/wavCodec'
 import { assertDistinctFiles, resolvePathArgument } from './pathArguments'
 
 const USAGE =

@@ -9,9 +9,9 @@ import {
   createSine,
   createVowel,
   estimateF0,
-} from '../signals'
+} from '../../tests/support/signals'
 import { renderVoice } from './renderVoice'
-import { readWav, writeWav } from './wavFiles'
+import { readWav, writeWav } from '../../tests/support/wav/wavFiles'
 
 const directory = mkdtempSync(join(tmpdir(), 'render-'))
 const inputName = 'my voice.wav'

@@ -2,8 +2,8 @@ import { parseArgs } from 'node:util'
 import { MAX_SAMPLE_RATE, MIN_SAMPLE_RATE, type EffectId } from '@belter/dsp'
 import { assertDistinctFiles, resolvePathArgument } from './pathArguments'
 import { renderVoice } from './renderVoice'
-import { resampleSignal } from '../signals'
-import { readMonoWav, writeWav } from './wavFiles'
+import { resampleSignal } from '../../tests/support/signals'
+import { readMonoWav, writeWav } from '../../tests/support/wav/wavFiles'
 
 const USAGE =
   'usage: npm run render -- --effect ID [--intensity 0..100] [--tail] INPUT.wav OUTPUT.wav'

@@ -1,5 +1,9 @@
 import { MIC_FADE_MS } from '@belter/dsp'
-import { concatenateSignals, convertDbToGain, createSilence } from '../signals'
+import {
+  concatenateSignals,
+  convertDbToGain,
+  createSilence,
+} from '../../tests/support/signals'
 import {
   createOfflineMixer,
   type OfflineProcessorOptions,

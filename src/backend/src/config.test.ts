@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { afterAll, expect, test } from 'vitest'
-import { createTestCertificateChain } from '../../../dev/backend/createTestCertificateChain'
+import { createTestCertificateChain } from '../../../tests/support/backend/createTestCertificateChain'
 import { readConfig } from './config'
 
 const DATABASE_URL = 'postgres://localhost/belter'

@@ -1,13 +1,13 @@
 import pg from 'pg'
 import { afterAll, expect, onTestFinished, test } from 'vitest'
-import { createTestDatabase } from '../../../dev/backend/createTestDatabase'
+import { createTestDatabase } from '../../../tests/support/backend/createTestDatabase'
 import {
   createEvent,
   postBody,
   postEvents,
-} from '../../../dev/backend/requests'
-import { spawnBackend } from '../../../dev/backend/spawnBackend'
-import { startDatabaseProxy } from '../../../dev/backend/startDatabaseProxy'
+} from '../../../tests/support/backend/requests'
+import { spawnBackend } from '../../../tests/support/backend/spawnBackend'
+import { startDatabaseProxy } from '../../../tests/support/backend/startDatabaseProxy'
 
 const POLL_OPTIONS = { timeout: 20_000 }
 

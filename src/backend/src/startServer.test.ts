@@ -1,7 +1,10 @@
 import { describe, expect, onTestFinished, test } from 'vitest'
-import { createTestDatabase } from '../../../dev/backend/createTestDatabase'
-import { createEvent, postEvents } from '../../../dev/backend/requests'
-import { startDatabaseProxy } from '../../../dev/backend/startDatabaseProxy'
+import { createTestDatabase } from '../../../tests/support/backend/createTestDatabase'
+import {
+  createEvent,
+  postEvents,
+} from '../../../tests/support/backend/requests'
+import { startDatabaseProxy } from '../../../tests/support/backend/startDatabaseProxy'
 import type { ServerConfig } from './config'
 import { startServer } from './startServer'
 

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process'
 import { readdir, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { expect, it } from 'vitest'
-import { createTestDirectory } from '../../../dev/separation/testFixtures'
+import { createTestDirectory } from '../../../tests/support/testFixtures'
 import { PINNED_MODEL_FILES } from './pinnedModel'
 
 it.each([

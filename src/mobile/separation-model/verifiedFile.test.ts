@@ -6,7 +6,7 @@ import { expect, it } from 'vitest'
 import {
   createTestDirectory,
   startDownloadServer,
-} from '../../../dev/separation/testFixtures'
+} from '../../../tests/support/testFixtures'
 import { downloadVerifiedFile, readVerifiedFile } from './verifiedFile'
 
 const content = Buffer.from('model weights')

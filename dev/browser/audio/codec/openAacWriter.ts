@@ -12,7 +12,7 @@ import pTimeout from 'p-timeout'
 import { CODEC_SAMPLE_RATE } from '@/services/AudioCodec'
 import type { DiskQuota } from '../../files/DiskQuota'
 import { getFileHandle } from '../../files/opfs'
-import { createRandom } from '../../../signals/random'
+import { createRandom } from '../../../../tests/support/signals/random'
 
 const BITRATE = 192_000
 

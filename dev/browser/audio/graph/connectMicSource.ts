@@ -3,7 +3,7 @@ import {
   createSilence,
   createSinging,
   createSpeech,
-} from '../../../signals'
+} from '../../../../tests/support/signals'
 import type { AudioGraph } from './createAudioGraph'
 
 /** Only `microphone` needs a device and the browser's permission. A voice or file loops. */

@@ -1,12 +1,12 @@
 import { EVENTS_PATH, MAX_SESSION_DURATION_MS } from '@belter/api-schema'
 import fc from 'fast-check'
 import { afterAll, beforeEach, describe, expect, test } from 'vitest'
-import { createTestDatabase } from '../../../../dev/backend/createTestDatabase'
+import { createTestDatabase } from '../../../../tests/support/backend/createTestDatabase'
 import {
   createEvent,
   postBody,
   postEvents,
-} from '../../../../dev/backend/requests'
+} from '../../../../tests/support/backend/requests'
 import { startServer } from '../startServer'
 
 const database = await createTestDatabase()

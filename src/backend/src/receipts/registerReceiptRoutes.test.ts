@@ -3,13 +3,13 @@ import {
   receiptResponseSchema,
 } from '@belter/api-schema'
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest'
-import { createTestCertificateChain } from '../../../../dev/backend/createTestCertificateChain'
-import { createTestDatabase } from '../../../../dev/backend/createTestDatabase'
-import { postBody } from '../../../../dev/backend/requests'
+import { createTestCertificateChain } from '../../../../tests/support/backend/createTestCertificateChain'
+import { createTestDatabase } from '../../../../tests/support/backend/createTestDatabase'
+import { postBody } from '../../../../tests/support/backend/requests'
 import {
   createServiceAccount,
   startPlayApiMock,
-} from '../../../../dev/backend/startPlayApiMock'
+} from '../../../../tests/support/backend/startPlayApiMock'
 import type { ServerConfig } from '../config'
 import { startServer } from '../startServer'
 

@@ -1,13 +1,16 @@
 import { describe, expect, it } from 'vitest'
-import { measureVowelShift } from '../../../../bench/pitch/measureVowelShift'
-import { applyEffect, sampleRate } from '../../../../dev/offline/probeEffect'
+import { measureVowelShift } from '../../../../tests/dsp-probes/measureVowelShift'
+import {
+  applyEffect,
+  sampleRate,
+} from '../../../../tests/dsp-probes/probeEffect'
 import {
   computeCents,
   computeQuantile,
   createSilence,
   createSinging,
   trackF0,
-} from '../../../../dev/signals'
+} from '../../../../tests/support/signals'
 
 const trackCents = (samples: Float32Array) =>
   trackF0(samples, sampleRate, { minHz: 80 })

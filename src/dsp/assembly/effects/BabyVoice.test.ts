@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { measureVowelShift } from '../../../../bench/pitch/measureVowelShift'
+import { measureVowelShift } from '../../../../tests/dsp-probes/measureVowelShift'
 
 describe('Baby Voice', () => {
   it('raises the formants further than the pitch', async () => {

@@ -1,10 +1,13 @@
 import { describe, expect, it } from 'vitest'
-import { measureVowelShift } from '../../../../bench/pitch/measureVowelShift'
+import { measureVowelShift } from '../../../../tests/dsp-probes/measureVowelShift'
 import {
   measureSineSpectrum,
   sampleRate,
-} from '../../../../dev/offline/probeEffect'
-import { DEFAULT_RMS_DB, measureBandDb } from '../../../../dev/signals'
+} from '../../../../tests/dsp-probes/probeEffect'
+import {
+  DEFAULT_RMS_DB,
+  measureBandDb,
+} from '../../../../tests/support/signals'
 
 describe('Chipmunk', () => {
   it('raises pitch and formants by 9 semitones at the default intensity', async () => {

@@ -1,11 +1,14 @@
 import { describe, expect, it } from 'vitest'
-import { measureVowelShift } from '../../../../bench/pitch/measureVowelShift'
-import { applyEffect, sampleRate } from '../../../../dev/offline/probeEffect'
+import { measureVowelShift } from '../../../../tests/dsp-probes/measureVowelShift'
+import {
+  applyEffect,
+  sampleRate,
+} from '../../../../tests/dsp-probes/probeEffect'
 import {
   computePowerSpectrum,
   createNoise,
   measureBandDb,
-} from '../../../../dev/signals'
+} from '../../../../tests/support/signals'
 
 describe('Deep', () => {
   it('lowers the pitch by 5.04 semitones and the formants by 10.5% at the default intensity', async () => {

@@ -3,8 +3,11 @@ import {
   measureImpulseResponse,
   measureSegmentDb,
   sampleRate,
-} from '../../../../dev/offline/probeEffect'
-import { computePowerSpectrum, measureBandDb } from '../../../../dev/signals'
+} from '../../../../tests/dsp-probes/probeEffect'
+import {
+  computePowerSpectrum,
+  measureBandDb,
+} from '../../../../tests/support/signals'
 
 test('repeats every 200 ms, each time quieter and duller', async () => {
   const [response] = await measureImpulseResponse('echo')

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
-import { measureSineSpectrum } from '../../../../dev/offline/probeEffect'
-import { measureBandDb, measureToneDb } from '../../../../dev/signals'
+import { measureSineSpectrum } from '../../../../tests/dsp-probes/probeEffect'
+import { measureBandDb, measureToneDb } from '../../../../tests/support/signals'
 
 test.each([-20, -40])(
   'gives a 1 kHz sine at %i dBFS images and 4–6 bit quantisation noise',

@@ -5,7 +5,7 @@ import {
   measureLevelStepDb,
   measureSegmentDb,
   sampleRate,
-} from '../../../../dev/offline/probeEffect'
+} from '../../../../tests/dsp-probes/probeEffect'
 import {
   computeEnvelopeDb,
   computePeak,
@@ -16,7 +16,7 @@ import {
   createVowel,
   mixSignals,
   sliceSeconds,
-} from '../../../../dev/signals'
+} from '../../../../tests/support/signals'
 
 const WINDOW_SECONDS = 0.02
 

@@ -5,13 +5,13 @@ import {
   measureSegmentDb,
   measureSineSpectrum,
   sampleRate,
-} from '../../../../dev/offline/probeEffect'
+} from '../../../../tests/dsp-probes/probeEffect'
 import {
   createNoise,
   createSilence,
   measureThd,
   mixSignals,
-} from '../../../../dev/signals'
+} from '../../../../tests/support/signals'
 
 test.each([150, 9000])('attenuates %i Hz by 15 dB', async (frequencyHz) => {
   expect(await measureAttenuationDb('megaphone', frequencyHz)).toBeGreaterThan(

@@ -1,13 +1,16 @@
 import { describe, expect, it } from 'vitest'
-import { measureVowelShift } from '../../../../bench/pitch/measureVowelShift'
-import { applyEffect, sampleRate } from '../../../../dev/offline/probeEffect'
+import { measureVowelShift } from '../../../../tests/dsp-probes/measureVowelShift'
+import {
+  applyEffect,
+  sampleRate,
+} from '../../../../tests/dsp-probes/probeEffect'
 import {
   computeEnvelopeDb,
   computePowerSpectrum,
   createVowel,
   sliceSeconds,
-} from '../../../../dev/signals'
-import { VOWEL_FORMANTS } from '../../../../dev/signals/synthesizeSyllables'
+} from '../../../../tests/support/signals'
+import { VOWEL_FORMANTS } from '../../../../tests/support/signals/synthesizeSyllables'
 
 describe('Monster', () => {
   it('lowers the pitch by 9.8 semitones at the default intensity', async () => {

@@ -5,7 +5,7 @@ import {
   measureSegmentDb,
   measureSineSpectrum,
   sampleRate,
-} from '../../../../dev/offline/probeEffect'
+} from '../../../../tests/dsp-probes/probeEffect'
 import {
   computeEnvelopeDb,
   computeMean,
@@ -17,7 +17,7 @@ import {
   createSpeech,
   measureBandDb,
   measureToneDb,
-} from '../../../../dev/signals'
+} from '../../../../tests/support/signals'
 
 async function applyToSine(frequencyHz: number, durationSeconds: number) {
   const output = await applyEffect(

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest'
 import {
   measureImpulseResponse,
   sampleRate,
-} from '../../../../dev/offline/probeEffect'
+} from '../../../../tests/dsp-probes/probeEffect'
 import {
   computeEnvelopeDb,
   computeMean,
@@ -11,7 +11,7 @@ import {
   computeRms,
   measureBandDb,
   sliceSeconds,
-} from '../../../../dev/signals'
+} from '../../../../tests/support/signals'
 
 test.each([
   { intensity: 1, expectedSeconds: 0.8 },

@@ -1,17 +1,17 @@
 import { describe, expect, it } from 'vitest'
-import { measureVowelShift } from '../../../../bench/pitch/measureVowelShift'
+import { measureVowelShift } from '../../../../tests/dsp-probes/measureVowelShift'
 import {
   applyEffect,
   measureSegmentDb,
   sampleRate,
-} from '../../../../dev/offline/probeEffect'
+} from '../../../../tests/dsp-probes/probeEffect'
 import {
   computeCents,
   computeQuantile,
   createNoise,
   createSpeech,
   trackF0,
-} from '../../../../dev/signals'
+} from '../../../../tests/support/signals'
 
 const CARRIER_HZ = 110
 

@@ -5,13 +5,13 @@ import {
   measureLevelStepDb,
   measureSineSpectrum,
   sampleRate,
-} from '../../../../dev/offline/probeEffect'
+} from '../../../../tests/dsp-probes/probeEffect'
 import {
   computePowerSpectrum,
   createNoise,
   measureBandDb,
   measureToneDb,
-} from '../../../../dev/signals'
+} from '../../../../tests/support/signals'
 
 test.each([120, 6000])('attenuates %i Hz by 30 dB', async (frequencyHz) => {
   expect(await measureAttenuationDb('telephone', frequencyHz)).toBeGreaterThan(

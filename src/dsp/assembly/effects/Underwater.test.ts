@@ -3,14 +3,14 @@ import {
   applyEffect,
   measureAttenuationDb,
   sampleRate,
-} from '../../../../dev/offline/probeEffect'
+} from '../../../../tests/dsp-probes/probeEffect'
 import {
   computeCents,
   computeEnvelopeDb,
   computeQuantile,
   createSine,
   trackF0,
-} from '../../../../dev/signals'
+} from '../../../../tests/support/signals'
 
 async function applyToSine(frequencyHz: number) {
   const output = await applyEffect(

@@ -8,7 +8,7 @@ import {
   applyEffect,
   measureSegmentDb,
   sampleRate,
-} from '../../../../dev/offline/probeEffect'
+} from '../../../../tests/dsp-probes/probeEffect'
 import {
   applyGainDb,
   computeLoudnessDb,
@@ -24,7 +24,7 @@ import {
   estimateDelayMs,
   measureBandDb,
   measureToneDb,
-} from '../../../../dev/signals'
+} from '../../../../tests/support/signals'
 
 /** A pitch shifter has to wait for a period of the voice. */
 const MAX_PITCH_DELAYS_MS: Partial<Record<EffectId, number>> = {

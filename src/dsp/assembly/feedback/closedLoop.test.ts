@@ -7,9 +7,9 @@ import {
   MAX_LEVEL_ERROR_DB,
   measureFidelity,
   MIN_SDR_DB,
-  simulateLoop,
   type LoopOptions,
-} from '../../../../dev/feedback-loop'
+} from '../../../../tests/support/room'
+import { simulateLoop } from '../../../../tests/dsp-probes/simulateLoop'
 import { createOfflineMixer } from '../../../../dev/offline/createOfflineProcessor'
 import {
   applyGainDb,
@@ -23,7 +23,7 @@ import {
   estimateF0,
   mixSignals,
   sliceSeconds,
-} from '../../../../dev/signals'
+} from '../../../../tests/support/signals'
 
 const sampleRate = LOOP_SAMPLE_RATE
 const SETTLING_SECONDS = 4.5

@@ -5,9 +5,9 @@ import {
   createTestVoice,
   measureFidelity,
   measureHowl,
-  simulateLoop,
   type LoopOptions,
-} from '../../../../dev/feedback-loop'
+} from '../../../../tests/support/room'
+import { simulateLoop } from '../../../../tests/dsp-probes/simulateLoop'
 
 /** Quiet enough to stay 20 dB below a howl. */
 const voice = createTestVoice(3, { rmsDb: -45 })

@@ -8,7 +8,7 @@ import {
   createSinging,
   createSpeech,
   createVowel,
-} from '../../../../dev/signals'
+} from '../../../../tests/support/signals'
 
 const sampleRate = 48000
 const clip = { sampleRate, durationSeconds: 2.5 }

@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from 'vitest'
 import { createOfflineMixer } from '../../../../dev/offline/createOfflineProcessor'
 import type { OfflineMixer } from '../../../../dev/offline/OfflineMixer'
-import { createSine } from '../../../../dev/signals'
+import { createSine } from '../../../../tests/support/signals'
 
 const sampleRate = 44100
 let mixer: OfflineMixer

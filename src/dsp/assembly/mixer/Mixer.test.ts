@@ -9,7 +9,7 @@ import { createOfflineMixer } from '../../../../dev/offline/createOfflineProcess
 import {
   measureSegmentDb,
   sampleRate,
-} from '../../../../dev/offline/probeEffect'
+} from '../../../../tests/dsp-probes/probeEffect'
 import {
   computeEnvelopeDb,
   computePeak,
@@ -23,7 +23,7 @@ import {
   measureThd,
   measureToneDb,
   sliceSeconds,
-} from '../../../../dev/signals'
+} from '../../../../tests/support/signals'
 
 type Parameters = Partial<DspHostParameters>
 

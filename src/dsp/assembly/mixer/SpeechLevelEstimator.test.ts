@@ -3,7 +3,7 @@ import {
   applyEffect,
   measureSegmentDb,
   sampleRate,
-} from '../../../../dev/offline/probeEffect'
+} from '../../../../tests/dsp-probes/probeEffect'
 import {
   computeLoudnessDb,
   concatenateSignals,
@@ -11,7 +11,7 @@ import {
   createSine,
   createSpeech,
   mixSignals,
-} from '../../../../dev/signals'
+} from '../../../../tests/support/signals'
 
 const createTalker = (rmsDb: number, durationSeconds: number) =>
   createSpeech({ sampleRate, durationSeconds, rmsDb })

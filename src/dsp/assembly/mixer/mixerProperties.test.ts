@@ -17,7 +17,7 @@ import {
   createNoise,
   createSine,
   createSpeech,
-} from '../../../../dev/signals'
+} from '../../../../tests/support/signals'
 import { compileDsp } from '../../scripts/compileDsp'
 
 const SEED = 20240611

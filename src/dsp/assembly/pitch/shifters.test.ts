@@ -1,7 +1,10 @@
 import { describe, expect, it } from 'vitest'
-import { addAccompaniment } from '../../../../bench/pitch/addAccompaniment'
+import { addAccompaniment } from '../../../../tests/support/signals/addAccompaniment'
 import { createOfflineMixer } from '../../../../dev/offline/createOfflineProcessor'
-import { applyEffect, sampleRate } from '../../../../dev/offline/probeEffect'
+import {
+  applyEffect,
+  sampleRate,
+} from '../../../../tests/dsp-probes/probeEffect'
 import { renderVoice } from '../../../../dev/offline/renderVoice'
 import {
   computeCents,
@@ -19,8 +22,8 @@ import {
   measureBandDb,
   measureToneDb,
   sliceSeconds,
-} from '../../../../dev/signals'
-import { synthesizeSyllables } from '../../../../dev/signals/synthesizeSyllables'
+} from '../../../../tests/support/signals'
+import { synthesizeSyllables } from '../../../../tests/support/signals/synthesizeSyllables'
 
 const measureErrorCents = (
   samples: Float32Array,

@@ -4,7 +4,7 @@ import type {
   NativeRoutingState,
   Spec,
 } from '@/native/specs/NativeAudioSession'
-import { createFakeTurboModule } from '../../../../../dev/native-checks/createFakeTurboModule'
+import { createFakeTurboModule } from '../../../../../tests/support/createFakeTurboModule'
 import { createAudioRouting } from './createAudioRouting'
 
 const createRoute = (type: NativeRoute['type']): NativeRoute => ({

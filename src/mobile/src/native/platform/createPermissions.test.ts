@@ -5,7 +5,7 @@ import type {
   NativePermissionStatus,
   Spec,
 } from '@/native/specs/NativeDevice'
-import { createFakeTurboModule } from '../../../../../dev/native-checks/createFakeTurboModule'
+import { createFakeTurboModule } from '../../../../../tests/support/createFakeTurboModule'
 import { createPermissions } from './createPermissions'
 
 type Statuses = Partial<Record<NativePermission, NativePermissionStatus>>

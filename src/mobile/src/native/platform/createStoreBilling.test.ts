@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { describe, expect, test, vi } from 'vitest'
 import type { NativePurchase, Spec } from '@/native/specs/NativeBilling'
 import { PRODUCT_IDS } from '@/services/Billing'
-import { createFakeTurboModule } from '../../../../../dev/native-checks/createFakeTurboModule'
+import { createFakeTurboModule } from '../../../../../tests/support/createFakeTurboModule'
 import { createStoreBilling } from './createStoreBilling'
 
 const FREE = { isPro: false, productId: null, expiresAt: null }

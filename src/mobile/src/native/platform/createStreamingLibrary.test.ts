@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { expect, test, vi } from 'vitest'
 import type { Spec as DeviceSpec } from '@/native/specs/NativeDevice'
 import type { Spec } from '@/native/specs/NativeStreamingLibrary'
-import { createFakeTurboModule } from '../../../../../dev/native-checks/createFakeTurboModule'
+import { createFakeTurboModule } from '../../../../../tests/support/createFakeTurboModule'
 import { createStreamingLibrary } from './createStreamingLibrary'
 
 function createFixture(methods: Partial<Spec>, hasGainControl = false) {

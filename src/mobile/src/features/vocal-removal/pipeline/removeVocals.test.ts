@@ -3,15 +3,15 @@ import * as onnxRuntime from 'onnxruntime-web'
 import { describe, expect, it, vi } from 'vitest'
 import { CODEC_SAMPLE_RATE, type StereoPcm } from '@/services/AudioCodec'
 import type { InferenceRuntime } from '@/services/InferenceRuntime'
-import { createNodeInferenceRuntime } from '../../../../../../dev/separation/createNodeInferenceRuntime'
-import { createWasmInferenceRuntime } from '../../../../../../dev/separation/createWasmInferenceRuntime'
+import { createNodeInferenceRuntime } from '../../../../../../dev/fakes/separation/createNodeInferenceRuntime'
+import { createWasmInferenceRuntime } from '../../../../../../dev/fakes/separation/createWasmInferenceRuntime'
 import {
   computePeak,
   computeRmsDb,
   createNoise,
   createSine,
   mixSignals,
-} from '../../../../../../dev/signals'
+} from '../../../../../../tests/support/signals'
 import { OnnxGraph } from './OnnxGraph'
 import { removeVocals, type RemoveVocalsOptions } from './removeVocals'
 import { createStereoTensor, sliceStereoTensor } from './stereoTensor'

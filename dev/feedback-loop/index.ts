@@ -1,6 +1,0 @@
-export * from './createRoomResponse'
-export * from './createTestVoice'
-export * from './howl'
-export * from './measureFidelity'
-export * from './schedules'
-export * from './simulateLoop'

@@ -1,3 +1,0 @@
-import { startPreview } from '../../dev/startPreview'
-
-await startPreview(Number(process.argv[2]))

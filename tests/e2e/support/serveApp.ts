@@ -1,0 +1,3 @@
+import { startPreview } from '../../../dev/startPreview'
+
+await startPreview(Number(process.argv[2]))

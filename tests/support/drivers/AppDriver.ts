@@ -1,0 +1,157 @@
+import { expect, type Locator, type Page } from '@playwright/test'
+import type { SettingsState } from '../../../src/mobile/src/features/settings/settingsFormat'
+
+export interface LaunchOptions {
+  isPro?: boolean
+  settings?: Partial<SettingsState>
+  /** Version 1 data by storage key. */
+  storedData?: Record<string, object>
+}
+
+export interface ImportedFile {
+  name: string
+  buffer: Buffer
+}
+
+/** Drives the app as a user does. `window.services` reaches the device behind it. */
+export class AppDriver {
+  readonly phone: Locator
+  readonly panel: Locator
+
+  constructor(readonly page: Page) {
+    this.phone = page.locator('#phone')
+    this.panel = page.locator('#panel')
+  }
+
+  /** Opens Mic with onboarding done. A later reload keeps what the app stored. */
+  async launch({ isPro, settings, storedData }: LaunchOptions = {}) {
+    await this.page.goto('/')
+    await this.tapButtons('Skip')
+    await expect(this.getButton('Go live')).toBeVisible()
+    if (isPro) {
+      await this.page.evaluate(() =>
+        window.services.billing.setOwnedProduct('lifetime')
+      )
+    }
+    if (settings || storedData) {
+      await this.storeData({ settings, ...storedData })
+      await this.page.reload()
+    }
+    await expect(this.getButton('Go live')).toBeVisible()
+    if (isPro) await expect(this.getButton('Upgrade')).toBeHidden()
+  }
+
+  /** Merges fields into the stored values. The app reads them at its next launch. */
+  async storeData(fieldsByKey: Record<string, object | undefined>) {
+    await this.page.evaluate((entries) => {
+      for (const [key, fields] of entries) {
+        const { data } = JSON.parse(localStorage.getItem(key) ?? '{}')
+        localStorage.setItem(
+          key,
+          JSON.stringify({ version: 1, data: { ...data, ...fields } })
+        )
+      }
+    }, Object.entries(fieldsByKey))
+  }
+
+  getButton(name: string | RegExp): Locator {
+    return this.phone.getByRole('button', { name, exact: true })
+  }
+
+  getText(text: string | RegExp): Locator {
+    return this.phone.getByText(text).filter({ visible: true })
+  }
+
+  /** Taps the buttons with these accessible names, in order. */
+  async tapButtons(...names: (string | RegExp)[]) {
+    for (const name of names) await this.getButton(name).click()
+  }
+
+  async goLive() {
+    await this.tapButtons('Go live')
+    await this.expectLive()
+  }
+
+  async expectLive() {
+    await expect(this.getText(/^Live · /)).toBeVisible()
+  }
+
+  /** The Effects sheet must be open. */
+  async selectEffect(name: string) {
+    await this.phone.getByRole('radio', { name }).click()
+  }
+
+  async selectTab(name: string) {
+    await this.phone.getByRole('tab', { name }).click()
+  }
+
+  /** The Music screen must be open. Resolves when the import has ended. */
+  async importFiles(files: ImportedFile[]) {
+    const fileChooser = this.page.waitForEvent('filechooser')
+    await this.tapButtons('Import')
+    await (
+      await fileChooser
+    ).setFiles(
+      files.map((file) => ({ ...file, mimeType: 'application/octet-stream' }))
+    )
+    await expect(
+      this.getText(/^Imported \d|n't imported$/).first()
+    ).toBeVisible({ timeout: 60_000 })
+  }
+
+  async submitName(name: string) {
+    await this.phone.getByRole('textbox', { name: 'Name' }).fill(name)
+    await this.page.keyboard.press('Enter')
+  }
+
+  /** Drags from the centre of `target`, and releases after a pause so that the drag is no fling. */
+  async dragBy(target: Locator, deltaX: number, deltaY: number) {
+    await target.hover()
+    const { x, y, width, height } = (await target.boundingBox())!
+    const { mouse } = this.page
+    await mouse.down()
+    await this.page.waitForTimeout(200)
+    await mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, {
+      steps: 30,
+    })
+    await this.page.waitForTimeout(200)
+    await mouse.up()
+  }
+
+  async slideToUnlock(fraction = 1) {
+    const thumb = this.phone.getByTestId('unlock-thumb')
+    const trackBox = (await this.getButton('Slide to unlock').boundingBox())!
+    const thumbBox = (await thumb.boundingBox())!
+    const travel =
+      trackBox.width - thumbBox.width - 2 * (thumbBox.x - trackBox.x)
+    await this.dragBy(thumb, travel * fraction, 0)
+  }
+
+  /** From Mic, as a paid user. */
+  async saveRecording() {
+    await this.tapButtons('Record')
+    await expect(this.getText(/^Recording · (?!0:00)/)).toBeVisible()
+    await this.tapButtons('Stop recording')
+    await expect(this.getButton('Record')).toBeEnabled()
+  }
+
+  async tapPanelButton(name: string) {
+    await this.panel.getByRole('button', { name, exact: true }).click()
+  }
+
+  async selectPanelOption(label: string, option: string) {
+    await this.panel.getByRole('combobox', { name: label }).selectOption(option)
+  }
+
+  /** Returns no paths for a directory that does not exist. */
+  listFiles(directory: string): Promise<string[]> {
+    return this.page.evaluate(async (path) => {
+      await window.services.fileSystem.createDirectory(path)
+      return window.services.fileSystem.listFiles(path)
+    }, directory)
+  }
+
+  isMicOpen(): Promise<boolean> {
+    return this.page.evaluate(() => window.services.audioControls.isMicOpen())
+  }
+}
