@@ -1,4 +1,4 @@
-import type { DspParameters } from '@belter/dsp'
+import { decodeMeasurements, type DspParameters } from '@belter/dsp'
 import { createNanoEvents } from 'nanoevents'
 import type {
   AudioEngine,
@@ -6,7 +6,7 @@ import type {
   EngineStatus,
 } from '@/services/AudioEngine'
 
-const SILENT_METER = { level: 0, peakLevel: 0, isClipping: false }
+const IDLE_STATUS = decodeMeasurements(() => 0)
 
 export function createFakeAudioEngine() {
   const events = createNanoEvents<AudioEngineEvents>()
@@ -40,18 +40,13 @@ export function createFakeAudioEngine() {
     clearRouteMute() {
       state.isRouteMuted = false
     },
-    readMeter: () => SILENT_METER,
+    readMeter: () => IDLE_STATUS,
   } satisfies AudioEngine
 
   return {
     ...audioEngine,
     state,
     emitStatus: (status: Partial<EngineStatus>) =>
-      events.emit('status', {
-        ...SILENT_METER,
-        isHowling: false,
-        zeroInputMs: 0,
-        ...status,
-      }),
+      events.emit('status', { ...IDLE_STATUS, ...status }),
   }
 }

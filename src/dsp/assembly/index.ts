@@ -60,7 +60,7 @@ export function setParameter(id: i32, value: f32): void {
 
 /** `id` is a `MeasurementId`. An unknown id reads 0. */
 export function getMeasurement(id: i32): f32 {
-  return mixer!.voiceChannel.getMeasurement(id)
+  return mixer!.getMeasurement(id)
 }
 
 /**
@@ -68,7 +68,7 @@ export function getMeasurement(id: i32): f32 {
  * @param frameCount Positive: mic frames dropped. Negative: zero frames inserted.
  */
 export function reportMicDiscontinuity(frameCount: i32): void {
-  mixer!.voiceChannel.reportDiscontinuity(frameCount)
+  mixer!.reportMicDiscontinuity(frameCount)
 }
 
 /** Reads the mic and music buffers, which it leaves unchanged, and writes output and recording. */

@@ -24,8 +24,18 @@ export enum ParameterId {
   RoundTripLatencyMs,
   IsMicOpen,
   IsFeedbackControlEnabled,
+  IsVoiceCleanupEnabled,
+  /** A `PitchModeId`. */
+  PitchMode,
+  SongNumber,
 }
-export const PARAMETER_COUNT = 9
+export const PARAMETER_COUNT = 12
+
+export enum PitchModeId {
+  Fixed,
+  Adaptive,
+  InKey,
+}
 
 /** Booleans are encoded as 0 and 1. */
 export enum MeasurementId {
@@ -34,5 +44,16 @@ export enum MeasurementId {
   IsClipping,
   IsHowling,
   ZeroInputMs,
+  /** 0 while unknown. */
+  MeasuredRoundTripMs,
+  /** A `FeedbackMarginId`. */
+  FeedbackMargin,
 }
-export const MEASUREMENT_COUNT = 5
+export const MEASUREMENT_COUNT = 7
+
+export enum FeedbackMarginId {
+  Unknown,
+  Ample,
+  Low,
+  Exceeded,
+}

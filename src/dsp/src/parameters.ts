@@ -1,6 +1,13 @@
 import { MAX_ROUND_TRIP_LATENCY_MS, ParameterId } from './abi'
 import { EFFECT_IDS, type EffectId } from './effectCatalog'
 
+/** In the order of `PitchModeId`. */
+export const PITCH_MODES = ['fixed', 'adaptive', 'in-key'] as const
+export type PitchMode = (typeof PITCH_MODES)[number]
+
+/** The largest integer that a 32-bit float holds exactly. */
+const MAX_SONG_NUMBER = 2 ** 24
+
 export interface DspParameters {
   /** Slider position, 0 (silence) to 100 (+18 dB). */
   micGain: number
@@ -14,6 +21,12 @@ export interface DspParameters {
   effectIntensity: number
   /** As the operating system reports it; 0 if unknown. */
   roundTripLatencyMs: number
+  /** Initially false. */
+  isVoiceCleanupEnabled: boolean
+  /** Initially `fixed`. */
+  pitchMode: PitchMode
+  /** A change marks a new song, for which the `in-key` mode chooses its octave again. */
+  songNumber: number
 }
 
 /** Adds the parameters that the audio engine sets itself and does not offer to features. */
@@ -59,12 +72,16 @@ const encodeBoolean: ValueEncoder = (name, value) => {
   throw new TypeError(`${name} must be a boolean, got ${formatValue(value)}`)
 }
 
-const encodeEffectId: ValueEncoder = (name, value) => {
-  const effectIds: unknown[] = ['none', ...EFFECT_IDS]
-  if (effectIds.includes(value)) return effectIds.indexOf(value)
-  throw new RangeError(
-    `${name} must be one of ${effectIds.join(', ')}, got ${formatValue(value)}`
-  )
+const encodeSongNumber: ValueEncoder = (name, value) =>
+  requireInRange(name, value, 0, MAX_SONG_NUMBER)
+
+function createChoiceEncoder(choices: readonly unknown[]): ValueEncoder {
+  return (name, value) => {
+    if (choices.includes(value)) return choices.indexOf(value)
+    throw new RangeError(
+      `${name} must be one of ${choices.join(', ')}, got ${formatValue(value)}`
+    )
+  }
 }
 
 const ENCODINGS: Record<keyof DspHostParameters, [ParameterId, ValueEncoder]> =
@@ -73,7 +90,10 @@ const ENCODINGS: Record<keyof DspHostParameters, [ParameterId, ValueEncoder]> =
     musicVolume: [ParameterId.MusicVolume, encodePosition],
     masterVolume: [ParameterId.MasterVolume, encodePosition],
     isMuted: [ParameterId.IsMuted, encodeBoolean],
-    effectId: [ParameterId.EffectNumber, encodeEffectId],
+    effectId: [
+      ParameterId.EffectNumber,
+      createChoiceEncoder(['none', ...EFFECT_IDS]),
+    ],
     effectIntensity: [ParameterId.EffectIntensity, encodePosition],
     roundTripLatencyMs: [ParameterId.RoundTripLatencyMs, encodeLatency],
     isMicOpen: [ParameterId.IsMicOpen, encodeBoolean],
@@ -81,6 +101,9 @@ const ENCODINGS: Record<keyof DspHostParameters, [ParameterId, ValueEncoder]> =
       ParameterId.IsFeedbackControlEnabled,
       encodeBoolean,
     ],
+    isVoiceCleanupEnabled: [ParameterId.IsVoiceCleanupEnabled, encodeBoolean],
+    pitchMode: [ParameterId.PitchMode, createChoiceEncoder(PITCH_MODES)],
+    songNumber: [ParameterId.SongNumber, encodeSongNumber],
   }
 
 /**

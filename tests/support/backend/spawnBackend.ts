@@ -7,7 +7,7 @@ export function spawnBackend(environment: NodeJS.ProcessEnv) {
   // pg completes a URL without credentials from these variables.
   const { USER, HOME, PGUSER, PGPASSWORD } = process.env
   const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
-    cwd: fileURLToPath(new URL('../../src/backend', import.meta.url)),
+    cwd: fileURLToPath(new URL('../../../src/backend', import.meta.url)),
     env: { USER, HOME, PGUSER, PGPASSWORD, PORT: '0', ...environment },
   })
   let output = ''

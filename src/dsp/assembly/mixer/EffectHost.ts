@@ -1,7 +1,8 @@
+import { ParameterId } from '../../src/abi'
 import { NOMINAL_SPEECH_RMS } from '../constants'
 import { createEffects } from '../effects/createEffects'
 import { getControlRate } from '../primitives/ControlClock'
-import { convertMsToFrames } from '../primitives/math'
+import { clampValue, convertMsToFrames } from '../primitives/math'
 import { SlidingMinimum } from '../primitives/SlidingMinimum'
 import { EffectSlot } from './EffectSlot'
 import { SpeechLevelEstimator } from './SpeechLevelEstimator'
@@ -45,14 +46,13 @@ export class EffectHost {
     this.outgoingSlot = null
   }
 
-  /** A number beyond the last effect selects the bypass. */
-  selectEffect(effectNumber: i32): void {
-    this.effectNumber =
-      effectNumber < this.slots.length ? effectNumber : BYPASS_NUMBER
-  }
-
-  setIntensity(intensity: f32): void {
-    this.intensity = intensity
+  /** Ignores the `ParameterId`s of other stages. A number beyond the last effect selects the bypass. */
+  setParameter(id: i32, value: f32): void {
+    const position = clampValue(value, 0, 100)
+    if (id == ParameterId.EffectNumber)
+      this.effectNumber =
+        i32(position) < this.slots.length ? i32(position) : BYPASS_NUMBER
+    else if (id == ParameterId.EffectIntensity) this.intensity = position / 100
   }
 
   updateControl(): void {

@@ -3,7 +3,7 @@ import {
   MAX_ROUND_TRIP_LATENCY_MS,
   ParameterId,
 } from '../../src/abi'
-import { convertMicGainToGain, convertVolumeToGain } from '../../src/gainTaper'
+import { convertVolumeToGain } from '../../src/gainTaper'
 import { GAIN_RAMP_MS } from '../constants'
 import { ControlClock } from '../primitives/ControlClock'
 import { clampValue } from '../primitives/math'
@@ -27,7 +27,7 @@ export class Mixer {
   readonly musicInput: StereoBuffer = new StereoBuffer(MAX_BLOCK_FRAMES)
   readonly output: StereoBuffer = new StereoBuffer(MAX_BLOCK_FRAMES)
   readonly recording: StereoBuffer = new StereoBuffer(MAX_BLOCK_FRAMES)
-  readonly voiceChannel: VoiceChannel
+  private readonly voiceChannel: VoiceChannel
   private readonly clock: ControlClock = new ControlClock()
   private readonly musicGain: Ramp
   private readonly masterGain: Ramp
@@ -49,47 +49,32 @@ export class Mixer {
   }
 
   setParameter(id: i32, value: f32): void {
-    const voiceChannel = this.voiceChannel
     const position = clampValue(value, 0, 100)
     switch (id) {
-      case ParameterId.MicGain:
-        voiceChannel.micGain.setTarget(f32(convertMicGainToGain(position)))
-        break
       case ParameterId.MusicVolume:
         this.musicGain.setTarget(f32(convertVolumeToGain(position)))
         break
       case ParameterId.MasterVolume:
         this.masterGain.setTarget(f32(convertVolumeToGain(position)))
         break
-      case ParameterId.IsMuted:
-        voiceChannel.muteGain.setTarget(value == 0 ? 1 : 0)
-        break
-      case ParameterId.EffectNumber:
-        voiceChannel.effectHost.selectEffect(i32(position))
-        break
-      case ParameterId.EffectIntensity:
-        voiceChannel.effectHost.setIntensity(position / 100)
-        break
-      case ParameterId.RoundTripLatencyMs:
-        this.setRoundTripLatencyMs(
-          clampValue(value, 0, f32(MAX_ROUND_TRIP_LATENCY_MS))
-        )
-        break
-      case ParameterId.IsMicOpen:
-        voiceChannel.isMicOpen = value != 0
-        break
-      case ParameterId.IsFeedbackControlEnabled:
-        voiceChannel.isFeedbackControlEnabled = value != 0
-        break
+      default:
+        this.voiceChannel.setParameter(id, value)
     }
+  }
+
+  getMeasurement(id: i32): f32 {
+    return this.voiceChannel.getMeasurement(id)
+  }
+
+  reportMicDiscontinuity(frameCount: i32): void {
+    this.voiceChannel.reportDiscontinuity(frameCount)
   }
 
   processBlock(frameCount: i32): void {
     if (!this.hasStarted && frameCount > 0) this.applyInitialParameters()
     for (let offset = 0; offset < frameCount;) {
       const chunkFrames = min(frameCount - offset, this.clock.remainingFrames)
-      if (this.clock.advanceFrames(chunkFrames))
-        this.voiceChannel.updateControl(this.masterGain.value)
+      if (this.clock.advanceFrames(chunkFrames)) this.updateControl()
       this.voiceChannel.processChunk(this.micInput, offset, chunkFrames)
       this.mixChunk(offset, chunkFrames)
       this.voiceChannel.pushFeedbackReference(this.output, offset, chunkFrames)
@@ -100,18 +85,26 @@ export class Mixer {
   /** A new instance must not ramp down from its default gains to the host's settings. */
   private applyInitialParameters(): void {
     this.hasStarted = true
-    this.voiceChannel.micGain.jumpToTarget()
-    this.voiceChannel.muteGain.jumpToTarget()
+    this.voiceChannel.applyInitialParameters()
+    this.alignRecordedMusic()
     this.musicGain.jumpToTarget()
     this.masterGain.jumpToTarget()
     this.leftMusicDelay.jumpToTarget()
     this.rightMusicDelay.jumpToTarget()
   }
 
-  private setRoundTripLatencyMs(latencyMs: f32): void {
-    this.voiceChannel.setRoundTripLatencyMs(latencyMs)
-    this.leftMusicDelay.setDelayMs(latencyMs)
-    this.rightMusicDelay.setDelayMs(latencyMs)
+  private updateControl(): void {
+    this.voiceChannel.updateControl(this.masterGain.value)
+    this.alignRecordedMusic()
+  }
+
+  private alignRecordedMusic(): void {
+    const delayMs = Mathf.min(
+      this.voiceChannel.roundTripMs,
+      f32(MAX_ROUND_TRIP_LATENCY_MS)
+    )
+    this.leftMusicDelay.setDelayMs(delayMs)
+    this.rightMusicDelay.setDelayMs(delayMs)
   }
 
   private mixChunk(offset: i32, frameCount: i32): void {

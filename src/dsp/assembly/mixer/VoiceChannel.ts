@@ -1,7 +1,15 @@
-import { MeasurementId, MIC_FADE_MS } from '../../src/abi'
+import {
+  MAX_ROUND_TRIP_LATENCY_MS,
+  MeasurementId,
+  MIC_FADE_MS,
+  ParameterId,
+} from '../../src/abi'
+import { convertMicGainToGain } from '../../src/gainTaper'
 import { CONTROL_BLOCK_FRAMES, GAIN_RAMP_MS } from '../constants'
 import { FeedbackControl } from '../feedback/FeedbackControl'
+import { PhraseBuffer } from '../phrase/PhraseBuffer'
 import { createControlBlock } from '../primitives/ControlClock'
+import { clampValue } from '../primitives/math'
 import { Ramp } from '../primitives/Ramp'
 import { EffectHost } from './EffectHost'
 import { LevelMeter } from './LevelMeter'
@@ -18,22 +26,25 @@ const FADE_MARGIN_MS: f32 = 4
 export class VoiceChannel {
   /** The latest chunk. */
   readonly output: StereoBuffer = new StereoBuffer(CONTROL_BLOCK_FRAMES)
-  readonly effectHost: EffectHost
-  readonly micGain: Ramp
-  readonly muteGain: Ramp
-  isMicOpen: bool = false
-  isFeedbackControlEnabled: bool = true
+  private readonly effectHost: EffectHost
+  private readonly phraseBuffer: PhraseBuffer
+  private readonly micGain: Ramp
+  private readonly muteGain: Ramp
   private readonly samples: StaticArray<f32> = createControlBlock()
   private readonly micInput: MicInput
   private readonly feedbackControl: FeedbackControl
   private readonly meter: LevelMeter
   private readonly fadeGain: Ramp
+  private isMicOpen: bool = false
+  private isFeedbackControlEnabled: bool = true
+  private reportedLatencyMs: f32 = 0
   private isRunning: bool = false
   private wasDucking: bool = false
   private isFeedbackControlRunning: bool = false
 
   constructor(sampleRate: f32) {
     this.effectHost = new EffectHost(sampleRate)
+    this.phraseBuffer = new PhraseBuffer(sampleRate)
     this.micGain = new Ramp(sampleRate, GAIN_RAMP_MS, 1)
     this.muteGain = new Ramp(sampleRate, GAIN_RAMP_MS, 1)
     this.micInput = new MicInput(sampleRate)
@@ -42,8 +53,44 @@ export class VoiceChannel {
     this.fadeGain = new Ramp(sampleRate, f32(MIC_FADE_MS) - FADE_MARGIN_MS, 0)
   }
 
-  setRoundTripLatencyMs(latencyMs: f32): void {
-    this.feedbackControl.setRoundTripLatencyMs(latencyMs)
+  /** From the mixer's output, through the room, to this channel's output. */
+  get roundTripMs(): f32 {
+    return this.reportedLatencyMs
+  }
+
+  setParameter(id: i32, value: f32): void {
+    switch (id) {
+      case ParameterId.MicGain:
+        this.micGain.setTarget(
+          f32(convertMicGainToGain(clampValue(value, 0, 100)))
+        )
+        break
+      case ParameterId.IsMuted:
+        this.muteGain.setTarget(value == 0 ? 1 : 0)
+        break
+      case ParameterId.RoundTripLatencyMs:
+        this.reportedLatencyMs = clampValue(
+          value,
+          0,
+          f32(MAX_ROUND_TRIP_LATENCY_MS)
+        )
+        this.feedbackControl.setRoundTripLatencyMs(this.reportedLatencyMs)
+        break
+      case ParameterId.IsMicOpen:
+        this.isMicOpen = value != 0
+        break
+      case ParameterId.IsFeedbackControlEnabled:
+        this.isFeedbackControlEnabled = value != 0
+        break
+      default:
+        this.effectHost.setParameter(id, value)
+        this.phraseBuffer.setParameter(id, value)
+    }
+  }
+
+  applyInitialParameters(): void {
+    this.micGain.jumpToTarget()
+    this.muteGain.jumpToTarget()
   }
 
   reportDiscontinuity(frameCount: i32): void {
@@ -67,7 +114,7 @@ export class VoiceChannel {
       case MeasurementId.ZeroInputMs:
         return this.micInput.zeroInputMs
       default:
-        return 0
+        return this.phraseBuffer.getMeasurement(id)
     }
   }
 
@@ -80,6 +127,7 @@ export class VoiceChannel {
       this.meter.reset()
       this.effectHost.reset()
     }
+    if (!shouldRun && this.isRunning) this.phraseBuffer.reset()
     if (shouldRunFeedbackControl && !this.isFeedbackControlRunning)
       this.feedbackControl.reset()
     this.isRunning = shouldRun
@@ -92,6 +140,7 @@ export class VoiceChannel {
     this.fadeGain.setTarget(this.isMicOpen && !isDucking ? 1 : 0)
     this.feedbackControl.setForwardGain(this.micGain.value * masterGain)
     this.meter.updateControl(this.micGain.value)
+    this.phraseBuffer.updateControl()
     this.effectHost.updateControl()
   }
 
@@ -110,6 +159,7 @@ export class VoiceChannel {
       if (this.isFeedbackControlRunning)
         this.feedbackControl.processMicBlock(samples, frameCount)
       this.meter.analyzeBlock(samples, frameCount)
+      this.phraseBuffer.processBlock(samples, frameCount)
       this.effectHost.processBlock(samples, output, frameCount)
     }
     for (let index = 0; index < frameCount; index++) {

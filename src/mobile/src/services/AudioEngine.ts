@@ -1,4 +1,4 @@
-import type { DspParameters } from '@belter/dsp'
+import type { DspParameters, FeedbackMargin } from '@belter/dsp'
 import type { EventSource } from './EventSource'
 
 export interface MeterReading {
@@ -15,6 +15,10 @@ export interface EngineStatus extends MeterReading {
   isHowling: boolean
   /** Duration of the current run of exactly zero mic samples. */
   zeroInputMs: number
+  /** From the output through the room to the mic; null while unknown. */
+  measuredRoundTripMs: number | null
+  /** How far the loop gain is below the most that feedback control can hold. */
+  feedbackMargin: FeedbackMargin
 }
 
 export interface AudioEngineEvents {
