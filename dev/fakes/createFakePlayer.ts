@@ -8,6 +8,7 @@ export function createFakePlayer(getDurationMs: (source: string) => number) {
   const events = createNanoEvents<PlayerEvents>()
   const emptyState = {
     source: null as string | null,
+    gain: 1,
     isPlaying: false,
     positionMs: 0,
     durationMs: 0,
@@ -19,9 +20,9 @@ export function createFakePlayer(getDurationMs: (source: string) => number) {
 
   const player = {
     events,
-    async load(source) {
+    async load(source, { gain = 1 } = {}) {
       const durationMs = getDurationMs(source)
-      await updateState({ ...emptyState, source, durationMs })
+      await updateState({ ...emptyState, source, gain, durationMs })
       return { durationMs }
     },
     play: () => updateState({ isPlaying: true }),

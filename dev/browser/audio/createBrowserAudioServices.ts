@@ -33,8 +33,8 @@ export function createBrowserAudioServices(fileServices: BrowserFileServices) {
   }
   return {
     audioEngine,
-    musicPlayer: createFilePlayer(device),
-    recordingPlayer: createFilePlayer(),
+    musicPlayer: createFilePlayer(device, 'musicInput'),
+    recordingPlayer: createFilePlayer(device, 'output'),
     playbackControls: createMediaSessionControls(),
     mixRecorder: createMixRecorder(device, fileServices),
     audioCodec: createAudioCodec(fileServices.diskQuota),

@@ -6,9 +6,10 @@ import type { AudioDevice } from './graph/AudioDevice'
 
 interface Track {
   path: string
+  gain: number
   element: HTMLAudioElement
   /** Connects `element` to the graph from its first playback on. */
-  sourceNode?: MediaElementAudioSourceNode
+  gainNode?: GainNode
 }
 
 function createMediaError({ path, element: { error } }: Track) {
@@ -30,9 +31,13 @@ async function waitForMediaEvent(track: Track, type: 'loadeddata' | 'seeked') {
  * Streams a file from OPFS through a media element, which decodes and resamples off the page's
  * thread.
  *
- * @param device Plays into the music channels of its graph. If omitted, straight to the output.
+ * @param busName The node of the graph that it plays into.
  */
-export function createFilePlayer(device?: AudioDevice): Player {
+export function createFilePlayer(
+  device: AudioDevice,
+  busName: 'musicInput' | 'output'
+): Player {
+  const client = Symbol(busName)
   const events = createNanoEvents<PlayerEvents>()
   // The caller serialises its own calls, but a graph replacement can arrive between them.
   const runExclusive = pLimit(1)
@@ -45,26 +50,26 @@ export function createFilePlayer(device?: AudioDevice): Player {
 
   function pause() {
     currentTrack?.element.pause()
-    device?.releaseGraph('music')
+    device.releaseGraph(client)
   }
 
   function unload() {
     if (!currentTrack) return
     pause()
-    const { element, sourceNode } = currentTrack
+    const { element, gainNode } = currentTrack
     currentTrack = null
     element.ontimeupdate = element.onended = element.onerror = null
-    sourceNode?.disconnect()
+    gainNode?.disconnect()
     URL.revokeObjectURL(element.src)
     // Releases the decoder and its buffers without waiting for garbage collection.
     element.removeAttribute('src')
     element.load()
   }
 
-  async function load(path: string) {
+  async function load(path: string, gain: number) {
     unload()
     const element = new Audio(URL.createObjectURL(await getFile(path)))
-    const track = (currentTrack = { path, element })
+    const track = (currentTrack = { path, gain, element })
     try {
       await waitForMediaEvent(track, 'loadeddata')
     } catch (error) {
@@ -87,10 +92,13 @@ export function createFilePlayer(device?: AudioDevice): Player {
 
   async function play() {
     const track = getTrack()
-    const graph = await device?.acquireGraph('music')
-    if (graph && !track.sourceNode) {
-      track.sourceNode = graph.context.createMediaElementSource(track.element)
-      track.sourceNode.connect(graph.musicInput)
+    const graph = await device.acquireGraph(client)
+    if (!track.gainNode) {
+      track.gainNode = new GainNode(graph.context, { gain: track.gain })
+      graph.context
+        .createMediaElementSource(track.element)
+        .connect(track.gainNode)
+        .connect(graph[busName])
     }
     await track.element.play()
   }
@@ -103,20 +111,20 @@ export function createFilePlayer(device?: AudioDevice): Player {
 
   /** An element belongs to one audio context for good, so a new graph needs a new element. */
   async function reloadTrack() {
-    if (!currentTrack?.sourceNode) return
+    if (!currentTrack?.gainNode) return
     const { paused, currentTime } = currentTrack.element
-    await load(currentTrack.path)
+    await load(currentTrack.path, currentTrack.gain)
     await seek(currentTime * 1000)
     if (!paused) await play()
   }
 
-  device?.events.on('graphReplaced', () => {
+  device.events.on('graphReplaced', () => {
     runExclusive(reloadTrack).catch((error) => events.emit('failed', error))
   })
 
   return {
     events,
-    load: (path) => runExclusive(load, path),
+    load: (path, { gain = 1 } = {}) => runExclusive(load, path, gain),
     play: () => runExclusive(play),
     pause: () => runExclusive(pause),
     seek: (positionMs) => runExclusive(seek, positionMs),

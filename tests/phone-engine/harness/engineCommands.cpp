@@ -74,7 +74,7 @@ void addEngineCommands() {
 
   commands["load"] = [](Arguments& arguments) {
     FilePlayer& player = engine.getPlayer(arguments.readInteger());
-    harness.emitEvent("load", {{"durationMs", player.load(arguments.readString())}});
+    harness.emitEvent("load", {{"durationMs", player.load(arguments.readString(), 1)}});
   };
   commands["seek"] = [](Arguments& arguments) {
     FilePlayer& player = engine.getPlayer(arguments.readInteger());

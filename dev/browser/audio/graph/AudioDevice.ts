@@ -13,7 +13,7 @@ import { type AudioGraph, createAudioGraph } from './createAudioGraph'
 /** Lets fades finish, and keeps the device open between two songs. */
 const SUSPEND_DELAY_MS = 1000
 
-type GraphClient = 'mic' | 'music' | 'recorder' | symbol
+type GraphClient = 'mic' | 'recorder' | symbol
 
 interface AudioDeviceEvents {
   /** The previous graph is closing. Its clients acquire the new one and reconnect. */

@@ -9,10 +9,15 @@ namespace {
 /** Reached only if the output has stalled. */
 constexpr std::chrono::milliseconds FADE_TIMEOUT{200};
 
+StereoFrame applyGain(StereoFrame frame, float gain) {
+  return {frame.left * gain, frame.right * gain};
+}
+
 }  // namespace
 
-double FilePlayer::load(const std::string& path) {
+double FilePlayer::load(const std::string& path, float gain) {
   unload();
+  fileGain_ = gain;
   decoder_.emplace(path, sampleRate_);
   fillBuffer();
   return decoder_->getDurationMs();
@@ -48,7 +53,9 @@ double FilePlayer::getPositionMs() const {
 void FilePlayer::fillBuffer() {
   if (isDecoderExhausted_) return;
   const size_t frameCount = std::min<size_t>(sampleRate_, BUFFER_FRAMES - frames_.getSize());
-  const size_t writtenCount = frames_.writeItems(requireDecoder().readFrames(frameCount));
+  std::vector<StereoFrame> frames = requireDecoder().readFrames(frameCount);
+  for (StereoFrame& frame : frames) frame = applyGain(frame, fileGain_);
+  const size_t writtenCount = frames_.writeItems(frames);
   framesSinceSeek_ += writtenCount;
   isDecoderExhausted_ = writtenCount < frameCount;
 }
@@ -68,10 +75,7 @@ void FilePlayer::renderFrames(std::span<StereoFrame> output) {
   const bool isPlaying = isPlaying_;
   if (isPlaying || ramp_.gain > 0) {
     frames_.readItems(output);
-    for (StereoFrame& frame : output) {
-      const float gain = ramp_.advanceFrame(isPlaying);
-      frame = {frame.left * gain, frame.right * gain};
-    }
+    for (StereoFrame& frame : output) frame = applyGain(frame, ramp_.advanceFrame(isPlaying));
   }
   isReading_ = ramp_.gain > 0;
 }

@@ -17,8 +17,8 @@ class FilePlayer {
  public:
   explicit FilePlayer(const Sleeper& sleeper) : sleeper_(sleeper) {}
 
-  /** Returns the duration in milliseconds. */
-  double load(const std::string& path);
+  /** Returns the duration in milliseconds. `gain` is linear. */
+  double load(const std::string& path, float gain);
   void unload();
   /** Starts again from 0 after the end. */
   void play();
@@ -47,6 +47,7 @@ class FilePlayer {
 
   const Sleeper& sleeper_;
   std::optional<PcmDecoder> decoder_;
+  float fileGain_ = 1;
   int sampleRate_ = 48000;
   double seekPositionMs_ = 0;
   uint64_t framesSinceSeek_ = 0;

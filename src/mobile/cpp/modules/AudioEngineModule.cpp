@@ -77,9 +77,9 @@ AsyncPromise<bool> AudioEngineModule::closeIdleOutput(jsi::Runtime& runtime) {
 }
 
 AsyncPromise<double> AudioEngineModule::loadPlayer(
-    jsi::Runtime& runtime, int playerIndex, std::string path) {
+    jsi::Runtime& runtime, int playerIndex, std::string path, double gain) {
   return runOnQueue<double>(controlQueue_, runtime, jsInvoker_, [=, this] {
-    return engine_.getPlayer(playerIndex).load(path);
+    return engine_.getPlayer(playerIndex).load(path, static_cast<float>(gain));
   });
 }
 

@@ -26,7 +26,8 @@ class AudioEngineModule : public react::NativeAudioEngineCxxSpec<AudioEngineModu
   react::AsyncPromise<> restartStreams(jsi::Runtime& runtime, int sampleRate, int inputDeviceId);
   react::AsyncPromise<bool> closeIdleOutput(jsi::Runtime& runtime);
 
-  react::AsyncPromise<double> loadPlayer(jsi::Runtime& runtime, int playerIndex, std::string path);
+  react::AsyncPromise<double> loadPlayer(
+      jsi::Runtime& runtime, int playerIndex, std::string path, double gain);
   react::AsyncPromise<> startPlayer(jsi::Runtime& runtime, int playerIndex);
   react::AsyncPromise<> pausePlayer(jsi::Runtime& runtime, int playerIndex);
   react::AsyncPromise<> seekPlayer(jsi::Runtime& runtime, int playerIndex, double positionMs);

@@ -10,13 +10,21 @@ export interface PlayerEvents {
   playingChanged(isPlaying: boolean): void
 }
 
+export interface LoadOptions {
+  /**
+   * Linear gain of this file, which may exceed 1; the default is 1. It applies before the music
+   * volume and the recording bus. A streaming player ignores it.
+   */
+  gain?: number
+}
+
 /** Streams one source at a time. The caller awaits each call before the next. */
 export interface Player {
   /**
    * Replaces the current source, paused at position 0.
    * @param source A path relative to app storage, or the track id for a streaming player.
    */
-  load(source: string): Promise<{ durationMs: number }>
+  load(source: string, options?: LoadOptions): Promise<{ durationMs: number }>
   play(): Promise<void>
   pause(): Promise<void>
   seek(positionMs: number): Promise<void>

@@ -47,10 +47,14 @@ export function createFilePlayer(
   })
 
   return {
-    load: async (source) => ({
+    load: async (source, { gain = 1 } = {}) => ({
       durationMs: await applyChange(
         'file',
-        NativeAudioEngine.loadPlayer(playerIndex, resolveStoragePath(source))
+        NativeAudioEngine.loadPlayer(
+          playerIndex,
+          resolveStoragePath(source),
+          gain
+        )
       ),
     }),
     play: () => streams.startPlayer(playerIndex),

@@ -34,7 +34,11 @@ export interface Spec extends TurboModule {
   closeIdleOutput(): Promise<boolean>
 
   /** Resolves to the duration in milliseconds. */
-  loadPlayer(playerIndex: CodegenTypes.Int32, path: string): Promise<number>
+  loadPlayer(
+    playerIndex: CodegenTypes.Int32,
+    path: string,
+    gain: number
+  ): Promise<number>
   startPlayer(playerIndex: CodegenTypes.Int32): Promise<void>
   pausePlayer(playerIndex: CodegenTypes.Int32): Promise<void>
   seekPlayer(playerIndex: CodegenTypes.Int32, positionMs: number): Promise<void>
