@@ -1,8 +1,8 @@
 import { useEffect } from 'react'
-import { StatusBar } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { createStore, useStore } from 'zustand'
+import { ThemeProvider } from '@/components/ThemeProvider'
 import { createFeatures, type Features } from '@/features/createFeatures'
 import { FeaturesContext } from '@/features/FeaturesContext'
 import { AppNavigator } from '@/navigation/AppNavigator'
@@ -10,6 +10,20 @@ import { LaunchFailureScreen } from '@/screens/LaunchFailureScreen'
 import { ConfirmationHost } from '@/screens/common/ConfirmationHost'
 import { ToastHost } from '@/screens/common/ToastHost'
 import type { Services } from '@/services/Services'
+
+function AppContent({ features }: { features: Features }) {
+  const isLocked = useStore(features.session.store, (state) => state.isLocked)
+  return (
+    <FeaturesContext value={features}>
+      <ThemeProvider isAlwaysDark={isLocked}>
+        <ConfirmationHost>
+          <AppNavigator />
+        </ConfirmationHost>
+        <ToastHost />
+      </ThemeProvider>
+    </FeaturesContext>
+  )
+}
 
 /**
  * Returns the root component. The features are created here and not on mount, because the session
@@ -36,16 +50,12 @@ export function createApp(services: Services) {
     return (
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          <StatusBar barStyle="dark-content" />
-          {features && (
-            <FeaturesContext value={features}>
-              <ConfirmationHost>
-                <AppNavigator />
-              </ConfirmationHost>
-              <ToastHost />
-            </FeaturesContext>
+          {features && <AppContent features={features} />}
+          {Boolean(error) && (
+            <ThemeProvider>
+              <LaunchFailureScreen />
+            </ThemeProvider>
           )}
-          {Boolean(error) && <LaunchFailureScreen />}
         </SafeAreaProvider>
       </GestureHandlerRootView>
     )

@@ -1,14 +1,15 @@
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { Icon, type IconName } from './Icon'
-import { palette, radius, spacing, type ColorName } from './tokens'
+import { usePalette } from './theme'
+import { radius, spacing, type ColorName } from './tokens'
 import { TouchTarget, type TouchTargetProps } from './TouchTarget'
 import { Typography } from './Typography'
 
 const VARIANT_COLORS = {
-  filled: ['accent', 'onAccent'],
+  filled: ['accentFill', 'onFill'],
   tonal: ['accentContainer', 'accent'],
   text: ['transparent', 'accent'],
-  destructive: ['liveContainer', 'onLiveContainer'],
+  destructive: ['liveContainer', 'live'],
 } satisfies Record<string, [background: ColorName, content: ColorName]>
 
 interface ButtonProps extends TouchTargetProps {
@@ -28,6 +29,7 @@ export function Button({
   style,
   ...props
 }: ButtonProps) {
+  const palette = usePalette()
   const [backgroundColor, color] = VARIANT_COLORS[variant]
   return (
     <TouchTarget

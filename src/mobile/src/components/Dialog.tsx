@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react'
-import { KeyboardAvoidingView, StyleSheet } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { Column } from './Layout'
 import { ScrollContent } from './Screen'
-import { palette, radius, spacing } from './tokens'
+import { createStylesHook } from './theme'
+import { radius, spacing } from './tokens'
 import { Typography } from './Typography'
 import { useHardwareBack } from './useHardwareBack'
 
@@ -16,6 +17,7 @@ interface DialogProps {
 }
 
 export function Dialog({ title, onCancel, children, actions }: DialogProps) {
+  const styles = useStyles()
   useHardwareBack(onCancel)
   return (
     <KeyboardAvoidingView
@@ -43,7 +45,7 @@ export function Dialog({ title, onCancel, children, actions }: DialogProps) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((palette) => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
   safeArea: { flex: 1 },
   scrollContent: { justifyContent: 'center', paddingTop: spacing.lg },
@@ -54,4 +56,4 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surface,
   },
   actions: { marginTop: spacing.sm },
-})
+}))

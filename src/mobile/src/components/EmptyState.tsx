@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { IconBadge, type IconName } from './Icon'
 import { Column } from './Layout'
-import { palette, spacing } from './tokens'
+import { usePalette } from './theme'
+import { spacing } from './tokens'
 import { Typography } from './Typography'
 
 interface EmptyStateProps {
@@ -38,6 +39,7 @@ export function EmptyState({
 
 export function LoadingState() {
   const { t } = useTranslation()
+  const palette = usePalette()
   return (
     <ActivityIndicator
       aria-label={t('common.loading')}

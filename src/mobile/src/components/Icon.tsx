@@ -3,7 +3,8 @@ import {
   type LucideIconName,
 } from '@react-native-vector-icons/lucide/static'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
-import { palette, radius, type ColorName } from './tokens'
+import { usePalette } from './theme'
+import { radius, type ColorName } from './tokens'
 
 export type IconName = LucideIconName
 
@@ -14,6 +15,7 @@ interface IconProps {
 }
 
 export function Icon({ name, size = 22, color = 'onSurface' }: IconProps) {
+  const palette = usePalette()
   return <Lucide aria-hidden name={name} size={size} color={palette[color]} />
 }
 
@@ -25,6 +27,7 @@ export function IconBadge({
   backgroundColor = 'accentContainer',
   style,
 }: IconProps & { backgroundColor?: ColorName; style?: StyleProp<ViewStyle> }) {
+  const palette = usePalette()
   return (
     <View
       style={[
@@ -48,8 +51,8 @@ export function LockBadge({ inset }: { inset: number }) {
     <IconBadge
       name="lock"
       size={20}
-      color="onDark"
-      backgroundColor="darkBackground"
+      color="onInverseSurface"
+      backgroundColor="inverseSurface"
       style={[styles.lockBadge, { top: inset, right: inset }]}
     />
   )

@@ -1,5 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native'
-import { cardStyle, spacing } from './tokens'
+import { useCardStyles } from './theme'
+import { spacing } from './tokens'
 
 interface LayoutProps extends ViewProps {
   gap?: keyof typeof spacing
@@ -30,12 +31,13 @@ export function ButtonRow({ style, ...props }: LayoutProps) {
 }
 
 export function Card({ style, ...props }: LayoutProps) {
-  return <Column {...props} style={[styles.card, style]} />
+  const cardStyles = useCardStyles()
+  return <Column {...props} style={[cardStyles.card, styles.card, style]} />
 }
 
 const styles = StyleSheet.create({
   buttonRow: { flexWrap: 'wrap', justifyContent: 'center' },
-  card: { ...cardStyle, padding: spacing.md },
+  card: { padding: spacing.md },
   flexible: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
 })

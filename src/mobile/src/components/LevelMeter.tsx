@@ -5,7 +5,7 @@ import Animated, {
   type DerivedValue,
 } from 'react-native-reanimated'
 import Svg, { G, Path } from 'react-native-svg'
-import { palette, type ColorName } from './tokens'
+import { usePalette } from './theme'
 
 const TICK_COUNT = 37
 /** Ticks from this index on are above −12 dBFS. */
@@ -35,6 +35,7 @@ function LitTicks({
   levels: DerivedValue<MeterLevels>
   isHigh: boolean
 }) {
+  const palette = usePalette()
   const animatedProps = useAnimatedProps(() => {
     const { level, peakLevel } = levels.get()
     const litCount = Math.round(level * TICK_COUNT)
@@ -60,18 +61,12 @@ interface LevelMeterProps {
   size: number
   /** Both levels are in [0, 1]. A change redraws the ticks without a React render. */
   levels: DerivedValue<MeterLevels>
-  trackColor: ColorName
   /** Centred inside the ring. */
   children: ReactNode
 }
 
-export function LevelMeter({
-  label,
-  size,
-  levels,
-  trackColor,
-  children,
-}: LevelMeterProps) {
+export function LevelMeter({ label, size, levels, children }: LevelMeterProps) {
+  const palette = usePalette()
   return (
     <View style={[styles.meter, { width: size, height: size }]}>
       <View
@@ -82,7 +77,7 @@ export function LevelMeter({
       >
         <Svg width={size} height={size} viewBox="-50 -50 100 100">
           <G strokeWidth={2.6} strokeLinecap="round" fill="none">
-            <Path d={TICK_PATHS.join('')} stroke={palette[trackColor]} />
+            <Path d={TICK_PATHS.join('')} stroke={palette.outline} />
             <LitTicks levels={levels} isHigh={false} />
             <LitTicks levels={levels} isHigh />
           </G>

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon, IconBadge, type IconName } from './Icon'
 import { Column, Row } from './Layout'
-import { cardStyle, selectedCardStyle, spacing } from './tokens'
+import { useCardStyles } from './theme'
+import { spacing } from './tokens'
 import { TouchTarget, type TouchTargetProps } from './TouchTarget'
 import { Typography } from './Typography'
 
@@ -33,13 +34,14 @@ export function ListRow({
   style,
   ...props
 }: ListRowProps) {
+  const cardStyles = useCardStyles()
   const content = (
     <>
       {icon && (
         <IconBadge
           name={icon}
-          color={isHighlighted ? 'onAccent' : 'accent'}
-          backgroundColor={isHighlighted ? 'accent' : 'accentContainer'}
+          color={isHighlighted ? 'onFill' : 'accent'}
+          backgroundColor={isHighlighted ? 'accentFill' : 'accentContainer'}
         />
       )}
       <Column isFlexible>
@@ -59,7 +61,7 @@ export function ListRow({
     </>
   )
   return (
-    <Row style={[cardStyle, isHighlighted && selectedCardStyle, style]}>
+    <Row style={[cardStyles.card, isHighlighted && cardStyles.selected, style]}>
       {props.onPress ? (
         <TouchTarget {...props} style={styles.content}>
           {content}

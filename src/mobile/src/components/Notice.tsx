@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native'
 import { Icon } from './Icon'
 import { Row } from './Layout'
-import { palette, radius, spacing } from './tokens'
+import { usePalette } from './theme'
+import { radius, spacing } from './tokens'
 import { Typography } from './Typography'
 
 export function Notice({
@@ -11,7 +12,8 @@ export function Notice({
   message: string
   isWarning?: boolean
 }) {
-  const color = isWarning ? 'onWarningContainer' : 'accent'
+  const palette = usePalette()
+  const color = isWarning ? 'warning' : 'accent'
   const backgroundColor =
     palette[isWarning ? 'warningContainer' : 'accentContainer']
   return (

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native'
-import { palette, radius, spacing } from './tokens'
+import { View } from 'react-native'
+import { createStylesHook } from './theme'
+import { radius, spacing } from './tokens'
 
 export function ProgressBar({
   label,
@@ -8,6 +9,7 @@ export function ProgressBar({
   label: string
   percent: number
 }) {
+  const styles = useStyles()
   return (
     <View
       accessible
@@ -23,7 +25,7 @@ export function ProgressBar({
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((palette) => ({
   track: {
     height: spacing.sm,
     overflow: 'hidden',
@@ -31,4 +33,4 @@ const styles = StyleSheet.create({
     backgroundColor: palette.outline,
   },
   fill: { flex: 1, borderRadius: radius.full, backgroundColor: palette.accent },
-})
+}))

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './Button'
 import { Header } from './Header'
 import { ScrollContent } from './Screen'
-import { palette, radius, spacing } from './tokens'
+import { createStylesHook } from './theme'
+import { radius, spacing } from './tokens'
 import { useHardwareBack } from './useHardwareBack'
 
 interface SheetProps {
@@ -17,6 +18,7 @@ interface SheetProps {
 
 export function Sheet({ title, onClose, headerAction, children }: SheetProps) {
   const { t } = useTranslation()
+  const styles = useStyles()
   const insets = useSafeAreaInsets()
   useHardwareBack(onClose)
   return (
@@ -44,7 +46,7 @@ export function Sheet({ title, onClose, headerAction, children }: SheetProps) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((palette) => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
   dismissArea: { flexGrow: 1, minHeight: spacing.xl },
   sheet: {
@@ -54,4 +56,4 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: palette.background,
   },
-})
+}))

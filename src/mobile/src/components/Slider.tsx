@@ -3,7 +3,8 @@ import CommunitySlider, {
 } from '@react-native-community/slider'
 import { StyleSheet } from 'react-native'
 import { Column, Row } from './Layout'
-import { MIN_TOUCH_SIZE, opacity, palette, type ColorName } from './tokens'
+import { usePalette } from './theme'
+import { MIN_TOUCH_SIZE, opacity, type ColorName } from './tokens'
 import { Typography } from './Typography'
 
 interface SliderProps extends Pick<
@@ -25,6 +26,7 @@ export function Slider({
   step = 1,
   ...props
 }: SliderProps) {
+  const palette = usePalette()
   return (
     <CommunitySlider
       {...props}

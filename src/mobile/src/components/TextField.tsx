@@ -1,11 +1,14 @@
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
-import { palette, radius, spacing, textStyles } from './tokens'
+import { TextInput, type TextInputProps } from 'react-native'
+import { createStylesHook, usePalette } from './theme'
+import { radius, spacing, textStyles } from './tokens'
 
 export function TextField({
   isInvalid,
   style,
   ...props
 }: TextInputProps & { isInvalid?: boolean }) {
+  const palette = usePalette()
+  const styles = useStyles()
   return (
     <TextInput
       placeholderTextColor={palette.onSurfaceVariant}
@@ -16,7 +19,7 @@ export function TextField({
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((palette) => ({
   field: {
     ...textStyles.body,
     padding: spacing.md,
@@ -27,4 +30,4 @@ const styles = StyleSheet.create({
     color: palette.onSurface,
   },
   invalid: { borderColor: palette.live },
-})
+}))

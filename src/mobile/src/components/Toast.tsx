@@ -1,7 +1,8 @@
 import { useEffect } from 'react'
-import { AccessibilityInfo, StyleSheet } from 'react-native'
+import { AccessibilityInfo } from 'react-native'
 import { Row } from './Layout'
-import { palette, radius, spacing } from './tokens'
+import { createStylesHook } from './theme'
+import { radius, spacing } from './tokens'
 import { Typography } from './Typography'
 
 const BASE_DURATION_MS = 2500
@@ -13,6 +14,7 @@ interface ToastProps {
 }
 
 export function Toast({ message, onDismiss }: ToastProps) {
+  const styles = useStyles()
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message)
     const timeoutId = setTimeout(
@@ -24,19 +26,19 @@ export function Toast({ message, onDismiss }: ToastProps) {
 
   return (
     <Row role="status" style={styles.toast}>
-      <Typography variant="labelSmall" color="onDark" isCentered>
+      <Typography variant="labelSmall" color="onInverseSurface" isCentered>
         {message}
       </Typography>
     </Row>
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((palette) => ({
   toast: {
     maxWidth: '100%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.card,
-    backgroundColor: palette.darkSurface,
+    backgroundColor: palette.inverseSurface,
   },
-})
+}))

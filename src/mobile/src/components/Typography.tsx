@@ -1,6 +1,7 @@
 import { createContext, use } from 'react'
 import { StyleSheet, Text, type TextProps } from 'react-native'
-import { palette, textStyles, type ColorName } from './tokens'
+import { usePalette } from './theme'
+import { textStyles, type ColorName } from './tokens'
 
 /** Upper limit of the system's text scale. */
 export const MaxFontScaleContext = createContext(2)
@@ -18,6 +19,7 @@ export function Typography({
   style,
   ...props
 }: TypographyProps) {
+  const palette = usePalette()
   return (
     <Text
       maxFontSizeMultiplier={use(MaxFontScaleContext)}

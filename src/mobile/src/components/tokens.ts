@@ -1,30 +1,61 @@
-export const palette = {
+/** `…Fill` colours are backgrounds for `onFill`. `accent`, `live`, `success` and `warning` are for text and icons. */
+const LIGHT_PALETTE = {
   accent: '#5A3FE0',
+  accentFill: '#5A3FE0',
   accentContainer: '#ECE8FF',
   accentMuted: '#9483EB',
-  onAccent: '#FFFFFF',
-  live: '#D6204B',
+  live: '#C41840',
+  liveFill: '#D6204B',
   liveContainer: '#FDE8ED',
-  onLiveContainer: '#B0163B',
-  meterNormal: '#17A05E',
-  meterHigh: '#E08A00',
+  onFill: '#FFFFFF',
+  success: '#0E7A46',
+  warning: '#8A5300',
   warningContainer: '#FFF1DB',
-  onWarningContainer: '#7A4A00',
+  meterNormal: '#17A05E',
+  meterHigh: '#D07F00',
   background: '#F7F6FB',
   surface: '#FFFFFF',
   outline: '#E3E1EC',
   outlineStrong: '#8E8AA0',
   onSurface: '#1A1726',
   onSurfaceVariant: '#605C73',
-  darkBackground: '#13111C',
-  darkSurface: '#2C2940',
-  onDark: '#FFFFFF',
-  onDarkVariant: '#B9B5CC',
+  inverseSurface: '#2C2940',
+  onInverseSurface: '#FFFFFF',
+  inverseAccent: '#C9BEFF',
   scrim: 'rgba(19, 17, 28, 0.5)',
   transparent: 'transparent',
-} as const
+}
 
-export type ColorName = keyof typeof palette
+export type Palette = typeof LIGHT_PALETTE
+export type ColorName = keyof Palette
+
+const DARK_PALETTE: Palette = {
+  ...LIGHT_PALETTE,
+  accent: '#B3A4FF',
+  accentFill: '#6A4FF0',
+  accentContainer: '#2F2858',
+  accentMuted: '#7565CF',
+  live: '#FF7A96',
+  liveContainer: '#451A2A',
+  success: '#4FD694',
+  warning: '#FFC05C',
+  warningContainer: '#3B2C14',
+  meterNormal: '#22BB71',
+  meterHigh: '#F5A524',
+  background: '#13111C',
+  surface: '#211E31',
+  outline: '#35314B',
+  onSurface: '#FFFFFF',
+  onSurfaceVariant: '#B9B5CC',
+  inverseSurface: '#E3E1EC',
+  onInverseSurface: '#1A1726',
+  inverseAccent: '#4B2FD0',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+}
+
+export const PALETTES = { light: LIGHT_PALETTE, dark: DARK_PALETTE }
+
+export type ColorScheme = keyof typeof PALETTES
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
 
@@ -41,17 +72,4 @@ export const textStyles = {
   body: { fontFamily: 'Figtree-Regular', fontSize: 16, lineHeight: 22 },
   labelSmall: { fontFamily: 'Figtree-SemiBold', fontSize: 14, lineHeight: 18 },
   caption: { fontFamily: 'Figtree-Regular', fontSize: 13, lineHeight: 18 },
-} as const
-
-export const cardStyle = {
-  backgroundColor: palette.surface,
-  borderColor: palette.outline,
-  borderRadius: radius.card,
-  borderWidth: 1,
-} as const
-
-export const selectedCardStyle = {
-  backgroundColor: palette.accentContainer,
-  borderColor: palette.accent,
-  boxShadow: `inset 0 0 0 1px ${palette.accent}`,
 } as const

@@ -1,11 +1,12 @@
 import {
+  DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { useEffect } from 'react'
+import { use, useEffect } from 'react'
 import { useStore } from 'zustand'
-import { palette } from '@/components/tokens'
+import { ColorSchemeContext, usePalette } from '@/components/theme'
 import { useFeatures } from '@/features/FeaturesContext'
 import { AboutScreen } from '@/screens/AboutScreen'
 import { EffectsScreen } from '@/screens/EffectsScreen'
@@ -51,7 +52,7 @@ const mainScreens = (
         presentation: 'transparentModal',
         animation: 'fade',
         animationDuration: 150,
-        contentStyle: { backgroundColor: palette.transparent },
+        contentStyle: { backgroundColor: 'transparent' },
       }}
     >
       <Stack.Screen name="Output" component={OutputScreen} />
@@ -66,6 +67,12 @@ export function AppNavigator() {
   const isOnboarded = useStore(settings, (state) => state.onboardingDone)
   const isLocked = useStore(session.store, (state) => state.isLocked)
   const navigationRef = useNavigationContainerRef()
+  // The native stack takes the appearance of its containers from this theme.
+  const theme = {
+    ...DefaultTheme,
+    dark: use(ColorSchemeContext) === 'dark',
+    colors: { ...DefaultTheme.colors, background: usePalette().background },
+  }
 
   useEffect(
     () =>
@@ -77,7 +84,11 @@ export function AppNavigator() {
 
   // Lock and Onboarding are each the only route while they apply, so no gesture can leave them.
   return (
-    <NavigationContainer ref={navigationRef} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {isOnboarded && !isLocked && mainScreens}
         {isLocked && (

@@ -21,8 +21,8 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
           <IconBadge
             name="mic"
             size={96}
-            color="onAccent"
-            backgroundColor="accent"
+            color="onFill"
+            backgroundColor="accentFill"
           />
           <Typography variant="display">{t('common.appName')}</Typography>
           <Typography isCentered>{t('about.tagline')}</Typography>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StatusBar, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { Row } from '@/components/Layout'
 import { Screen, ScrollContent } from '@/components/Screen'
@@ -16,11 +16,10 @@ export function LockScreen() {
   const { session } = useFeatures()
   useHardwareBack()
   return (
-    <Screen backgroundColor="darkBackground">
-      <StatusBar barStyle="light-content" />
+    <Screen>
       <Row gap="sm" style={styles.header}>
-        <Icon name="lock" size={18} color="onDarkVariant" />
-        <Typography role="heading" color="onDarkVariant">
+        <Icon name="lock" size={18} color="onSurfaceVariant" />
+        <Typography role="heading" color="onSurfaceVariant">
           {t('lock.title')}
         </Typography>
       </Row>

@@ -39,7 +39,10 @@ export function MusicScreen({ route, navigation }: ScreenProps<'Music'>) {
     )
 
   return (
-    <Screen overlay={overlay ?? (hasFailures && <ImportFailuresDialog />)}>
+    <Screen
+      overlay={overlay ?? (hasFailures && <ImportFailuresDialog />)}
+      footer={<NowPlayingBar />}
+    >
       <Header title={t('music.title')} hasBackButton>
         <Button
           isCompact
@@ -74,7 +77,6 @@ export function MusicScreen({ route, navigation }: ScreenProps<'Music'>) {
         />
       )}
       {tab === 'streaming' && <StreamingList onOpenMenu={openTrackMenu} />}
-      <NowPlayingBar />
     </Screen>
   )
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { useDerivedValue, withTiming } from 'react-native-reanimated'
 import { Button } from '@/components/Button'
 import { Header } from '@/components/Header'
@@ -8,7 +8,8 @@ import { IconBadge } from '@/components/Icon'
 import { Column, Row } from '@/components/Layout'
 import { LevelMeter } from '@/components/LevelMeter'
 import { Screen, ScrollContent } from '@/components/Screen'
-import { palette, radius, spacing } from '@/components/tokens'
+import { createStylesHook } from '@/components/theme'
+import { radius, spacing } from '@/components/tokens'
 import { Typography } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
 
@@ -20,6 +21,7 @@ const PANELS = [
 
 export function OnboardingScreen() {
   const { t } = useTranslation()
+  const styles = useStyles()
   const { session, settings } = useFeatures()
   const [panelIndex, setPanelIndex] = useState(0)
   const panel = PANELS[panelIndex] ?? PANELS[0]
@@ -58,13 +60,12 @@ export function OnboardingScreen() {
             })}
             size={212}
             levels={levels}
-            trackColor="outline"
           >
             <IconBadge
               name={panel.icon}
               size={140}
-              color="onAccent"
-              backgroundColor="accent"
+              color="onFill"
+              backgroundColor="accentFill"
             />
           </LevelMeter>
           <Typography role="heading" variant="display" isCentered>
@@ -103,7 +104,7 @@ export function OnboardingScreen() {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((palette) => ({
   panel: { flexGrow: 1, justifyContent: 'center' },
   message: { minHeight: 68, paddingHorizontal: spacing.sm },
   footer: { justifyContent: 'center', minHeight: 36 },
@@ -114,4 +115,4 @@ const styles = StyleSheet.create({
     backgroundColor: palette.outline,
   },
   currentDot: { width: spacing.xl, backgroundColor: palette.accent },
-})
+}))

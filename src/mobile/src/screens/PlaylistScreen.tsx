@@ -24,7 +24,7 @@ export function PlaylistScreen({ route, navigation }: ScreenProps<'Playlist'>) {
   const items = playlist?.items ?? []
 
   return (
-    <Screen>
+    <Screen footer={<NowPlayingBar />}>
       <Header title={playlist?.name ?? ''} hasBackButton>
         {items.length > 0 && (
           <Button
@@ -61,7 +61,6 @@ export function PlaylistScreen({ route, navigation }: ScreenProps<'Playlist'>) {
           </EmptyState>
         </ScrollContent>
       )}
-      <NowPlayingBar />
     </Screen>
   )
 }

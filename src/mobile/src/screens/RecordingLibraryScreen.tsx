@@ -49,9 +49,18 @@ export function RecordingLibraryScreen() {
       onClose={() => setOpenRecording(null)}
     />
   )
+  const selectionBar = selectedIds && (
+    <SelectionBar
+      selectedRecordings={recordings.filter(({ id }) => selectedIds.has(id))}
+      onSelectAll={() =>
+        setSelectedIds(new Set(recordings.map(({ id }) => id)))
+      }
+      onDeleted={() => setSelectedIds(null)}
+    />
+  )
 
   return (
-    <Screen overlay={renameDialog ?? playerSheet}>
+    <Screen overlay={renameDialog ?? playerSheet} footer={selectionBar}>
       <Header
         hasBackButton
         title={
@@ -83,17 +92,6 @@ export function RecordingLibraryScreen() {
           <EmptyState icon="audio-lines" message={t('recordings.empty')} />
         }
       />
-      {selectedIds && (
-        <SelectionBar
-          selectedRecordings={recordings.filter(({ id }) =>
-            selectedIds.has(id)
-          )}
-          onSelectAll={() =>
-            setSelectedIds(new Set(recordings.map(({ id }) => id)))
-          }
-          onDeleted={() => setSelectedIds(null)}
-        />
-      )}
     </Screen>
   )
 }

@@ -4,12 +4,14 @@ import { useStore } from 'zustand'
 import { IconButton } from '@/components/Button'
 import { Column, Row } from '@/components/Layout'
 import { Scrubber } from '@/components/Scrubber'
-import { cardStyle, spacing } from '@/components/tokens'
+import { useCardStyles } from '@/components/theme'
+import { spacing } from '@/components/tokens'
 import { Typography } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
 
 export function NowPlayingBar() {
   const { t } = useTranslation()
+  const cardStyles = useCardStyles()
   const { library, playback } = useFeatures().music
   const { track, isPlaying, positionMs, durationMs } = useStore(playback.store)
   const title = useStore(
@@ -18,7 +20,11 @@ export function NowPlayingBar() {
   )
   if (!track) return null
   return (
-    <Column role="region" aria-label={t('music.nowPlaying')} style={styles.bar}>
+    <Column
+      role="region"
+      aria-label={t('music.nowPlaying')}
+      style={[cardStyles.card, styles.bar]}
+    >
       <Row style={styles.controls}>
         <Column isFlexible>
           <Typography variant="label" numberOfLines={1}>
@@ -52,7 +58,6 @@ export function NowPlayingBar() {
 
 const styles = StyleSheet.create({
   bar: {
-    ...cardStyle,
     marginHorizontal: spacing.lg,
     marginBottom: spacing.sm,
     paddingHorizontal: spacing.md,

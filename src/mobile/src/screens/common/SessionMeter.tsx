@@ -44,23 +44,18 @@ export function SessionMeter({ size }: { size: number }) {
   const isRequested = isMicRequested(sessionState)
   const isSilenced =
     isMuted || isDenied || state === 'interrupted' || (isLocked && !isRequested)
-  const idleColor = isLocked ? 'darkSurface' : 'accent'
+  const idleColor = isLocked ? 'outline' : 'accentFill'
 
   const indicator = (
     <IconBadge
       name={isSilenced ? 'mic-off' : 'mic'}
       size={size * BUTTON_SIZE_RATIO}
-      color="onAccent"
-      backgroundColor={state === 'live' ? 'live' : idleColor}
+      color="onFill"
+      backgroundColor={state === 'live' ? 'liveFill' : idleColor}
     />
   )
   return (
-    <LevelMeter
-      label={t('session.meter')}
-      size={size}
-      levels={levels}
-      trackColor={isLocked ? 'darkSurface' : 'outline'}
-    >
+    <LevelMeter label={t('session.meter')} size={size} levels={levels}>
       {isLocked ? (
         indicator
       ) : (

@@ -5,20 +5,19 @@ import { Button } from '@/components/Button'
 import { Icon } from '@/components/Icon'
 import { ButtonRow, Column, Row } from '@/components/Layout'
 import { Notice } from '@/components/Notice'
-import type { ColorName } from '@/components/tokens'
 import { Typography } from '@/components/Typography'
 import { useElapsedTime } from '@/components/useElapsedTime'
 import { useFeatures } from '@/features/FeaturesContext'
 
-function RecordingTimer({ color }: { color: ColorName }) {
+function RecordingTimer() {
   const { t } = useTranslation()
   const { startedAtMs } = useStore(useFeatures().recordings.recorder.store)
   const duration = useElapsedTime(startedAtMs)
   if (startedAtMs === null) return null
   return (
     <Row gap="xs">
-      <Icon name="circle-dot" size={16} color={color} />
-      <Typography variant="labelSmall" color={color}>
+      <Icon name="circle-dot" size={16} />
+      <Typography variant="labelSmall">
         {t('recorder.elapsed', { duration })}
       </Typography>
     </Row>
@@ -42,19 +41,18 @@ export function SessionStatus() {
     interrupted: t('session.interrupted'),
     error: t(`session.errors.${errorCause ?? 'engine-failed'}`),
   }[state]
-  const unlockedColor = state === 'live' ? 'live' : 'onSurface'
   const unlockedState = isLocked ? null : state
 
   return (
     <Column gap="xs" style={styles.status}>
       <Typography
         variant="title"
-        color={isLocked ? 'onDark' : unlockedColor}
+        color={state === 'live' ? 'live' : 'onSurface'}
         isCentered
       >
         {title}
       </Typography>
-      <RecordingTimer color={isLocked ? 'onDarkVariant' : 'onSurface'} />
+      <RecordingTimer />
       {hint && <Notice isWarning message={t(`session.hints.${hint}`)} />}
       {(unlockedState === 'idle' || unlockedState === 'error') && (
         <Typography variant="caption" isCentered>

@@ -3,19 +3,14 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
-import { LockBadge } from '@/components/Icon'
+import { EffectPortrait } from '@/components/EffectPortrait'
 import { Slider } from '@/components/Slider'
-import {
-  cardStyle,
-  MIN_TOUCH_SIZE,
-  selectedCardStyle,
-  spacing,
-} from '@/components/tokens'
+import { useCardStyles } from '@/components/theme'
+import { MIN_TOUCH_SIZE, spacing } from '@/components/tokens'
 import { TouchTarget } from '@/components/TouchTarget'
 import { Typography } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
 import { useIsPro } from '../common/useIsPro'
-import { EffectIcon } from './EffectIcon'
 
 export function EffectTile({
   effect: { id, tier },
@@ -23,6 +18,7 @@ export function EffectTile({
   effect: EffectDefinition
 }) {
   const { t } = useTranslation()
+  const cardStyles = useCardStyles()
   const { effects } = useFeatures()
   const isLocked = !useIsPro() && tier === 'pro'
   const isSelected = useStore(
@@ -35,7 +31,9 @@ export function EffectTile({
   const name = t(`effects.names.${id}`)
 
   return (
-    <View style={[styles.tile, isSelected && selectedCardStyle]}>
+    <View
+      style={[cardStyles.card, styles.tile, isSelected && cardStyles.selected]}
+    >
       <TouchTarget
         role="radio"
         aria-checked={isSelected}
@@ -43,11 +41,7 @@ export function EffectTile({
         onPress={() => effects.selectEffect(id)}
         style={styles.selector}
       >
-        <EffectIcon
-          effectId={id}
-          intensity={intensity}
-          isSelected={isSelected}
-        />
+        <EffectPortrait effectId={id} size={48} isLocked={isLocked} />
         <Typography variant="labelSmall" numberOfLines={1}>
           {name}
         </Typography>
@@ -67,13 +61,12 @@ export function EffectTile({
           }}
         />
       </View>
-      {isLocked && <LockBadge inset={spacing.sm} />}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  tile: { ...cardStyle, paddingBottom: MIN_TOUCH_SIZE - spacing.xs },
+  tile: { paddingBottom: MIN_TOUCH_SIZE - spacing.xs },
   selector: {
     alignItems: 'center',
     paddingTop: spacing.sm,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
 import Animated, {
   clamp,
@@ -9,7 +9,8 @@ import Animated, {
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { IconBadge } from '@/components/Icon'
-import { palette, radius, spacing } from '@/components/tokens'
+import { createStylesHook } from '@/components/theme'
+import { radius, spacing } from '@/components/tokens'
 import { Typography } from '@/components/Typography'
 
 const THUMB_SIZE = 56
@@ -18,6 +19,7 @@ const UNLOCK_FRACTION = 0.9
 
 export function UnlockSlider({ onUnlock }: { onUnlock(): void }) {
   const { t } = useTranslation()
+  const styles = useStyles()
   const maxOffset = useSharedValue(Infinity)
   const offset = useSharedValue(0)
 
@@ -55,12 +57,7 @@ export function UnlockSlider({ onUnlock }: { onUnlock(): void }) {
       style={styles.track}
     >
       <Animated.View style={[styles.label, labelStyle]}>
-        <Typography
-          color="onDark"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          isCentered
-        >
+        <Typography numberOfLines={1} adjustsFontSizeToFit isCentered>
           {t('lock.slide')}
         </Typography>
       </Animated.View>
@@ -69,8 +66,8 @@ export function UnlockSlider({ onUnlock }: { onUnlock(): void }) {
           <IconBadge
             name="chevrons-right"
             size={THUMB_SIZE}
-            color="onSurface"
-            backgroundColor="surface"
+            color="onInverseSurface"
+            backgroundColor="inverseSurface"
           />
         </Animated.View>
       </GestureDetector>
@@ -78,14 +75,14 @@ export function UnlockSlider({ onUnlock }: { onUnlock(): void }) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((palette) => ({
   track: {
     // Keeps the thumb clear of Android's back gesture area.
     margin: spacing.xl,
     marginTop: 0,
     padding: TRACK_PADDING,
     borderRadius: radius.full,
-    backgroundColor: palette.darkSurface,
+    backgroundColor: palette.surface,
   },
   label: {
     position: 'absolute',
@@ -94,4 +91,4 @@ const styles = StyleSheet.create({
     paddingLeft: THUMB_SIZE,
   },
   thumb: { width: THUMB_SIZE },
-})
+}))

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { IconBadge, LockBadge, type IconName } from '@/components/Icon'
 import { Row } from '@/components/Layout'
-import { palette, spacing, type ColorName } from '@/components/tokens'
+import { createStylesHook } from '@/components/theme'
+import { spacing, type ColorName } from '@/components/tokens'
 import { TouchTarget, type TouchTargetProps } from '@/components/TouchTarget'
 import { Typography } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
@@ -24,13 +25,14 @@ function Action({
   isPaywalled,
   ...props
 }: ActionProps) {
+  const styles = useStyles()
   return (
     <TouchTarget aria-label={label} {...props} style={styles.action}>
       <View>
         <IconBadge
           name={icon}
           size={52}
-          color={activeColor ? 'onAccent' : 'onSurface'}
+          color={activeColor ? 'onFill' : 'onSurface'}
           backgroundColor={activeColor || 'surface'}
           style={styles.badge}
         />
@@ -56,7 +58,7 @@ function RecordAction() {
       <Action
         icon="square"
         label={t('mic.stopRecording')}
-        activeColor="live"
+        activeColor="liveFill"
         onPress={recorder.stopRecording}
       />
     )
@@ -76,6 +78,7 @@ function RecordAction() {
 
 export function SessionActions() {
   const { t } = useTranslation()
+  const styles = useStyles()
   const { session } = useFeatures()
   const { state, isMuted } = useStore(session.store)
   return (
@@ -83,7 +86,7 @@ export function SessionActions() {
       <Action
         icon="mic-off"
         label={t(isMuted ? 'mic.unmute' : 'mic.mute')}
-        activeColor={isMuted && 'onSurface'}
+        activeColor={isMuted && 'accentFill'}
         disabled={state !== 'live'}
         onPress={session.toggleMute}
       />
@@ -98,8 +101,8 @@ export function SessionActions() {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((palette) => ({
   actions: { alignItems: 'flex-start', paddingTop: spacing.xs },
   action: { flex: 1, alignItems: 'center', gap: spacing.xs },
   badge: { borderWidth: 1, borderColor: palette.outline },
-})
+}))

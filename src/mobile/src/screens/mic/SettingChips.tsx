@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { Icon, type IconName } from '@/components/Icon'
 import { Row } from '@/components/Layout'
-import { cardStyle, spacing } from '@/components/tokens'
+import { useCardStyles } from '@/components/theme'
+import { spacing } from '@/components/tokens'
 import { TouchTarget } from '@/components/TouchTarget'
 import { Typography } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
@@ -17,11 +18,12 @@ interface ChipProps {
 }
 
 function Chip({ icon, label, value, onPress }: ChipProps) {
+  const cardStyles = useCardStyles()
   return (
     <TouchTarget
       aria-label={`${label}: ${value}`}
       onPress={onPress}
-      style={styles.chip}
+      style={[cardStyles.card, styles.chip]}
     >
       <Row gap="xs">
         <Icon name={icon} size={16} color="accent" />
@@ -71,7 +73,6 @@ export function SettingChips() {
 const styles = StyleSheet.create({
   chips: { flexWrap: 'wrap' },
   chip: {
-    ...cardStyle,
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,

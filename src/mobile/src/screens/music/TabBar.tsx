@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 import { Row } from '@/components/Layout'
-import { palette, spacing } from '@/components/tokens'
+import { createStylesHook } from '@/components/theme'
+import { spacing } from '@/components/tokens'
 import { TouchTarget } from '@/components/TouchTarget'
 import { Typography } from '@/components/Typography'
 import { MUSIC_TABS, type MusicTab } from '@/navigation/routes'
@@ -13,6 +13,7 @@ interface TabBarProps {
 
 export function TabBar({ selectedTab, onSelect }: TabBarProps) {
   const { t } = useTranslation()
+  const styles = useStyles()
   return (
     <Row role="tablist" style={styles.tabs}>
       {MUSIC_TABS.map((tab) => (
@@ -35,7 +36,7 @@ export function TabBar({ selectedTab, onSelect }: TabBarProps) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((palette) => ({
   tabs: { flexWrap: 'wrap', marginBottom: spacing.md },
   tab: {
     flexGrow: 1,
@@ -46,4 +47,4 @@ const styles = StyleSheet.create({
     borderBottomColor: palette.outline,
   },
   selectedTab: { borderBottomColor: palette.accent },
-})
+}))

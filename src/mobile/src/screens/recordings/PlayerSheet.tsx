@@ -51,8 +51,8 @@ export function PlayerSheet({
         <IconBadge
           name={isPlaying ? 'pause' : 'play'}
           size={64}
-          color="onAccent"
-          backgroundColor="accent"
+          color="onFill"
+          backgroundColor="accentFill"
         />
       </TouchTarget>
       <ButtonRow>

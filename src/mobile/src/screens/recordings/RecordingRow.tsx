@@ -5,14 +5,15 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { IconButton } from '@/components/Button'
 import { Row } from '@/components/Layout'
 import { ListRow } from '@/components/ListRow'
-import { palette, radius, spacing } from '@/components/tokens'
+import { usePalette } from '@/components/theme'
+import { radius, spacing } from '@/components/tokens'
 import { useFeatures } from '@/features/FeaturesContext'
 import type { Recording } from '@/features/recordings/recording'
 import { useRecordingDetails } from './useRecordingDetails'
 
 const SWIPE_ACTIONS = [
-  { name: 'rename', icon: 'pencil', backgroundColor: palette.accent },
-  { name: 'delete', icon: 'trash-2', backgroundColor: palette.live },
+  { name: 'rename', icon: 'pencil', fill: 'accentFill' },
+  { name: 'delete', icon: 'trash-2', fill: 'liveFill' },
 ] as const
 
 interface RecordingRowProps {
@@ -30,6 +31,7 @@ export const RecordingRow = memo(function RecordingRow({
   onRename,
 }: RecordingRowProps) {
   const { t } = useTranslation()
+  const palette = usePalette()
   const { library } = useFeatures().recordings
   const details = useRecordingDetails(recording)
   const [isSwiped, setIsSwiped] = useState(false)
@@ -50,17 +52,17 @@ export const RecordingRow = memo(function RecordingRow({
       renderRightActions={(_progress, _translation, swipeable) => (
         <Row gap="sm" style={styles.actions}>
           {isSwiped &&
-            SWIPE_ACTIONS.map(({ name, icon, backgroundColor }) => (
+            SWIPE_ACTIONS.map(({ name, icon, fill }) => (
               <IconButton
                 key={name}
                 icon={icon}
-                color="onAccent"
+                color="onFill"
                 label={t(`common.${name}`)}
                 onPress={() => {
                   swipeable.close()
                   runAction(name)
                 }}
-                style={[styles.action, { backgroundColor }]}
+                style={[styles.action, { backgroundColor: palette[fill] }]}
               />
             ))}
         </Row>

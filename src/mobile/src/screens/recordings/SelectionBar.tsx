@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 import { Button } from '@/components/Button'
 import { ButtonRow } from '@/components/Layout'
-import { palette, spacing } from '@/components/tokens'
+import { createStylesHook } from '@/components/theme'
+import { spacing } from '@/components/tokens'
 import { useFeatures } from '@/features/FeaturesContext'
 import type { Recording } from '@/features/recordings/recording'
 
@@ -18,6 +18,7 @@ export function SelectionBar({
   onDeleted,
 }: SelectionBarProps) {
   const { t } = useTranslation()
+  const styles = useStyles()
   const { library } = useFeatures().recordings
   const isEmpty = selectedRecordings.length === 0
   return (
@@ -48,10 +49,10 @@ export function SelectionBar({
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((palette) => ({
   bar: {
     padding: spacing.md,
     borderTopWidth: 1,
     borderTopColor: palette.outline,
   },
-})
+}))

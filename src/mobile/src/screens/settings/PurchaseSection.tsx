@@ -4,12 +4,13 @@ import { ActivityIndicator } from 'react-native'
 import { useStore } from 'zustand'
 import { LinkRow, ListRow } from '@/components/ListRow'
 import { Section } from '@/components/Section'
-import { palette } from '@/components/tokens'
+import { usePalette } from '@/components/theme'
 import { isSubscription } from '@/features/billing/entitlement'
 import { useFeatures } from '@/features/FeaturesContext'
 
 export function PurchaseSection() {
   const { t } = useTranslation()
+  const palette = usePalette()
   const navigation = useNavigation()
   const { billing } = useFeatures()
   const { productId } = useStore(billing.store)

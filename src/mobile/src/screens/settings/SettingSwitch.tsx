@@ -2,14 +2,9 @@ import { useTranslation } from 'react-i18next'
 import { Switch } from 'react-native'
 import { useStore } from 'zustand'
 import { ListRow } from '@/components/ListRow'
-import { palette, spacing } from '@/components/tokens'
+import { usePalette } from '@/components/theme'
+import { spacing } from '@/components/tokens'
 import { useFeatures } from '@/features/FeaturesContext'
-
-/** react-native-web takes the thumb colour of the on state from a prop of its own. */
-const THUMB_COLORS = {
-  thumbColor: palette.surface,
-  activeThumbColor: palette.surface,
-}
 
 export function SettingSwitch({
   settingKey,
@@ -17,11 +12,17 @@ export function SettingSwitch({
   settingKey: 'keepAwake' | 'feedbackWarning' | 'analyticsOptOut'
 }) {
   const { t } = useTranslation()
+  const palette = usePalette()
   const { settings } = useFeatures()
   const isEnabled = useStore(settings, (state) => state[settingKey])
   const title = t(`settings.${settingKey}`)
   const toggleSetting = () => {
     void settings.updateState({ [settingKey]: !isEnabled })
+  }
+  // react-native-web takes the thumb colour of the on state from a prop of its own.
+  const thumbColors = {
+    thumbColor: palette.onFill,
+    activeThumbColor: palette.onFill,
   }
   return (
     <ListRow
@@ -30,7 +31,7 @@ export function SettingSwitch({
       onPress={toggleSetting}
       actions={
         <Switch
-          {...THUMB_COLORS}
+          {...thumbColors}
           accessibilityLabel={title}
           value={isEnabled}
           onValueChange={toggleSetting}
