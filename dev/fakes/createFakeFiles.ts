@@ -12,6 +12,7 @@ import { createFakePlayer } from './createFakePlayer'
 export interface FakeFile {
   sizeBytes: number
   probeResult: ProbeResult
+  text?: string
 }
 
 export function createAudioFile(info?: Partial<AudioFileInfo>): FakeFile {
@@ -25,6 +26,10 @@ export function createAudioFile(info?: Partial<AudioFileInfo>): FakeFile {
   }
 }
 
+export function createTextFile(text: string): FakeFile {
+  return { sizeBytes: text.length, probeResult: { status: 'not-audio' }, text }
+}
+
 /** In-memory storage for unit tests, and the services that read and write it. Audio is silent. */
 export function createFakeFiles() {
   const disk = {
@@ -33,6 +38,8 @@ export function createFakeFiles() {
     pickableFiles: new Map<string, FakeFile>(),
     sharedFileNames: [] as string[],
     freeBytes: 10e9,
+    listAudioPaths: (): string[] =>
+      [...files.keys()].filter((path) => getFile(path).text === undefined),
   }
   const { files } = disk
   let recordingPath = ''
@@ -68,10 +75,19 @@ export function createFakeFiles() {
         files.set(path, getFile(uri, disk.pickableFiles))
       },
       async moveFile(sourcePath, destinationPath) {
+        if (files.has(destinationPath)) {
+          throw new Error(`destinationPath=${destinationPath} exists`)
+        }
         files.set(destinationPath, getFile(sourcePath))
         files.delete(sourcePath)
       },
       deleteFile: async (path) => void files.delete(path),
+      readAsciiFile: async (path) => getFile(path).text ?? '',
+      async appendAsciiFile(path, text) {
+        if (/[\u0080-\uffff]/.test(text)) throw new Error('text is not ASCII')
+        files.set(path, createTextFile((files.get(path)?.text ?? '') + text))
+      },
+      getModificationDate: async () => new Date(),
       getFileSize: async (path) => getFile(path).sizeBytes,
       getFreeBytes: async () => disk.freeBytes,
     },

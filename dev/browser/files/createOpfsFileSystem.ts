@@ -9,6 +9,11 @@ import {
   resolvePath,
 } from './opfs'
 
+/** As on a phone, an append needs free space only when it starts a new block. */
+const BLOCK_BYTES = 4096
+const getAllocatedBytes = (sizeBytes: number) =>
+  Math.ceil(sizeBytes / BLOCK_BYTES) * BLOCK_BYTES
+
 /** Streams `blob` to `path`. A failed write leaves no file. */
 async function writeBlob(blob: Blob, path: string) {
   const handle = await getFileHandle(path, { create: true })
@@ -61,6 +66,26 @@ export function createOpfsFileSystem(diskQuota: DiskQuota): FileSystem {
       } catch (error) {
         if (!hasErrorName(error, 'NotFoundError')) throw error
       }
+    },
+
+    async readAsciiFile(path) {
+      const bytes = await (await getFile(path)).arrayBuffer()
+      return new TextDecoder('latin1').decode(bytes)
+    },
+
+    async appendAsciiFile(path, text) {
+      const handle = await getFileHandle(path, { create: true })
+      const { size } = await handle.getFile()
+      diskQuota.reserveBytes(
+        getAllocatedBytes(size + text.length) - getAllocatedBytes(size)
+      )
+      const stream = await handle.createWritable({ keepExistingData: true })
+      await stream.write({ type: 'write', position: size, data: text })
+      await stream.close()
+    },
+
+    async getModificationDate(path) {
+      return new Date((await getFile(path)).lastModified)
     },
 
     async getFileSize(path) {

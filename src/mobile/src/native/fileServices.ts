@@ -10,11 +10,21 @@ import Share from 'react-native-share'
 import type { FilePicker, FileSystem, Sharing } from '@/services/FileSystem'
 import { resolveStoragePath } from './storagePath'
 
+// Hermes has these globals, and React Native's types omit them.
+declare function atob(base64: string): string
+declare function btoa(text: string): string
+
 const SHARE_DIRECTORY = `${fs.CachesDirectoryPath}/shared`
 
 async function deleteIfExists(absolutePath: string) {
-  if (await fs.exists(absolutePath)) await fs.unlink(absolutePath)
+  if (!(await fs.exists(absolutePath))) return
+  await fs.unlink(absolutePath)
+  // On Android, unlink ignores the result of the deletion.
+  if (await fs.exists(absolutePath)) throw new Error('unlink left the file')
 }
+
+const getFileStatus = (path: string) => fs.stat(resolveStoragePath(path))
+const getFileSize = async (path: string) => (await getFileStatus(path)).size
 
 const fileSystem: FileSystem = {
   createDirectory: (path) => fs.mkdir(resolveStoragePath(path)),
@@ -37,7 +47,28 @@ const fileSystem: FileSystem = {
       resolveStoragePath(destinationPath)
     ),
   deleteFile: (path) => deleteIfExists(resolveStoragePath(path)),
-  getFileSize: async (path) => (await fs.stat(resolveStoragePath(path))).size,
+  async readAsciiFile(path) {
+    // The library decodes in JavaScript, one character at a time; `atob` is native.
+    const base64 = await fs.readFile(resolveStoragePath(path), 'base64')
+    // On iOS, readFile resolves to nil for a file that it cannot open.
+    if (typeof base64 !== 'string') throw new Error('readFile returned no data')
+    return atob(base64)
+  },
+  async appendAsciiFile(path, text) {
+    const absolutePath = resolveStoragePath(path)
+    const offset = (await fs.exists(absolutePath)) ? await getFileSize(path) : 0
+    await fs.appendFile(absolutePath, btoa(text), 'base64')
+    // On iOS, appendFile resolves without writing to a file that it cannot open.
+    const byteCount = (await getFileSize(path)) - offset
+    if (byteCount !== text.length) {
+      throw new Error(
+        `appendFile wrote ${byteCount} bytes, expected ${text.length}`
+      )
+    }
+  },
+  getFileSize,
+  getModificationDate: async (path) =>
+    new Date((await getFileStatus(path)).mtime),
   getFreeBytes: async () => (await fs.getFSInfo()).freeSpace,
 }
 

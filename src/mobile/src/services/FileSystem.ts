@@ -13,10 +13,16 @@ export interface FileSystem {
   /** Returns the paths of the files in `directory`. */
   listFiles(directory: string): Promise<string[]>
   copyPickedFile(file: PickedFile, path: string): Promise<void>
+  /** `destinationPath` must not exist: iOS cannot replace a file. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>
   /** Succeeds if the file does not exist. */
   deleteFile(path: string): Promise<void>
+  /** Returns one character per byte, so that no damaged byte fails the read. */
+  readAsciiFile(path: string): Promise<string>
+  /** Creates the file if needed. It is not atomic: a failure or a kill can leave part of `text`. */
+  appendAsciiFile(path: string, text: string): Promise<void>
   getFileSize(path: string): Promise<number>
+  getModificationDate(path: string): Promise<Date>
   getFreeBytes(): Promise<number>
 }
 
