@@ -12,6 +12,10 @@ export const MAX_ROUND_TRIP_LATENCY_MS = 2400
 /** Duration of the voice fade that follows a change of `ParameterId.IsMicOpen`. */
 export const MIC_FADE_MS = 50
 
+/** A phrase that reaches this duration ends there, in the `Repeat` and `Preview` usages. */
+export const MAX_PHRASE_MS = 20000
+export const MAX_PREVIEW_PHRASE_MS = 5000
+
 /** Booleans are encoded as 0 and 1. */
 export enum ParameterId {
   MicGain,
@@ -28,8 +32,21 @@ export enum ParameterId {
   /** A `PitchModeId`. */
   PitchMode,
   SongNumber,
+  /** A `MicUsageId`. */
+  MicUsage,
+  PreviewEffectNumber,
+  PreviewEffectIntensity,
+  PhraseNumber,
+  ReplayNumber,
 }
-export const PARAMETER_COUNT = 12
+export const PARAMETER_COUNT = 17
+
+export enum MicUsageId {
+  Live,
+  Repeat,
+  Preview,
+  SpeakerTest,
+}
 
 export enum PitchModeId {
   Fixed,
@@ -48,12 +65,33 @@ export enum MeasurementId {
   MeasuredRoundTripMs,
   /** A `FeedbackMarginId`. */
   FeedbackMargin,
+  /** A `PhraseStateId`. */
+  PhraseState,
+  HasPhrase,
+  SpeakerTestDelayMs,
+  SpeakerTestGainDb,
+  /** A `SpeakerTestStateId`. Hosts publish in id order, so it follows the results that it validates. */
+  SpeakerTestState,
 }
-export const MEASUREMENT_COUNT = 7
+export const MEASUREMENT_COUNT = 12
 
 export enum FeedbackMarginId {
   Unknown,
   Ample,
   Low,
   Exceeded,
+}
+
+export enum PhraseStateId {
+  Idle,
+  Listening,
+  Capturing,
+  Playing,
+}
+
+export enum SpeakerTestStateId {
+  Idle,
+  Running,
+  Detected,
+  Undetected,
 }

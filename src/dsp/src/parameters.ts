@@ -5,8 +5,12 @@ import { EFFECT_IDS, type EffectId } from './effectCatalog'
 export const PITCH_MODES = ['fixed', 'adaptive', 'in-key'] as const
 export type PitchMode = (typeof PITCH_MODES)[number]
 
+/** In the order of `MicUsageId`. */
+export const MIC_USAGES = ['live', 'repeat', 'preview', 'speaker-test'] as const
+export type MicUsage = (typeof MIC_USAGES)[number]
+
 /** The largest integer that a 32-bit float holds exactly. */
-const MAX_SONG_NUMBER = 2 ** 24
+const MAX_SEQUENCE_NUMBER = 2 ** 24
 
 export interface DspParameters {
   /** Slider position, 0 (silence) to 100 (+18 dB). */
@@ -27,6 +31,21 @@ export interface DspParameters {
   pitchMode: PitchMode
   /** A change marks a new song, for which the `in-key` mode chooses its octave again. */
   songNumber: number
+  /**
+   * Initially `live`, the only usage in which the mic reaches the output directly. A change
+   * discards the stored phrase.
+   * - `repeat` plays each phrase back when it ends.
+   * - `preview` plays one phrase back through `previewEffectId`, and records no voice.
+   * - `speaker-test` plays a probe once the mic is open, and measures its return.
+   */
+  micUsage: MicUsage
+  /** Replaces `effectId` in the `preview` usage, and has no effect in any other. */
+  previewEffectId: EffectId | 'none'
+  previewEffectIntensity: number
+  /** A change discards the stored phrase, after which the `preview` usage listens again. */
+  phraseNumber: number
+  /** A change plays the stored phrase from its start. */
+  replayNumber: number
 }
 
 /** Adds the parameters that the audio engine sets itself and does not offer to features. */
@@ -72,8 +91,8 @@ const encodeBoolean: ValueEncoder = (name, value) => {
   throw new TypeError(`${name} must be a boolean, got ${formatValue(value)}`)
 }
 
-const encodeSongNumber: ValueEncoder = (name, value) =>
-  requireInRange(name, value, 0, MAX_SONG_NUMBER)
+const encodeSequenceNumber: ValueEncoder = (name, value) =>
+  requireInRange(name, value, 0, MAX_SEQUENCE_NUMBER)
 
 function createChoiceEncoder(choices: readonly unknown[]): ValueEncoder {
   return (name, value) => {
@@ -84,16 +103,15 @@ function createChoiceEncoder(choices: readonly unknown[]): ValueEncoder {
   }
 }
 
+const encodeEffectId = createChoiceEncoder(['none', ...EFFECT_IDS])
+
 const ENCODINGS: Record<keyof DspHostParameters, [ParameterId, ValueEncoder]> =
   {
     micGain: [ParameterId.MicGain, encodePosition],
     musicVolume: [ParameterId.MusicVolume, encodePosition],
     masterVolume: [ParameterId.MasterVolume, encodePosition],
     isMuted: [ParameterId.IsMuted, encodeBoolean],
-    effectId: [
-      ParameterId.EffectNumber,
-      createChoiceEncoder(['none', ...EFFECT_IDS]),
-    ],
+    effectId: [ParameterId.EffectNumber, encodeEffectId],
     effectIntensity: [ParameterId.EffectIntensity, encodePosition],
     roundTripLatencyMs: [ParameterId.RoundTripLatencyMs, encodeLatency],
     isMicOpen: [ParameterId.IsMicOpen, encodeBoolean],
@@ -103,7 +121,15 @@ const ENCODINGS: Record<keyof DspHostParameters, [ParameterId, ValueEncoder]> =
     ],
     isVoiceCleanupEnabled: [ParameterId.IsVoiceCleanupEnabled, encodeBoolean],
     pitchMode: [ParameterId.PitchMode, createChoiceEncoder(PITCH_MODES)],
-    songNumber: [ParameterId.SongNumber, encodeSongNumber],
+    songNumber: [ParameterId.SongNumber, encodeSequenceNumber],
+    micUsage: [ParameterId.MicUsage, createChoiceEncoder(MIC_USAGES)],
+    previewEffectId: [ParameterId.PreviewEffectNumber, encodeEffectId],
+    previewEffectIntensity: [
+      ParameterId.PreviewEffectIntensity,
+      encodePosition,
+    ],
+    phraseNumber: [ParameterId.PhraseNumber, encodeSequenceNumber],
+    replayNumber: [ParameterId.ReplayNumber, encodeSequenceNumber],
   }
 
 /**
