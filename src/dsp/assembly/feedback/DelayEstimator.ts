@@ -1,4 +1,4 @@
-import { RealFft } from '../primitives/RealFft'
+import { InterleavedFft } from './InterleavedFft'
 import {
   computeBinPower,
   createArrays,
@@ -35,7 +35,7 @@ export class DelayEstimator {
   /** Result of the latest scan of all lags; 0 if it found no peak. */
   delaySamples: i32 = 0
 
-  private readonly fft: RealFft = new RealFft(CORRELATION_SIZE)
+  private readonly fft: InterleavedFft = new InterleavedFft(CORRELATION_SIZE)
   private readonly micPhasors: StaticArray<f32> = new StaticArray<f32>(
     CORRELATION_SIZE
   )

@@ -1,4 +1,4 @@
-import { RealFft } from '../primitives/RealFft'
+import { InterleavedFft } from './InterleavedFft'
 import {
   BAND_EDGE,
   BIN_COUNT,
@@ -150,7 +150,7 @@ export class KalmanPartition {
     }
   }
 
-  applyUpdate(update: StaticArray<f32>, fft: RealFft): void {
+  applyUpdate(update: StaticArray<f32>, fft: InterleavedFft): void {
     fft.computeSamples(update)
     const changes = fft.samples
     const taps = this.filter.taps

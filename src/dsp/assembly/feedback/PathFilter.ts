@@ -1,4 +1,4 @@
-import { RealFft } from '../primitives/RealFft'
+import { InterleavedFft } from './InterleavedFft'
 import {
   BLOCK_SAMPLES,
   createArrays,
@@ -30,7 +30,7 @@ export class PathFilter {
   readonly bandPowers: StaticArray<f32> = new StaticArray<f32>(BAND_COUNT)
   /** Sample index that follows the newest input block. */
   inputEndIndex: i32 = 0
-  private readonly fft: RealFft = new RealFft(2 * BLOCK_SAMPLES)
+  private readonly fft: InterleavedFft = new InterleavedFft(2 * BLOCK_SAMPLES)
   private readonly spectrum: StaticArray<f32> = new StaticArray<f32>(
     2 * BAND_COUNT
   )

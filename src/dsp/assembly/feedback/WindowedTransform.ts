@@ -1,4 +1,4 @@
-import { RealFft } from '../primitives/RealFft'
+import { InterleavedFft } from './InterleavedFft'
 import { WINDOW_SAMPLES } from './dimensions'
 import { SampleHistory } from './SampleHistory'
 
@@ -20,7 +20,7 @@ export function computeWindowOverlap(distanceSamples: f32): f32 {
 
 /** Short-time Fourier transform with a Hann window. */
 export class WindowedTransform {
-  readonly fft: RealFft = new RealFft(WINDOW_SAMPLES)
+  readonly fft: InterleavedFft = new InterleavedFft(WINDOW_SAMPLES)
   private readonly window: StaticArray<f32> = new StaticArray<f32>(
     WINDOW_SAMPLES
   )

@@ -11,6 +11,9 @@ import { PhraseBuffer } from '../phrase/PhraseBuffer'
 import { createControlBlock } from '../primitives/ControlClock'
 import { clampValue } from '../primitives/math'
 import { Ramp } from '../primitives/Ramp'
+import { MinimumPhaseFilter } from '../spectral/MinimumPhaseFilter'
+import { SpectralGrid } from '../spectral/SpectralGrid'
+import { SpectrumAnalyzer } from '../spectral/SpectrumAnalyzer'
 import { EffectHost } from './EffectHost'
 import { LevelMeter } from './LevelMeter'
 import { MicInput } from './MicInput'
@@ -33,6 +36,9 @@ export class VoiceChannel {
   private readonly samples: StaticArray<f32> = createControlBlock()
   private readonly micInput: MicInput
   private readonly feedbackControl: FeedbackControl
+  private readonly analyzer: SpectrumAnalyzer
+  private readonly spectralGains: StaticArray<f32>
+  private readonly spectralFilter: MinimumPhaseFilter
   private readonly meter: LevelMeter
   private readonly fadeGain: Ramp
   private isMicOpen: bool = false
@@ -49,6 +55,10 @@ export class VoiceChannel {
     this.muteGain = new Ramp(sampleRate, GAIN_RAMP_MS, 1)
     this.micInput = new MicInput(sampleRate)
     this.feedbackControl = new FeedbackControl(sampleRate)
+    const grid = new SpectralGrid(sampleRate)
+    this.analyzer = new SpectrumAnalyzer(grid)
+    this.spectralGains = grid.createBinArray()
+    this.spectralFilter = new MinimumPhaseFilter(grid)
     this.meter = new LevelMeter(sampleRate)
     this.fadeGain = new Ramp(sampleRate, f32(MIC_FADE_MS) - FADE_MARGIN_MS, 0)
   }
@@ -124,6 +134,8 @@ export class VoiceChannel {
     const shouldRunFeedbackControl = shouldRun && this.isFeedbackControlEnabled
     if (shouldRun && !this.isRunning) {
       this.micInput.reset()
+      this.analyzer.reset()
+      this.spectralFilter.reset()
       this.meter.reset()
       this.effectHost.reset()
     }
@@ -139,6 +151,7 @@ export class VoiceChannel {
     this.wasDucking = isDucking
     this.fadeGain.setTarget(this.isMicOpen && !isDucking ? 1 : 0)
     this.feedbackControl.setForwardGain(this.micGain.value * masterGain)
+    if (this.analyzer.updatePowers()) this.updateSpectralFilter()
     this.meter.updateControl(this.micGain.value)
     this.phraseBuffer.updateControl()
     this.effectHost.updateControl()
@@ -158,6 +171,8 @@ export class VoiceChannel {
       }
       if (this.isFeedbackControlRunning)
         this.feedbackControl.processMicBlock(samples, frameCount)
+      this.analyzer.pushBlock(samples, frameCount)
+      this.spectralFilter.processBlock(samples, frameCount)
       this.meter.analyzeBlock(samples, frameCount)
       this.phraseBuffer.processBlock(samples, frameCount)
       this.effectHost.processBlock(samples, output, frameCount)
@@ -170,6 +185,11 @@ export class VoiceChannel {
       output.left[index] *= gain
       output.right[index] *= gain
     }
+  }
+
+  private updateSpectralFilter(): void {
+    const gains = this.spectralGains.fill(1)
+    this.spectralFilter.startHop(gains)
   }
 
   /** Gives the feedback canceller what the loudspeaker will play for the chunk just processed. */

@@ -1,5 +1,6 @@
 import { DENORMAL_OFFSET, interpolateLinear } from '../primitives/math'
 import { RealFft } from '../primitives/RealFft'
+import { Spectrum } from '../primitives/Spectrum'
 import { computeSine } from '../primitives/SineOscillator'
 
 export const HARMONIC_COUNT: i32 = 64
@@ -28,9 +29,7 @@ export class HarmonicOscillator {
   /** Cycles per frame. */
   phaseIncrement: f32 = 0
   private readonly fft: RealFft = new RealFft(TABLE_SIZE)
-  private readonly spectrum: StaticArray<f32> = new StaticArray<f32>(
-    TABLE_SIZE + 2
-  )
+  private readonly spectrum: Spectrum = new Spectrum(TABLE_SIZE)
   private table: StaticArray<f32> = new StaticArray<f32>(TABLE_SIZE)
   private previousTable: StaticArray<f32> = new StaticArray<f32>(TABLE_SIZE)
   private phase: f32 = 0
@@ -47,8 +46,8 @@ export class HarmonicOscillator {
     for (let harmonic = 1; harmonic <= HARMONIC_COUNT; harmonic++) {
       const power = this.harmonicPowers[harmonic - 1]
       const phase = f32(harmonic * harmonic) / (2 * CHIRP_HARMONICS)
-      spectrum[2 * harmonic] = Mathf.sqrt(power) * computeSine(phase + 0.25)
-      spectrum[2 * harmonic + 1] = -Mathf.sqrt(power) * computeSine(phase)
+      spectrum.real[harmonic] = Mathf.sqrt(power) * computeSine(phase + 0.25)
+      spectrum.imag[harmonic] = -Mathf.sqrt(power) * computeSine(phase)
       totalPower += power
     }
     this.fft.computeSamples(spectrum)

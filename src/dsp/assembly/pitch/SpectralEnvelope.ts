@@ -5,6 +5,7 @@ import {
   DENORMAL_OFFSET,
 } from '../primitives/math'
 import { RealFft } from '../primitives/RealFft'
+import { Spectrum } from '../primitives/Spectrum'
 
 const ANALYSIS_RATE_HZ: f32 = 14000
 const FFT_SIZE: i32 = 512
@@ -21,9 +22,7 @@ const WINDOW_DECAY_SHARE: f32 = 0.35
 export class SpectralEnvelope {
   private readonly history: DelayLine
   private readonly fft: RealFft = new RealFft(FFT_SIZE)
-  private readonly spectrum: StaticArray<f32> = new StaticArray<f32>(
-    FFT_SIZE + 2
-  )
+  private readonly spectrum: Spectrum = new Spectrum(FFT_SIZE)
   /** Element k is the power below bin k. An f32 would lose the weak high bands. */
   private readonly cumulativePowers: StaticArray<f64> = new StaticArray<f64>(
     BIN_COUNT + 1
@@ -64,8 +63,8 @@ export class SpectralEnvelope {
     this.fft.computeSpectrum(this.spectrum)
     let sum: f64 = 0
     for (let bin = 0; bin < BIN_COUNT; bin++) {
-      const real: f64 = this.spectrum[2 * bin]
-      const imaginary: f64 = this.spectrum[2 * bin + 1]
+      const real: f64 = this.spectrum.real[bin]
+      const imaginary: f64 = this.spectrum.imag[bin]
       sum += real * real + imaginary * imaginary
       this.cumulativePowers[bin + 1] = sum
     }

@@ -2,6 +2,7 @@
 
 #include <setjmp.h>
 
+#include <cstdlib>
 #include <cstring>
 #include <stdexcept>
 
@@ -10,15 +11,19 @@
 namespace belter {
 
 struct DspInstance::State {
-  w2c_dsp module{};
+  /** Contains the module's memory. `calloc` leaves its unused pages uncommitted. */
+  w2c_dsp* const module = static_cast<w2c_dsp*>(std::calloc(1, sizeof(w2c_dsp)));
   jmp_buf trapTarget;
-  wasm_rt_trap_t trap = WASM_RT_TRAP_NONE;
+  wasm_rt_trap_t trap = module ? WASM_RT_TRAP_NONE : WASM_RT_TRAP_EXHAUSTION;
   /** Arguments of AssemblyScript's `abort`; `abortLine` is 0 for other traps. */
   u32 abortMessagePointer = 0;
   u32 abortPathPointer = 0;
   u32 abortLine = 0;
 
-  ~State() { wasm2c_dsp_free(&module); }
+  ~State() {
+    if (module) wasm2c_dsp_free(module);
+    std::free(module);
+  }
 };
 
 namespace {
@@ -43,7 +48,7 @@ void callModule(DspInstance::State& state, const Call& call) {
   if (state.trap != WASM_RT_TRAP_NONE) return;
   runningState = &state;
   // On iOS and Android, `setjmp` makes a system call to save the signal mask; `_setjmp` does not.
-  if (_setjmp(state.trapTarget) == 0) call(&state.module);
+  if (_setjmp(state.trapTarget) == 0) call(state.module);
 }
 
 /** An AssemblyScript string is UTF-16, preceded by its byte length. Assertions use only ASCII. */
@@ -103,7 +108,7 @@ bool DspInstance::hasTrapped() const {
 
 std::string DspInstance::describeTrap() const {
   if (state_->abortLine == 0) return std::string("DSP module trapped: ") + TRAP_NAMES[state_->trap];
-  const wasm_rt_memory_t& memory = *w2c_dsp_memory(&state_->module);
+  const wasm_rt_memory_t& memory = *w2c_dsp_memory(state_->module);
   return "DSP module aborted at " + readString(memory, state_->abortPathPointer) + ":" +
          std::to_string(state_->abortLine) + ": " + readString(memory, state_->abortMessagePointer);
 }

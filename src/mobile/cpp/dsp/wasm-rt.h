@@ -30,6 +30,9 @@ typedef enum {
 
 typedef enum { WASM_RT_I32, WASM_RT_I64, WASM_RT_F32, WASM_RT_F64 } wasm_rt_type_t;
 
+/** `maximumMemory` of src/dsp/asconfig.json. Inside the instance, the memory needs no pointer load. */
+#define WASM_RT_MAX_MEMORY_BYTES (512 * 65536)
+
 typedef const char* wasm_rt_func_type_t;
 typedef void (*wasm_rt_function_ptr_t)(void);
 
@@ -44,7 +47,11 @@ typedef struct {
 typedef struct { wasm_rt_funcref_t* data; uint32_t size; } wasm_rt_funcref_table_t;
 typedef void* wasm_rt_externref_t;
 typedef struct { wasm_rt_externref_t* data; uint32_t size; } wasm_rt_externref_table_t;
-typedef struct { uint8_t* data; uint64_t pages; uint64_t size; } wasm_rt_memory_t;
+typedef struct {
+  uint64_t pages;
+  uint64_t size;
+  uint8_t data[WASM_RT_MAX_MEMORY_BYTES] __attribute__((aligned));
+} wasm_rt_memory_t;
 // clang-format on
 
 /** Defined in DspInstance.cpp. */
@@ -54,6 +61,7 @@ static inline bool wasm_rt_is_initialized(void) {
   return true;
 }
 
+/** The host has zeroed the instance. */
 static inline void wasm_rt_allocate_memory(
     wasm_rt_memory_t* memory,
     uint64_t pageCount,
@@ -62,8 +70,7 @@ static inline void wasm_rt_allocate_memory(
     uint32_t pageSize) {
   memory->pages = pageCount;
   memory->size = pageCount * pageSize;
-  memory->data = (uint8_t*)calloc((size_t)pageCount, pageSize);
-  if (!memory->data) wasm_rt_trap(WASM_RT_TRAP_EXHAUSTION);
+  if (memory->size > sizeof memory->data) wasm_rt_trap(WASM_RT_TRAP_EXHAUSTION);
 }
 
 /** Always fails: growing would allocate on the audio thread and move the host's buffers. */
@@ -71,9 +78,7 @@ static inline uint64_t wasm_rt_grow_memory(wasm_rt_memory_t* memory, uint64_t pa
   return UINT64_MAX;
 }
 
-static inline void wasm_rt_free_memory(wasm_rt_memory_t* memory) {
-  free(memory->data);
-}
+static inline void wasm_rt_free_memory(wasm_rt_memory_t* memory) {}
 
 static inline void wasm_rt_allocate_funcref_table(
     wasm_rt_funcref_table_t* table, uint32_t size, uint32_t maxSize) {

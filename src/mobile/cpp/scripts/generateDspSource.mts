@@ -46,6 +46,21 @@ function writeIfChanged(fileName: string, content: string) {
   writeFileSync(path, content)
 }
 
+/**
+ * Keeps every bounds check, but against the module's fixed memory size, which the C compiler would
+ * otherwise reload after each store. Forced reads serve only guard pages, which are not in use.
+ */
+function optimizeMemoryAccess(source: string): string {
+  const pageCount = source.match(
+    /wasm_rt_allocate_memory\(\S+, (\d+), \1, 0, 65536\)/
+  )?.[1]
+  if (!pageCount)
+    throw new Error(`the memory of ${wasmPath} must have a fixed size`)
+  return source
+    .replaceAll(/> (\(mem\)|mem)->size/g, `> ${pageCount} * 65536u`)
+    .replaceAll(/^(#define \w*FORCE_READ\w*\(var\)).*$/gm, '$1')
+}
+
 mkdirSync(outputDirectory, { recursive: true })
 const temporaryDirectory = mkdtempSync(join(tmpdir(), 'belter-wasm2c-'))
 try {
@@ -55,12 +70,10 @@ try {
     '--module-name=dsp',
     `--output=${join(temporaryDirectory, 'DspModule.c')}`,
   ])
-  for (const fileName of ['DspModule.c', 'DspModule.h']) {
-    writeIfChanged(
-      fileName,
-      readFileSync(join(temporaryDirectory, fileName), 'utf8')
-    )
-  }
+  const readOutput = (fileName: string) =>
+    readFileSync(join(temporaryDirectory, fileName), 'utf8')
+  writeIfChanged('DspModule.c', optimizeMemoryAccess(readOutput('DspModule.c')))
+  writeIfChanged('DspModule.h', readOutput('DspModule.h'))
 } finally {
   rmSync(temporaryDirectory, { recursive: true })
 }
