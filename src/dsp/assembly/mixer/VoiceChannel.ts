@@ -30,7 +30,6 @@ export class VoiceChannel {
   /** The latest chunk. */
   readonly output: StereoBuffer = new StereoBuffer(CONTROL_BLOCK_FRAMES)
   private readonly effectHost: EffectHost
-  private readonly phraseBuffer: PhraseBuffer
   private readonly micGain: Ramp
   private readonly muteGain: Ramp
   private readonly samples: StaticArray<f32> = createControlBlock()
@@ -48,9 +47,11 @@ export class VoiceChannel {
   private wasDucking: bool = false
   private isFeedbackControlRunning: bool = false
 
-  constructor(sampleRate: f32) {
+  constructor(
+    sampleRate: f32,
+    private readonly phraseBuffer: PhraseBuffer = new PhraseBuffer(sampleRate)
+  ) {
     this.effectHost = new EffectHost(sampleRate)
-    this.phraseBuffer = new PhraseBuffer(sampleRate)
     this.micGain = new Ramp(sampleRate, GAIN_RAMP_MS, 1)
     this.muteGain = new Ramp(sampleRate, GAIN_RAMP_MS, 1)
     this.micInput = new MicInput(sampleRate)
@@ -94,13 +95,16 @@ export class VoiceChannel {
         break
       default:
         this.effectHost.setParameter(id, value)
-        this.phraseBuffer.setParameter(id, value)
     }
   }
 
   applyInitialParameters(): void {
     this.micGain.jumpToTarget()
     this.muteGain.jumpToTarget()
+  }
+
+  discardEffectTail(): void {
+    this.effectHost.reset()
   }
 
   reportDiscontinuity(frameCount: i32): void {
@@ -124,7 +128,7 @@ export class VoiceChannel {
       case MeasurementId.ZeroInputMs:
         return this.micInput.zeroInputMs
       default:
-        return this.phraseBuffer.getMeasurement(id)
+        return 0
     }
   }
 
@@ -139,7 +143,6 @@ export class VoiceChannel {
       this.meter.reset()
       this.effectHost.reset()
     }
-    if (!shouldRun && this.isRunning) this.phraseBuffer.reset()
     if (shouldRunFeedbackControl && !this.isFeedbackControlRunning)
       this.feedbackControl.reset()
     this.isRunning = shouldRun
@@ -153,7 +156,6 @@ export class VoiceChannel {
     this.feedbackControl.setForwardGain(this.micGain.value * masterGain)
     if (this.analyzer.updatePowers()) this.updateSpectralFilter()
     this.meter.updateControl(this.micGain.value)
-    this.phraseBuffer.updateControl()
     this.effectHost.updateControl()
   }
 
