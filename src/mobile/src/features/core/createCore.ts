@@ -4,10 +4,11 @@ import type { Services } from '@/services/Services'
 import { createConfirmations } from './createConfirmations'
 import { createErrorReports } from './createErrorReports'
 import { createToasts } from './createToasts'
+import { createWakeLock } from './createWakeLock'
 import { openPersistedStore } from './openPersistedStore'
 import type { StoredFormat } from './storedFormat'
 
-/** What every feature shares: toasts, confirmations, error reports and persisted stores. */
+/** What every feature shares: toasts, confirmations, error reports, the wake lock and persisted stores. */
 export function createCore(services: Services) {
   const toasts = createToasts()
   const errorReports = createErrorReports()
@@ -16,6 +17,7 @@ export function createCore(services: Services) {
     ...errorReports,
     toasts,
     confirmations: createConfirmations(),
+    wakeLock: createWakeLock(services.wakeLock),
     openStore: <Schema extends z.ZodObject>(format: StoredFormat<Schema>) =>
       openPersistedStore(services.keyValueStorage, format, (code, error) => {
         errorReports.reportError('storage', code, error)

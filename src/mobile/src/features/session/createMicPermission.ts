@@ -1,3 +1,4 @@
+import pLimit from 'p-limit'
 import { createStore } from 'zustand'
 import type { CoreContext } from '@/features/core/createCore'
 import type { PermissionStatus } from '@/services/Permissions'
@@ -9,6 +10,8 @@ export async function createMicPermission({
   const store = createStore<{ status: PermissionStatus }>(() => ({
     status: 'undetermined',
   }))
+  // Android denies a request that is made while the dialog of another is open.
+  const enqueueRequest = pLimit(1)
 
   const reportPermissionError = (error: unknown) =>
     core.reportError('session', 'permission-failed', error)
@@ -23,12 +26,13 @@ export async function createMicPermission({
   return {
     store,
     /** Asks the user if they have not decided yet. Resolves to whether the mic may be used. */
-    async requestPermission(): Promise<boolean> {
-      if (store.getState().status === 'undetermined') {
-        await applyStatus(permissions.requestMicPermission())
-      }
-      return store.getState().status === 'granted'
-    },
+    requestPermission: () =>
+      enqueueRequest(async () => {
+        if (store.getState().status === 'undetermined') {
+          await applyStatus(permissions.requestMicPermission())
+        }
+        return store.getState().status === 'granted'
+      }),
     openAppSettings: () =>
       permissions.openAppSettings().catch(reportPermissionError),
   }

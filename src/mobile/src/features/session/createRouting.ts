@@ -1,7 +1,9 @@
+import pLimit from 'p-limit'
 import { createStore } from 'zustand'
 import type { CoreContext } from '@/features/core/createCore'
 import type { Settings } from '@/features/settings/createSettings'
 import { t } from '@/i18n'
+import type { MicPattern } from '@/services/AudioRouting'
 
 /** The output route and the pickup pattern. */
 export async function createRouting({
@@ -23,14 +25,30 @@ export async function createRouting({
     return store.getState().micPatterns.find((id) => id === micPattern) ?? null
   }
 
-  let appliedMicPattern: ReturnType<typeof getMicPattern> = null
+  const enqueuePatternChange = pLimit(1)
+  let requestedPattern: MicPattern | null = null
+  let acceptedPattern: MicPattern | null = null
+
   function applyMicPattern() {
-    if (getMicPattern() === appliedMicPattern) return
-    appliedMicPattern = getMicPattern()
-    audioRouting.setMicPattern(appliedMicPattern).catch((error) => {
+    const pattern = getMicPattern()
+    if (pattern === requestedPattern) return
+    requestedPattern = pattern
+    enqueuePatternChange(async () => {
+      await audioRouting.setMicPattern(pattern)
+      acceptedPattern = pattern
+    }).catch((error) => {
       reportRoutingError(error, t('volume.patternFailed'))
-      void settings.updateState({ micPattern: null })
+      if (pattern !== requestedPattern) return
+      void settings.updateState({ micPattern: acceptedPattern })
     })
+  }
+
+  /** A result that overlaps another update can be older or newer than it, so the read is repeated. */
+  async function refreshState(): Promise<void> {
+    const previousState = store.getState()
+    const state = await audioRouting.getState()
+    if (store.getState() !== previousState) return refreshState()
+    store.setState(state)
   }
 
   applyMicPattern()
@@ -39,13 +57,13 @@ export async function createRouting({
   audioRouting.events.on('changed', (state) => store.setState(state))
   // A suspended app receives no route events.
   appLifecycle.events.on('foregroundChanged', (isForeground) => {
-    if (!isForeground) return
-    audioRouting.getState().then(store.setState, reportRoutingError)
+    if (isForeground) refreshState().catch(reportRoutingError)
   })
 
   return {
     store,
     getMicPattern,
+    refreshState,
     /** False while the system has switched the output and its event is still to come. */
     async isRouteCurrent() {
       const { currentRoute } = await audioRouting.getState()
@@ -57,3 +75,5 @@ export async function createRouting({
         .catch((error) => reportRoutingError(error, t('output.pickerFailed'))),
   }
 }
+
+export type Routing = Awaited<ReturnType<typeof createRouting>>

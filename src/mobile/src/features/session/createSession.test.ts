@@ -16,6 +16,7 @@ async function createSessionApp(services = createFakeServices()) {
   return {
     ...app,
     engine,
+    isAwake: () => services.deviceStore.getState().isWakeLockEnabled,
     async getState() {
       await flushPromises()
       return [app.session.store.getState().state, engine.isMicOpen]
@@ -107,15 +108,26 @@ describe('start and stop', () => {
     expect(app.engine.parameters.isMuted).toBe(false)
   })
 
-  test('the lock keeps the screen awake regardless of the setting', async () => {
-    const { session, settings, services } = await createSessionApp()
-    const isAwake = () => services.deviceStore.getState().isWakeLockEnabled
+  test('the screen stays awake only while live with the setting on, also under the lock', async () => {
+    const { session, settings, isAwake } = await createSessionApp()
     await session.startSession()
+    session.setLocked(true)
     expect(isAwake()).toBe(true)
     await settings.updateState({ keepAwake: false })
     expect(isAwake()).toBe(false)
-    session.setLocked(true)
+    await settings.updateState({ keepAwake: true })
+    session.stopSession()
+    expect(isAwake()).toBe(false)
+  })
+
+  test("the end of a session does not release another feature's wake lock", async () => {
+    const { session, core, isAwake } = await createSessionApp()
+    await session.startSession()
+    core.wakeLock.setHeld('vocal-removal', true)
+    session.stopSession()
     expect(isAwake()).toBe(true)
+    core.wakeLock.setHeld('vocal-removal', false)
+    expect(isAwake()).toBe(false)
   })
 })
 
@@ -196,6 +208,7 @@ describe('routes', () => {
     await settings.updateState({ micPattern: 'cardioid' })
     expect(store.getState().micPattern).toBe('cardioid')
     store.setState({ hasMicPatterns: false })
+    await flushPromises()
     expect(store.getState().micPattern).toBeNull()
   })
 })

@@ -1,138 +1,192 @@
-import { createNanoEvents } from 'nanoevents'
 import { createStore } from 'zustand'
 import type { CoreContext } from '@/features/core/createCore'
 import type { Settings } from '@/features/settings/createSettings'
 import { t } from '@/i18n'
+import { connectSpeakerWarning } from './connectSpeakerWarning'
+import { createInterruptions } from './createInterruptions'
 import { createMicPermission } from './createMicPermission'
 import { createRouting } from './createRouting'
 import { createSessionMachine } from './createSessionMachine'
 import { getInputHint, type InputHint } from './getInputHint'
-import { isMicRequested } from './reduceSession'
+import {
+  getMicUsage,
+  isMicRequested,
+  isVoiceMuted,
+  requiresConfirmation,
+  type MicMode,
+  type MicTask,
+  type Session,
+  type SessionEvent,
+} from './reduceSession'
 
-interface SessionEvents {
-  /** The route was lost, an interruption began or the engine failed; also while the mic is idle. */
-  outputSuspended(): void
+function isStartPending({ state, pendingEvent }: Session): boolean {
+  return state === 'starting' || pendingEvent?.type === 'startRequested'
 }
 
 export async function createSession(
   context: CoreContext & { settings: Settings }
 ) {
   const { services, core, settings } = context
-  const { audioEngine, audioRouting, haptics, wakeLock } = services
+  const { audioEngine, audioRouting, haptics } = services
   const [routing, micPermission] = await Promise.all([
     createRouting(context),
     createMicPermission(context),
   ])
   const machine = createSessionMachine(context, {
+    routing,
     requestPermission: micPermission.requestPermission,
-    isRouteCurrent: routing.isRouteCurrent,
+    onStreamFailure: handleStreamFailure,
   })
   const { store, dispatchEvent } = machine
-  const events = createNanoEvents<SessionEvents>()
+  // First, so that no other subscriber acts on a state that the engine does not have yet.
+  store.subscribe(applyState)
+  connectSpeakerWarning(core, machine)
+  const interruptions = createInterruptions(context, machine)
   const hintStore = createStore<{ hint: InputHint | null }>(() => ({
     hint: null,
   }))
+  /** Aborted by each event after which an earlier request must not open the mic. */
+  let startController = new AbortController()
 
   const isLive = () => store.getState().state === 'live'
-  const stopSession = () => dispatchEvent({ type: 'stopRequested' })
 
-  function isSpeakerWarningRequired(): boolean {
-    const { state } = store.getState()
-    return (
-      (state === 'idle' || state === 'error') &&
-      settings.getState().feedbackWarning &&
-      routing.store.getState().currentRoute.type === 'builtin'
-    )
-  }
-
-  /** Starts, retries or resumes. Resolves to whether the session is live. */
-  async function startSession(): Promise<boolean> {
-    if (micPermission.store.getState().status === 'denied') return false
-    if (isSpeakerWarningRequired()) {
-      const isConfirmed = await core.confirmations.requestConfirmation({
-        title: t('session.speakerWarning.title'),
-        message: t('session.speakerWarning.message'),
-        confirmLabel: t('session.speakerWarning.confirm'),
-      })
-      if (!isConfirmed) return false
-    }
-    const isResuming = store.getState().state === 'interrupted'
-    await machine.startEngine()
-    if (isResuming && isLive()) haptics.trigger('impact')
-    return isLive()
-  }
-
-  let isWakeLockEnabled = false
   function applyState() {
     const { micGain, musicVolume, masterVolume, keepAwake } =
       settings.getState()
-    const { isMuted, isLocked } = store.getState()
     audioEngine.setParameters({
       micGain,
       musicVolume,
       masterVolume,
-      // Ending a muted session must not unmute the voice during its fade-out.
-      isMuted: isMuted || !isMicRequested(store.getState()),
+      // Before live the route is unverified, and after it the voice is still fading out.
+      isMuted: !isLive() || isVoiceMuted(store.getState()),
+      micUsage: getMicUsage(store.getState()),
       roundTripLatencyMs: routing.store.getState().roundTripLatencyMs ?? 0,
     })
-    if (isWakeLockEnabled !== (isLocked || (keepAwake && isLive()))) {
-      isWakeLockEnabled = !isWakeLockEnabled
-      wakeLock.setEnabled(isWakeLockEnabled)
-    }
+    core.wakeLock.setHeld('session', keepAwake && isLive())
     if (!isLive()) hintStore.setState({ hint: null })
   }
 
-  applyState()
-  for (const source of [store, settings, routing.store]) {
-    source.subscribe(applyState)
+  function applyOutput() {
+    dispatchEvent({
+      type: 'outputChanged',
+      hasFeedbackRisk:
+        settings.getState().feedbackWarning &&
+        routing.store.getState().currentRoute.type === 'builtin',
+    })
+    applyState()
   }
+
+  function abortStarts() {
+    const controller = startController
+    startController = new AbortController()
+    controller.abort()
+  }
+
+  function stopSession() {
+    abortStarts()
+    interruptions.discardResume()
+    dispatchEvent({ type: 'stopRequested' })
+  }
+
+  function handleStreamFailure(error: unknown) {
+    interruptions.suspendOutput()
+    machine.failSession('engine-failed', error)
+    if (store.getState().state !== 'interrupted') interruptions.discardResume()
+  }
+
+  /** Resolves once the start has succeeded, failed or been cancelled. */
+  async function requestMic(event: SessionEvent): Promise<Session> {
+    if (micPermission.store.getState().status !== 'denied') dispatchEvent(event)
+    if (isStartPending(store.getState())) {
+      await new Promise<void>((resolve) => {
+        const unsubscribe = store.subscribe((session) => {
+          if (isStartPending(session)) return
+          unsubscribe()
+          resolve()
+        })
+      })
+    }
+    return store.getState()
+  }
+
+  /** Starts, retries or resumes. Resolves to whether the session is live. */
+  async function startSession(): Promise<boolean> {
+    const { state, task } = await requestMic({ type: 'startRequested' })
+    return state === 'live' && task === null
+  }
+
+  applyOutput()
+  settings.subscribe(applyOutput)
+  routing.store.subscribe(({ currentRoute }, previous) => {
+    applyOutput()
+    if (currentRoute.id !== previous.currentRoute.id) machine.restartStreams()
+  })
   micPermission.store.subscribe(({ status }) => {
     if (status === 'denied') stopSession()
   })
-  routing.store.subscribe(({ currentRoute }, previous) => {
-    if (currentRoute.id !== previous.currentRoute.id) machine.restartStreams()
-  })
+  interruptions.events.on('outputSuspended', abortStarts)
 
+  // The platform has also muted if the output moved and returned between two events.
+  audioRouting.events.on('changed', machine.verifyOutput)
   audioRouting.events.on('streamsInvalidated', machine.restartStreams)
   audioRouting.events.on('routeLost', (lostRoute, routingState) => {
     // The mic and the music stop before the new route restarts the streams.
-    events.emit('outputSuspended')
-    machine.handleRouteLoss()
+    machine.markRouteLost()
+    interruptions.suspendOutput()
+    stopSession()
     routing.store.setState(routingState)
     core.toasts.showToast(t('session.routeLost', { name: lostRoute.name }))
   })
-  audioRouting.events.on('interruptionBegan', () => {
-    events.emit('outputSuspended')
-    dispatchEvent({ type: 'interruptionBegan' })
-  })
-  audioRouting.events.on('interruptionEnded', () => {
-    if (store.getState().state === 'interrupted') void startSession()
-  })
-  audioEngine.events.on('streamsRestarted', machine.handlePlatformRestart)
-  audioEngine.events.on('failed', (error) => {
-    events.emit('outputSuspended')
-    machine.failSession('engine-failed', error)
-  })
+  audioEngine.events.on('streamsRestarted', machine.verifyOutput)
+  audioEngine.events.on('failed', handleStreamFailure)
   audioEngine.events.on('status', (status) => {
-    if (isLive()) hintStore.setState({ hint: getInputHint(status) })
+    if (!isLive()) return
+    hintStore.setState({
+      hint: getInputHint(status, getMicUsage(store.getState())),
+    })
   })
 
   return {
     store,
     hintStore,
-    events,
+    events: interruptions.events,
     routing,
     micPermission,
     isLive,
-    isSpeakerWarningRequired,
+    isSpeakerWarningRequired: () =>
+      requiresConfirmation(store.getState(), { type: 'startRequested' }),
     startSession,
+    /**
+     * Starts the session if `checkPrecondition` resolves to true and its signal is not aborted. A
+     * stop and `outputSuspended` abort it.
+     */
+    async startSessionAfter(
+      checkPrecondition: (signal: AbortSignal) => Promise<boolean>
+    ): Promise<boolean> {
+      const { signal } = startController
+      const isMet = await checkPrecondition(signal)
+      return isMet && !signal.aborted && startSession()
+    },
     stopSession,
     toggleSession: () =>
       isMicRequested(store.getState()) ? stopSession() : startSession(),
+    setMode: (mode: MicMode) => dispatchEvent({ type: 'modeChanged', mode }),
+    /** Opens the mic if it is closed. Resolves to whether `task` is running. */
+    async startTask(task: MicTask): Promise<boolean> {
+      const session = await requestMic({ type: 'taskStarted', task })
+      return session.state === 'live' && session.task === task
+    },
+    endTask: (task: MicTask) => dispatchEvent({ type: 'taskEnded', task }),
     toggleMute: () => dispatchEvent({ type: 'muteToggled' }),
     setLocked(isLocked: boolean) {
       dispatchEvent({ type: 'lockChanged', isLocked })
       haptics.trigger(isLocked ? 'impact' : 'success')
+    },
+    /** Call it before the player starts. Idempotent. */
+    setPlaying(source: 'music' | 'recording', isPlaying: boolean) {
+      if (source === 'recording') {
+        dispatchEvent({ type: 'recordingPlaybackChanged', isPlaying })
+      }
     },
     /** For playback that the user starts: the output may still be muted after a lost route. */
     unmuteOutput: machine.unmuteOutput,
