@@ -13,6 +13,19 @@ export type ProbeResult =
   | { status: 'ok'; info: AudioFileInfo }
   | { status: 'protected' | 'not-audio' | 'unsupported-codec' }
 
+export type ImportRefusal =
+  | { status: 'protected' | 'not-audio' | 'damaged' }
+  | { status: 'unsupported-codec' | 'archive'; formatName: string }
+
+export type ImportResult = { status: 'ok'; info: AudioFileInfo } | ImportRefusal
+
+export interface Loudness {
+  /** Gated, as in ITU-R BS.1770. Null for silence, and for less than 400 ms. */
+  integratedLufs: number | null
+  /** The largest sample magnitude. It can exceed 1 in a lossy file. */
+  peak: number
+}
+
 export type StereoPcm = [left: Float32Array, right: Float32Array]
 
 export interface PcmReader {
@@ -30,6 +43,13 @@ export interface PcmWriter {
 /** Paths are relative to app storage. Memory use does not depend on the length of a file. */
 export interface AudioCodec {
   probeFile(path: string): Promise<ProbeResult>
+  /**
+   * Makes a file playable for import, and reads its tags. If the player lacks its container, the
+   * audio track replaces the file, by way of `${path}.remux`.
+   */
+  prepareFile?(path: string): Promise<ImportResult>
+  /** Measures the file as `openReader` decodes it, without delaying the other methods. */
+  measureLoudness?(path: string): Promise<Loudness>
   /** Decodes to stereo at `CODEC_SAMPLE_RATE`, off the JavaScript thread. */
   openReader(path: string): Promise<PcmReader>
   /** Encodes stereo at `CODEC_SAMPLE_RATE` as AAC in an .m4a file, off the JavaScript thread. */
