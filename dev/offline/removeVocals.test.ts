@@ -4,7 +4,7 @@ import { join } from 'node:path'
 import { beforeEach, expect, it } from 'vitest'
 import { createTestDirectory } from '../../tests/support/testFixtures'
 import { computeRms, createSine } from '../../tests/support/signals'
-import { readWav, writeWav } from '../../tests/support/wav/wavFiles'
+import { readWav, writeWav } from '../../tests/support/wav'
 
 const INPUT_NAME = 'Für Elise (100% live).wav'
 const vocals = createSine({
@@ -56,7 +56,11 @@ it('converts a mono 48 kHz file at the given guide level', async () => {
 
 it.each([
   ['a missing model', [INPUT_NAME, 'output.wav'], 'vocals.onnx'],
-  ['an input that is not WAV', ['output.wav', 'new.wav'], 'output.wav as WAV'],
+  [
+    'an input that is not WAV',
+    ['output.wav', 'new.wav'],
+    'output.wav: not a WAV file',
+  ],
   [
     'the input as output',
     [INPUT_NAME, `./${INPUT_NAME}`],

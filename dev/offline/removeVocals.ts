@@ -1,11 +1,8 @@
-import { accessSync, constants, statSync } from 'node:fs'
-import { rename, rm } from 'node:fs/promises'
-import { dirname, join } from 'node:path'
 import { parseArgs } from 'node:util'
 import { removeVocals } from '@/features/vocal-removal/pipeline/removeVocals'
 import { createNodeInferenceRuntime } from '../fakes/separation/createNodeInferenceRuntime'
-import { wavCodec } from './wav-codec/wavCodec'
-import { assertDistinctFiles, resolvePathArgument } from './pathArguments'
+import { replaceOutputFile, resolvePathArgument } from './pathArguments'
+import { wavCodec } from './wavCodec'
 
 const USAGE =
   'usage: npm run remove-vocals -- [--guide-level 0..100] [--generated-model] INPUT.wav OUTPUT.wav'
@@ -37,49 +34,23 @@ function parseOptions() {
   }
 }
 
-function assertReplaceableOutput(inputPath: string, outputPath: string): void {
-  assertDistinctFiles(inputPath, outputPath)
-  const output = statSync(outputPath, { throwIfNoEntry: false })
-  accessSync(dirname(outputPath), constants.W_OK)
-  if (output && !output.isFile()) {
-    throw new Error(`the output must be a regular file, got ${outputPath}`)
-  }
-}
-
 async function convertFile(): Promise<void> {
   const { inputPath, outputPath, guideVocalLevel, useGeneratedModel } =
     parseOptions()
-  assertReplaceableOutput(inputPath, outputPath)
-  const interruption = new AbortController()
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () =>
-      interruption.abort(new Error(`interrupted by ${signal}`))
-    )
-  }
-
-  const temporaryPath = join(
-    dirname(outputPath),
-    `.remove-vocals-${process.pid}.tmp`
+  const inferenceRuntime = createNodeInferenceRuntime(
+    useGeneratedModel ? 'generated' : 'spleeter'
   )
-  try {
-    await removeVocals(
-      {
-        audioCodec: wavCodec,
-        inferenceRuntime: createNodeInferenceRuntime(
-          useGeneratedModel ? 'generated' : 'spleeter'
-        ),
-      },
+  await replaceOutputFile({ inputPath, outputPath }, (temporaryPath, signal) =>
+    removeVocals(
+      { audioCodec: wavCodec, inferenceRuntime },
       {
         inputPath,
         outputPath: temporaryPath,
         guideVocalLevel,
-        beforeSegment: async () => interruption.signal.throwIfAborted(),
+        beforeSegment: async () => signal.throwIfAborted(),
       }
     )
-    await rename(temporaryPath, outputPath)
-  } finally {
-    await rm(temporaryPath, { force: true })
-  }
+  )
 }
 
 await convertFile().catch((error: Error) => {

@@ -1,5 +1,11 @@
 import { spawnSync } from 'node:child_process'
-import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs'
+import {
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+} from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { afterAll, beforeAll, expect, test } from 'vitest'
@@ -7,11 +13,12 @@ import {
   computeCents,
   computeRmsDb,
   createSine,
+  createSpeech,
   createVowel,
   estimateF0,
 } from '../../tests/support/signals'
 import { renderVoice } from './renderVoice'
-import { readWav, writeWav } from '../../tests/support/wav/wavFiles'
+import { readWav, writeWav } from '../../tests/support/wav'
 
 const directory = mkdtempSync(join(tmpdir(), 'render-'))
 const inputName = 'my voice.wav'
@@ -68,12 +75,49 @@ test.each([
     'intensity must be in [0, 100], got 140',
   ],
   [['--effect', 'alien'], 'got "alien"'],
+  [['--effect', 'girl', '--pitch-mode', 'auto'], 'got "auto"'],
 ])('refuses %j and writes nothing', (options, expectedMessage) => {
   expect(runRender(...options, inputName, 'refused.wav')).toMatchObject({
     status: 1,
     stderr: expect.stringContaining(expectedMessage),
   })
   expect(existsSync(join(directory, 'refused.wav'))).toBe(false)
+})
+
+test('streams the samples of a whole-clip render, with every option applied', async () => {
+  const sampleRate = 16000
+  const samples = createSpeech({ sampleRate, durationSeconds: 2 })
+  await writeWav(join(directory, 'speech.wav'), {
+    sampleRate,
+    channels: [samples],
+  })
+  for (const effectId of ['girl', 'reverb'] as const) {
+    const options = `--effect ${effectId} --cleanup --pitch-mode in-key --tail`
+    runRender(...options.split(' '), 'speech.wav', 'output.wav')
+    const { channels } = await readWav(join(directory, 'output.wav'))
+    expect(channels).toEqual(
+      await renderVoice(samples, {
+        sampleRate,
+        effectId,
+        voiceCleanupEnabled: true,
+        pitchMode: 'in-key',
+        includesTail: true,
+      })
+    )
+  }
+})
+
+test('refuses a non-finite sample late in the file and leaves no file', async () => {
+  const channels = [new Float32Array(16000).fill(NaN, -1)]
+  await writeWav(join(directory, 'nan.wav'), { sampleRate: 16000, channels })
+  const expectedNames = readdirSync(directory)
+  expect(
+    runRender('--effect', 'robot', 'nan.wav', 'refused.wav')
+  ).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('non-finite sample near 0.9 s'),
+  })
+  expect(readdirSync(directory)).toEqual(expectedNames)
 })
 
 test('refuses to overwrite its input', () => {

@@ -1,12 +1,26 @@
 import { parseArgs } from 'node:util'
-import { MAX_SAMPLE_RATE, MIN_SAMPLE_RATE, type EffectId } from '@belter/dsp'
-import { assertDistinctFiles, resolvePathArgument } from './pathArguments'
-import { renderVoice } from './renderVoice'
-import { resampleSignal } from '../../tests/support/signals'
-import { readMonoWav, writeWav } from '../../tests/support/wav/wavFiles'
+import {
+  MAX_SAMPLE_RATE,
+  MIN_SAMPLE_RATE,
+  type EffectId,
+  type PitchMode,
+} from '@belter/dsp'
+import { createVowel } from '../../tests/support/signals'
+import {
+  mixToMono,
+  openWavWriter,
+  readWavBlocks,
+} from '../../tests/support/wav'
+import { resampleBlocks } from '../browser/audio/codec/resampleBlocks'
+import { replaceOutputFile, resolvePathArgument } from './pathArguments'
+import {
+  createVoiceRenderer,
+  renderVoice,
+  type RenderOptions,
+} from './renderVoice'
 
 const USAGE =
-  'usage: npm run render -- --effect ID [--intensity 0..100] [--tail] INPUT.wav OUTPUT.wav'
+  'usage: npm run render -- --effect ID [--intensity 0..100] [--pitch-mode fixed|adaptive|in-key] [--cleanup] [--tail] INPUT.wav OUTPUT.wav'
 const FALLBACK_SAMPLE_RATE = 48000
 
 function parseIntensity(text: string | undefined): number | undefined {
@@ -17,12 +31,14 @@ function parseIntensity(text: string | undefined): number | undefined {
   return Number(text)
 }
 
-async function renderFile(): Promise<void> {
+function parseOptions() {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
       effect: { type: 'string' },
       intensity: { type: 'string' },
+      'pitch-mode': { type: 'string', default: 'fixed' },
+      cleanup: { type: 'boolean' },
       tail: { type: 'boolean' },
     },
   })
@@ -32,24 +48,63 @@ async function renderFile(): Promise<void> {
     throw new Error(
       `expected 2 file paths, got ${positionals.length}\n${USAGE}`
     )
-
   const [inputPath, outputPath] = positionals.map(resolvePathArgument)
-  const input = await readMonoWav(inputPath)
-  assertDistinctFiles(inputPath, outputPath)
+  return {
+    inputPath,
+    outputPath,
+    effectId: values.effect as EffectId,
+    intensity: parseIntensity(values.intensity),
+    pitchMode: values['pitch-mode'] as PitchMode,
+    voiceCleanupEnabled: values.cleanup,
+    includesTail: values.tail,
+  }
+}
 
-  const isRateSupported =
-    input.sampleRate >= MIN_SAMPLE_RATE && input.sampleRate <= MAX_SAMPLE_RATE
-  const sampleRate = isRateSupported ? input.sampleRate : FALLBACK_SAMPLE_RATE
-  const channels = await renderVoice(
-    resampleSignal(input.samples, input.sampleRate, sampleRate),
-    {
-      sampleRate,
-      effectId: values.effect as EffectId,
-      intensity: parseIntensity(values.intensity),
-      includesTail: values.tail,
+/** Returns the file's rate if the DSP module supports it. */
+async function selectSampleRate(path: string): Promise<number> {
+  const blocks = readWavBlocks(path)
+  const { sampleRate } = (await blocks.next()).value!
+  await blocks.return()
+  const isSupported =
+    sampleRate >= MIN_SAMPLE_RATE && sampleRate <= MAX_SAMPLE_RATE
+  return isSupported ? sampleRate : FALLBACK_SAMPLE_RATE
+}
+
+/** The header precedes the samples, so a test signal determines whether the effect is stereo. */
+async function countOutputChannels(options: RenderOptions): Promise<number> {
+  const { sampleRate } = options
+  const vowel = createVowel({ sampleRate, durationSeconds: 1, f0Hz: 150 })
+  return (await renderVoice(vowel, options)).length
+}
+
+async function* readMonoBlocks(path: string) {
+  for await (const { sampleRate, channels } of readWavBlocks(path)) {
+    yield { sampleRate, samples: mixToMono(channels) }
+  }
+}
+
+async function renderFile(): Promise<void> {
+  const { inputPath, outputPath, ...effectOptions } = parseOptions()
+  const sampleRate = await selectSampleRate(inputPath)
+  const options = { ...effectOptions, sampleRate }
+  const channelCount = await countOutputChannels(options)
+  const renderer = await createVoiceRenderer(options)
+
+  await replaceOutputFile({ inputPath, outputPath }, async (path, signal) => {
+    const writer = await openWavWriter(path)
+    const writeChannels = (channels: Float32Array[]) =>
+      writer.writeBlock({
+        sampleRate,
+        channels: channels.slice(0, channelCount),
+      })
+    const blocks = resampleBlocks(readMonoBlocks(inputPath), 1, sampleRate)
+    for await (const samples of blocks) {
+      signal.throwIfAborted()
+      await writeChannels(renderer.renderBlock(samples))
     }
-  )
-  await writeWav(outputPath, { sampleRate, channels })
+    await writeChannels(renderer.renderTail())
+    await writer.close()
+  })
 }
 
 try {

@@ -1,7 +1,8 @@
 import { RingBuffer } from 'ringbuf.js'
+import { CODEC_SAMPLE_RATE } from '@/services/AudioCodec'
 import type { DiskQuota } from '../../files/DiskQuota'
 import { type AacWriter, openAacWriter } from './openAacWriter'
-import { StereoResampler } from './StereoResampler'
+import { resampleBlocks } from './resampleBlocks'
 import { truncatePartialFragment } from './truncatePartialFragment'
 
 const POLL_INTERVAL_MS = 50
@@ -26,9 +27,8 @@ export function createRecordingSession(diskQuota: DiskQuota): RecordingSession {
   const waitForInput = () =>
     new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS))
 
-  async function encodeSegment(segment: RecordingSegment, writer: AacWriter) {
-    const ring = new RingBuffer(segment.storage, Float32Array)
-    const resampler = await StereoResampler.create(segment.sampleRate)
+  async function* readSegment({ storage, sampleRate }: RecordingSegment) {
+    const ring = new RingBuffer(storage, Float32Array)
     while (queuedSegments.length === 0 || !ring.empty()) {
       const hasOverflowed = ring.full()
       let pendingCount = ring.availableRead()
@@ -37,7 +37,7 @@ export function createRecordingSession(diskQuota: DiskQuota): RecordingSession {
           Math.min(pendingCount, CHUNK_SAMPLE_COUNT)
         )
         pendingCount -= ring.pop(chunk)
-        await writer.writeSamples(resampler.resample(chunk))
+        yield { sampleRate, samples: chunk }
       }
       if (hasOverflowed) {
         throw new Error(
@@ -46,7 +46,11 @@ export function createRecordingSession(diskQuota: DiskQuota): RecordingSession {
       }
       if (queuedSegments.length === 0) await waitForInput()
     }
-    await writer.writeSamples(resampler.flush())
+  }
+
+  async function encodeSegment(segment: RecordingSegment, writer: AacWriter) {
+    const blocks = resampleBlocks(readSegment(segment), 2, CODEC_SAMPLE_RATE)
+    for await (const samples of blocks) await writer.writeSamples(samples)
   }
 
   async function encodeSegments(writer: AacWriter) {

@@ -1,53 +1,36 @@
 import { type AudioSample, AudioSampleSink } from 'mediabunny'
 import type { PcmReader } from '@/services/AudioCodec'
 import { getFile } from '../../files/opfs'
-import { createPcmReader } from './createPcmReader'
+import { createPcmReader, type PlanarBlock } from './createPcmReader'
 import { openAudioInput } from './openAudioInput'
-import { StereoResampler } from './StereoResampler'
 
-/** Mono is duplicated. Channels after the front pair go to both sides, at constant total power. */
-function mixToStereo(sample: AudioSample): Float32Array {
-  const { numberOfChannels: channelCount, numberOfFrames: frameCount } = sample
-  const source = new Float32Array(frameCount * channelCount)
-  sample.copyTo(source, { format: 'f32', planeIndex: 0 })
-  if (channelCount === 2) return source
-
-  const stereo = new Float32Array(frameCount * 2)
-  const rightChannel = Math.min(1, channelCount - 1)
-  const gain = Math.min(1, Math.sqrt(2 / channelCount))
-  for (let frame = 0; frame < frameCount; frame++) {
-    const offset = frame * channelCount
-    let centre = 0
-    for (let channel = 2; channel < channelCount; channel++) {
-      centre += Math.SQRT1_2 * source[offset + channel]
-    }
-    stereo[frame * 2] = gain * (source[offset] + centre)
-    stereo[frame * 2 + 1] = gain * (source[offset + rightChannel] + centre)
-  }
-  return stereo
+/** Closes `sample`, and drops encoder priming, which has negative timestamps. */
+function convertToBlock(sample: AudioSample): PlanarBlock {
+  // The decoded rate, because an HE-AAC track declares half of it.
+  const { sampleRate, numberOfChannels, numberOfFrames, timestamp } = sample
+  const primingFrameCount = Math.max(0, Math.round(-timestamp * sampleRate))
+  const channels = Array.from({ length: numberOfChannels }, (_, planeIndex) => {
+    const samples = new Float32Array(numberOfFrames)
+    sample.copyTo(samples, { format: 'f32-planar', planeIndex })
+    return samples.subarray(primingFrameCount)
+  })
+  sample.close()
+  return { sampleRate, channels }
 }
 
-async function* decodeChunks(sink: AudioSampleSink) {
-  let resampler: StereoResampler | undefined
-  for await (const sample of sink.samples()) {
-    const { sampleRate, timestamp } = sample
-    const stereo = mixToStereo(sample)
-    sample.close()
-    // The decoded rate, because an HE-AAC track declares half of it.
-    resampler ??= await StereoResampler.create(sampleRate)
-    // Encoder priming has negative timestamps.
-    const primingFrameCount = Math.max(0, Math.round(-timestamp * sampleRate))
-    yield resampler.resample(stereo.subarray(primingFrameCount * 2))
+async function* decodeBlocks(file: Blob) {
+  const input = openAudioInput(file)
+  try {
+    const track = await input.getPrimaryAudioTrack()
+    if (!track) throw new Error('the file has no audio track')
+    for await (const sample of new AudioSampleSink(track).samples()) {
+      yield convertToBlock(sample)
+    }
+  } finally {
+    input.dispose()
   }
-  if (resampler) yield resampler.flush()
 }
 
 export async function openPcmReader(path: string): Promise<PcmReader> {
-  const input = openAudioInput(await getFile(path))
-  const track = await input.getPrimaryAudioTrack()
-  if (!track) {
-    input.dispose()
-    throw new Error(`path "${path}" has no audio track`)
-  }
-  return createPcmReader(input, decodeChunks(new AudioSampleSink(track)))
+  return createPcmReader(decodeBlocks(await getFile(path)))
 }

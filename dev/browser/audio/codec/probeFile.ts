@@ -2,7 +2,6 @@ import { type AudioCodec, AudioSampleSink, type Input } from 'mediabunny'
 import type { ProbeResult } from '@/services/AudioCodec'
 import { getFile } from '../../files/opfs'
 import { CONTAINER_EXTENSIONS, openAudioInput } from './openAudioInput'
-import { MAX_INPUT_SAMPLE_RATE } from './StereoResampler'
 
 /** MP4 sample entries of Common Encryption, FairPlay and Audible. */
 const PROTECTED_CODEC_IDS: unknown[] = ['enca', 'drms', 'aavd']
@@ -47,7 +46,6 @@ async function probeInput(input: Input, file: File): Promise<ProbeResult> {
   }
   if (
     !PLAYABLE_CODECS.includes(await track.getCodec()) ||
-    (await track.getSampleRate()) > MAX_INPUT_SAMPLE_RATE ||
     !(await track.canDecode())
   ) {
     return { status: 'unsupported-codec' }
