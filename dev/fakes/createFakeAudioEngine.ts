@@ -4,6 +4,7 @@ import type {
   AudioEngine,
   AudioEngineEvents,
   EngineStatus,
+  InputSharingMode,
 } from '@/services/AudioEngine'
 
 const IDLE_STATUS = decodeMeasurements(() => 0)
@@ -13,11 +14,18 @@ export function createFakeAudioEngine() {
   const state = {
     parameters: {} as Partial<DspParameters>,
     isMicOpen: false,
+    inputSharingMode: 'exclusive' as InputSharingMode,
     isRouteMuted: false,
+    routeMuteGeneration: 0,
     openCount: 0,
     restartCount: 0,
     /** Awaited by `openMic`, so that a test can delay or fail it. */
     beforeOpen: async (): Promise<unknown> => undefined,
+  }
+
+  function setRouteMuted() {
+    state.isRouteMuted = true
+    state.routeMuteGeneration++
   }
 
   const audioEngine = {
@@ -34,11 +42,15 @@ export function createFakeAudioEngine() {
       state.isMicOpen = false
     },
     async restartStreams() {
-      state.isRouteMuted = true
+      setRouteMuted()
       state.restartCount++
     },
-    clearRouteMute() {
-      state.isRouteMuted = false
+    async setInputSharingMode(mode) {
+      state.inputSharingMode = mode
+    },
+    getRouteMuteGeneration: () => state.routeMuteGeneration,
+    clearRouteMute(generation = state.routeMuteGeneration) {
+      if (generation === state.routeMuteGeneration) state.isRouteMuted = false
     },
     readMeter: () => IDLE_STATUS,
   } satisfies AudioEngine
@@ -46,6 +58,7 @@ export function createFakeAudioEngine() {
   return {
     ...audioEngine,
     state,
+    setRouteMuted,
     emitStatus: (status: Partial<EngineStatus>) =>
       events.emit('status', { ...IDLE_STATUS, ...status }),
   }

@@ -27,9 +27,7 @@ export function createFakeServices(storedValues = new Map<string, string>()) {
     ...createFakeDevice(),
     ...createFakeFiles(),
     audioEngine,
-    audioRouting: createFakeAudioRouting(() => {
-      audioEngine.state.isRouteMuted = true
-    }),
+    audioRouting: createFakeAudioRouting(audioEngine.setRouteMuted),
     billing: createFakeBilling(),
     streamingLibrary: createFakeStreamingLibrary(),
     systemControls: createFakeSystemControls(audioEngine.closeMic),

@@ -31,6 +31,10 @@ export interface EngineControls {
   isMicOpen(): boolean
 }
 
+/** The margin covers the device buffer, which is rendered in one burst. */
+const waitForVoiceFade = () =>
+  new Promise((resolve) => setTimeout(resolve, MIC_FADE_MS * 1.5))
+
 export function createAudioEngine(device: AudioDevice) {
   const events = createNanoEvents<AudioEngineEvents>()
   // The session serialises its own calls, but controls and failures can arrive between them.
@@ -69,17 +73,16 @@ export function createAudioEngine(device: AudioDevice) {
     if (!disconnect) return
     disconnectMic = null
     device.setParameters({ isMicOpen: false })
-    // The margin covers the device buffer, which is rendered in one burst.
-    await new Promise((resolve) => setTimeout(resolve, MIC_FADE_MS * 1.5))
+    await waitForVoiceFade()
     disconnect()
     device.releaseGraph('mic')
   }
 
   async function restartStreams() {
-    // A phone sets this mute on every restart, so the session must clear it here too.
     device.setRouteMuted(true)
     const isGraphReplaced = await device.applyHardwareSampleRate()
-    if (isGraphReplaced && disconnectMic) await connectMic()
+    if (!disconnectMic) return
+    await (isGraphReplaced ? connectMic() : waitForVoiceFade())
   }
 
   device.events.on('statusUpdated', () => {
@@ -96,7 +99,11 @@ export function createAudioEngine(device: AudioDevice) {
     openMic: () => runExclusive(openMic),
     closeMic: () => runExclusive(closeMic),
     restartStreams: () => runExclusive(restartStreams),
-    clearRouteMute: () => device.setRouteMuted(false),
+    setInputSharingMode: async () => {},
+    getRouteMuteGeneration: () => device.routeMuteGeneration,
+    clearRouteMute(generation = device.routeMuteGeneration) {
+      if (generation === device.routeMuteGeneration) device.setRouteMuted(false)
+    },
     readMeter: () =>
       disconnectMic
         ? device.readStatus()

@@ -17,6 +17,7 @@ export interface BrowserAudioControls extends EngineControls {
   captureOutput(durationMs: number): Promise<OutputCapture>
   /** For its clock and playback statistics. */
   getAudioContext(): Promise<AudioContext>
+  subscribeToGraph: AudioDevice['subscribeToGraph']
 }
 
 /**
@@ -30,6 +31,7 @@ export function createBrowserAudioServices(fileServices: BrowserFileServices) {
     ...engineControls,
     captureOutput: (durationMs) => captureOutput(device, durationMs),
     getAudioContext: async () => (await device.getGraph()).context,
+    subscribeToGraph: (listener) => device.subscribeToGraph(listener),
   }
   return {
     audioEngine,

@@ -37,6 +37,8 @@ export class AudioDevice {
   readonly events = createNanoEvents<AudioDeviceEvents>()
   /** The simulated phone's rate, for the next graph. The browser converts to its devices' rates. */
   hardwareSampleRate = 48_000
+  /** Counts the calls of `setRouteMuted(true)`. */
+  routeMuteGeneration = 0
 
   private readonly clients = new Set<GraphClient>()
   private readonly sharedState: SharedDspState = {
@@ -76,6 +78,12 @@ export class AudioDevice {
     this.scheduleSuspend()
   }
 
+  /** Calls `listener` with the current graph and with each replacement. */
+  subscribeToGraph(listener: (graph: AudioGraph) => void): void {
+    this.applyToGraph(listener)
+    this.events.on('graphReplaced', () => this.applyToGraph(listener))
+  }
+
   setParameters(parameters: Partial<DspHostParameters>): void {
     for (const [id, value] of encodeParameters(parameters)) {
       this.sharedState.parameters[id] = value
@@ -93,6 +101,7 @@ export class AudioDevice {
 
   setRouteMuted(isMuted: boolean): void {
     this.isRouteMuted = isMuted
+    if (isMuted) this.routeMuteGeneration++
     this.applyToGraph((graph) => graph.setMuted(isMuted))
   }
 

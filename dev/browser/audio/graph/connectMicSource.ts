@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout'
 import {
   concatenateSignals,
   createSilence,
@@ -12,6 +13,8 @@ export type MicSource =
   | { type: 'synthetic-voice' }
   | { type: 'silence' }
   | { type: 'file'; file: Blob }
+
+const MIC_START_TIMEOUT_MS = 8000
 
 const preparedBuffers = new WeakMap<MicSource, AudioBuffer>()
 
@@ -28,6 +31,17 @@ export function requestMicStream(): Promise<MediaStream> {
 
 export function stopStream(stream: MediaStream): void {
   for (const track of stream.getTracks()) track.stop()
+}
+
+/** A request that never settles would block every later engine call. */
+async function requestMicStreamWithTimeout(): Promise<MediaStream> {
+  const request = requestMicStream()
+  try {
+    return await pTimeout(request, { milliseconds: MIC_START_TIMEOUT_MS })
+  } catch (error) {
+    request.then(stopStream, () => {})
+    throw error
+  }
 }
 
 function createSyntheticVoice(sampleRate: number): AudioBuffer {
@@ -71,7 +85,7 @@ export async function connectMicSource(
   onEnded: () => void
 ): Promise<() => void> {
   if (source.type === 'microphone') {
-    const stream = await requestMicStream()
+    const stream = await requestMicStreamWithTimeout()
     stream.getAudioTracks()[0].onended = onEnded
     const streamNode = context.createMediaStreamSource(stream)
     streamNode.connect(micInput)

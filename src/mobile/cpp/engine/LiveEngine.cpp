@@ -2,6 +2,7 @@
 
 #include <utility>
 
+#include "BelterAudioControl.h"
 #include "engine/PlatformControls.h"
 
 namespace belter {
@@ -10,7 +11,7 @@ namespace {
 
 constexpr std::chrono::milliseconds MIC_START_TIMEOUT{3000};
 /** The voice fade, and the buffers that it passes through before the speaker. */
-constexpr std::chrono::milliseconds MIC_CLOSE_DELAY{MIC_FADE_MS + 30};
+constexpr std::chrono::milliseconds VOICE_FADE_DELAY{MIC_FADE_MS + 30};
 
 }  // namespace
 
@@ -40,13 +41,26 @@ void LiveEngine::openMic(int sampleRate, int inputDeviceId) {
 void LiveEngine::closeMic() {
   if (!isMicOpen_) return;
   setMicOpen(false);
-  if (graph_->isRunning()) sleeper_.sleepFor(MIC_CLOSE_DELAY);
+  if (graph_->isRunning()) sleeper_.sleepFor(VOICE_FADE_DELAY);
   if (!closeIdleOutput()) graph_->stopMic();
+}
+
+void LiveEngine::setInputShared(bool isShared) {
+  if (std::exchange(isInputShared_, isShared) == isShared || !isMicOpen_) return;
+  setMicOpen(false);
+  graph_->stopMic();
+  startMic();
 }
 
 void LiveEngine::restartStreams(int sampleRate, int inputDeviceId) {
   inputDeviceId_ = inputDeviceId;
-  if (!graph_ || (restartCooldownTicks_ > 0 && isRunningAt(sampleRate))) return;
+  if (!graph_) return;
+  BelterSetRouteMuted(true);
+  if (restartCooldownTicks_ > 0 && isRunningAt(sampleRate)) {
+    // A voice that was muted for the new route must be silent before the route mute is cleared.
+    sleeper_.sleepFor(VOICE_FADE_DELAY);
+    return;
+  }
   // A new route also has a new feedback path, so nothing in the DSP instance is worth keeping.
   rebuildGraph(sampleRate);
   restartCooldownTicks_ = RESTART_COOLDOWN_TICKS;
@@ -110,7 +124,7 @@ void LiveEngine::rebuildGraph(int sampleRate) {
 }
 
 void LiveEngine::startMic() {
-  graph_->startMic(inputDeviceId_);
+  graph_->startMic(inputDeviceId_, isInputShared_);
   if (!sleeper_.waitUntil(
           [this] { return graph_->getInputQuantumCount() > 0; }, MIC_START_TIMEOUT)) {
     graph_->stopMic();

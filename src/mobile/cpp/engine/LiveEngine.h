@@ -50,7 +50,12 @@ class LiveEngine {
   void openMic(int sampleRate, int inputDeviceId);
   /** Also closes the output if nothing plays. */
   void closeMic();
-  /** Has no effect if the output is closed, or has just been restarted at `sampleRate` and runs. */
+  /** A change reopens the input of an open mic. If that throws, the mic is closed. */
+  void setInputShared(bool isShared);
+  /**
+   * Sets the route mute and rebuilds the graph, unless it has just been rebuilt at `sampleRate` and
+   * runs. Has no effect if the output is closed.
+   */
   void restartStreams(int sampleRate, int inputDeviceId);
   /** Closes the output unless the mic or a player uses it. Returns whether it is closed. */
   bool closeIdleOutput();
@@ -85,6 +90,7 @@ class LiveEngine {
 
   bool isMicOpen_ = false;
   int inputDeviceId_ = 0;
+  bool isInputShared_ = false;
   StallDetector outputStall_;
   StallDetector inputStall_;
   int idleTickCount_ = 0;

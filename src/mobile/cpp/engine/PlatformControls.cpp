@@ -9,7 +9,9 @@
 
 namespace {
 
-std::atomic<bool> routeMute = false;
+// The route is muted while these differ.
+std::atomic<int> muteGeneration = 0;
+std::atomic<int> clearedMuteGeneration = 0;
 std::atomic<bool> hasStreamRestarted = false;
 std::mutex closeMicMutex;
 std::list<std::function<void()>> closeMicHandlers;
@@ -17,7 +19,11 @@ std::list<std::function<void()>> closeMicHandlers;
 }  // namespace
 
 void BelterSetRouteMuted(bool isMuted) {
-  routeMute = isMuted;
+  if (isMuted) {
+    muteGeneration++;
+  } else {
+    belter::clearRouteMute(muteGeneration);
+  }
 }
 
 void BelterCloseMic() {
@@ -28,12 +34,21 @@ void BelterCloseMic() {
 namespace belter {
 
 bool isRouteMuted() {
-  return routeMute;
+  return muteGeneration != clearedMuteGeneration;
+}
+
+int getRouteMuteGeneration() {
+  return muteGeneration;
+}
+
+void clearRouteMute(int generation) {
+  // A mute between the comparison and the store still holds, because it changes `muteGeneration`.
+  if (generation == muteGeneration) clearedMuteGeneration = generation;
 }
 
 void installStreamRestartHandler() {
   audioapi::setStreamRestartHandler([] {
-    routeMute = true;
+    BelterSetRouteMuted(true);
     hasStreamRestarted = true;
   });
 }

@@ -9,6 +9,12 @@ namespace belter {
 
 bool isRouteMuted();
 
+/** Changes each time the route mute is set. */
+int getRouteMuteGeneration();
+
+/** Has no effect if the mute has been set again since `generation`. */
+void clearRouteMute(int generation);
+
 /** Makes the library set the route mute before it reopens a stream by itself. */
 void installStreamRestartHandler();
 

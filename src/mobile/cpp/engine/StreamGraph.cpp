@@ -50,14 +50,14 @@ StreamGraph::~StreamGraph() {
   if (recorder_) static_cast<void>(recorder_->stop());
 }
 
-void StreamGraph::startMic(int inputDeviceId) {
+void StreamGraph::startMic(int inputDeviceId, bool isInputShared) {
   adapterNode_ = context_->createRecorderAdapter();
   packingNode_ = createNode<MicPackingNode>(adapterNode_, dspNode_);
   adapterNode_->connect(packingNode_);
   packingNode_->connect(dspNode_);
 
-  recorder_ =
-      audioapi::createDeviceRecorder({.sampleRate = getSampleRate(), .deviceId = inputDeviceId});
+  recorder_ = audioapi::createDeviceRecorder(
+      {.sampleRate = getSampleRate(), .deviceId = inputDeviceId, .isShared = isInputShared});
   recorder_->connect(adapterNode_);
   if (const auto result = recorder_->start(""); result.is_err()) {
     stopMic();

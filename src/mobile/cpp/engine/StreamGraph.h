@@ -39,7 +39,7 @@ class StreamGraph {
   /** Returns after the last audio callback. */
   ~StreamGraph();
 
-  void startMic(int inputDeviceId);
+  void startMic(int inputDeviceId, bool isInputShared);
   void stopMic();
   bool hasMic() const { return recorder_ != nullptr; }
 

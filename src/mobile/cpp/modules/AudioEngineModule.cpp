@@ -1,6 +1,5 @@
 #include "modules/AudioEngineModule.h"
 
-#include "BelterAudioControl.h"
 #include "recording/finalizeRecording.h"
 
 namespace facebook::react {
@@ -44,8 +43,12 @@ double AudioEngineModule::getMeasurement(jsi::Runtime&, int id) {
   return engine_.getControls().measurements.at(id);
 }
 
-void AudioEngineModule::clearRouteMute(jsi::Runtime&) {
-  BelterSetRouteMuted(false);
+double AudioEngineModule::getRouteMuteGeneration(jsi::Runtime&) {
+  return belter::getRouteMuteGeneration();
+}
+
+void AudioEngineModule::clearRouteMute(jsi::Runtime&, int generation) {
+  belter::clearRouteMute(generation);
 }
 
 AsyncPromise<> AudioEngineModule::openOutput(jsi::Runtime& runtime, int sampleRate) {
@@ -62,6 +65,11 @@ AsyncPromise<> AudioEngineModule::openMic(
 
 AsyncPromise<> AudioEngineModule::closeMic(jsi::Runtime& runtime) {
   return runOnQueue(controlQueue_, runtime, jsInvoker_, [this] { engine_.closeMic(); });
+}
+
+AsyncPromise<> AudioEngineModule::setInputShared(jsi::Runtime& runtime, bool isShared) {
+  return runOnQueue(
+      controlQueue_, runtime, jsInvoker_, [=, this] { engine_.setInputShared(isShared); });
 }
 
 AsyncPromise<> AudioEngineModule::restartStreams(

@@ -18,11 +18,13 @@ class AudioEngineModule : public react::NativeAudioEngineCxxSpec<AudioEngineModu
 
   void setParameter(jsi::Runtime& runtime, int id, double value);
   double getMeasurement(jsi::Runtime& runtime, int id);
-  void clearRouteMute(jsi::Runtime& runtime);
+  double getRouteMuteGeneration(jsi::Runtime& runtime);
+  void clearRouteMute(jsi::Runtime& runtime, int generation);
 
   react::AsyncPromise<> openOutput(jsi::Runtime& runtime, int sampleRate);
   react::AsyncPromise<> openMic(jsi::Runtime& runtime, int sampleRate, int inputDeviceId);
   react::AsyncPromise<> closeMic(jsi::Runtime& runtime);
+  react::AsyncPromise<> setInputShared(jsi::Runtime& runtime, bool isShared);
   react::AsyncPromise<> restartStreams(jsi::Runtime& runtime, int sampleRate, int inputDeviceId);
   react::AsyncPromise<bool> closeIdleOutput(jsi::Runtime& runtime);
 

@@ -30,7 +30,10 @@ export function createAudioEngine(streams: DeviceStreams): AudioEngine {
     openMic: streams.openMic,
     closeMic: streams.closeMic,
     restartStreams: streams.restartStreams,
-    clearRouteMute: () => NativeAudioEngine.clearRouteMute(),
+    setInputSharingMode: (mode) => streams.setInputShared(mode === 'shared'),
+    getRouteMuteGeneration: () => NativeAudioEngine.getRouteMuteGeneration(),
+    clearRouteMute: (generation = NativeAudioEngine.getRouteMuteGeneration()) =>
+      NativeAudioEngine.clearRouteMute(generation),
     readMeter: readStatus,
     events,
   }

@@ -8,6 +8,7 @@ export interface DeviceStreamDependencies {
     | 'openOutput'
     | 'openMic'
     | 'closeMic'
+    | 'setInputShared'
     | 'restartStreams'
     | 'closeIdleOutput'
     | 'startPlayer'
@@ -52,13 +53,23 @@ export function createDeviceStreams({
     if (sessionUsage === 'mic') await activateSession(false)
   }
 
+  /** iOS stops the output to start the input, and leaves it stopped if the input is refused. */
+  async function rollBackMicStart() {
+    await closeMic()
+    if (sessionUsage === 'playback') await openOutput()
+  }
+
+  async function openOutput() {
+    await engine.openOutput(await activateSession(sessionUsage === 'mic'))
+  }
+
   async function openMic() {
     const sampleRate = await activateSession(true)
     await engine.openMic(sampleRate, await findInputDeviceId())
   }
 
   async function startPlayer(playerIndex: number) {
-    await engine.openOutput(await activateSession(sessionUsage === 'mic'))
+    await openOutput()
     await engine.startPlayer(playerIndex)
   }
 
@@ -83,7 +94,12 @@ export function createDeviceStreams({
   }
 
   return {
-    openMic: () => enqueueWithRollback(openMic, closeMic),
+    openMic: () => enqueueWithRollback(openMic, rollBackMicStart),
+    setInputShared: (isShared: boolean) =>
+      enqueueWithRollback(
+        () => engine.setInputShared(isShared),
+        rollBackMicStart
+      ),
     closeMic: () => enqueueCall(closeMic),
     restartStreams: () => enqueueWithRollback(restartStreams, releaseIfIdle),
     startPlayer: (playerIndex: number) =>

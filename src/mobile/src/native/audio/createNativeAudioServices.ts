@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout'
 import { Platform } from 'react-native'
 import { AudioManager } from 'react-native-audio-api'
 import {
@@ -17,11 +18,15 @@ import { createMixRecorder } from './createMixRecorder'
 import { createPlaybackControls } from './createPlaybackControls'
 
 const DEFAULT_INPUT_DEVICE_ID = 0
+/** A query that never settles would block every later stream call. */
+const DEVICE_QUERY_TIMEOUT_MS = 5000
 
 /** Android's default input can be a Bluetooth speaker's mic. On iOS the session selects the input. */
 async function findInputDeviceId(): Promise<number> {
   if (Platform.OS !== 'android') return DEFAULT_INPUT_DEVICE_ID
-  const { availableInputs } = await AudioManager.getDevicesInfo()
+  const { availableInputs } = await pTimeout(AudioManager.getDevicesInfo(), {
+    milliseconds: DEVICE_QUERY_TIMEOUT_MS,
+  })
   const builtInMic = availableInputs.find(
     ({ category }) => category === 'Built-in Mic'
   )

@@ -18,7 +18,8 @@ export type PlayerFailure = {
 export interface Spec extends TurboModule {
   setParameter(id: CodegenTypes.Int32, value: number): void
   getMeasurement(id: CodegenTypes.Int32): number
-  clearRouteMute(): void
+  getRouteMuteGeneration(): number
+  clearRouteMute(generation: CodegenTypes.Int32): void
 
   openOutput(sampleRate: CodegenTypes.Int32): Promise<void>
   openMic(
@@ -26,6 +27,7 @@ export interface Spec extends TurboModule {
     inputDeviceId: CodegenTypes.Int32
   ): Promise<void>
   closeMic(): Promise<void>
+  setInputShared(isShared: boolean): Promise<void>
   restartStreams(
     sampleRate: CodegenTypes.Int32,
     inputDeviceId: CodegenTypes.Int32
