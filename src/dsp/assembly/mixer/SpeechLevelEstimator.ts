@@ -1,4 +1,4 @@
-import { NOMINAL_SPEECH_RMS } from '../constants'
+import { SpeechLevel } from '../cleanup/SpeechLevel'
 import { getControlRate } from '../primitives/ControlClock'
 import { clampValue } from '../primitives/math'
 import { RmsDetector } from '../primitives/RmsDetector'
@@ -46,16 +46,7 @@ const MAX_QUIETER_TALKER_TIMEOUT_SECONDS: f32 = 1.5
  * Estimates the RMS of active speech over about 3 s, frozen in pauses. The averaging time is short
  * for the first word, and again when a much louder or quieter talker takes the mic.
  */
-export class SpeechLevelEstimator {
-  speechRms: f32 = NOMINAL_SPEECH_RMS
-  /** False in pauses, and while the estimate is falling toward a quieter talker. */
-  isSpeechActive: bool = false
-  /** The estimate is still rising quickly toward the speech. */
-  isRising: bool = false
-  /** Weight that the latest update left to earlier input: below 1 while a louder talker takes over. */
-  historyWeight: f32 = 1
-  /** Fraction of `speechRms` that separates the softest speech from room noise. */
-  relativePauseThreshold: f32 = MIN_PAUSE_THRESHOLD
+export class SpeechLevelEstimator extends SpeechLevel {
   private readonly detector: RmsDetector
   private readonly noiseFloor: NoiseFloorEstimator
   private readonly stepSeconds: f32
@@ -69,6 +60,7 @@ export class SpeechLevelEstimator {
   private hasPaused: bool = false
 
   constructor(sampleRate: f32) {
+    super()
     const controlRate = getControlRate(sampleRate)
     this.detector = new RmsDetector(sampleRate, SHORT_TERM_MS)
     this.noiseFloor = new NoiseFloorEstimator(controlRate)
