@@ -16,6 +16,7 @@ export class AutoTune extends Effect {
 
   constructor(sampleRate: f32) {
     super()
+    this.delayMs = DELAY_MS
     const corrector = new PitchCorrector(sampleRate)
     this.corrector = corrector
     this.shifter = new GrainShifter(sampleRate, DELAY_MS, corrector)

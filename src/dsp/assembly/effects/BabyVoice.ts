@@ -10,6 +10,7 @@ export class BabyVoice extends Effect {
 
   constructor(sampleRate: f32) {
     super()
+    this.delayMs = DELAY_MS
     this.shifter = new GrainShifter(sampleRate, DELAY_MS)
     this.isLevelDependent = false
   }

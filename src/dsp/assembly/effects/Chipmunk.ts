@@ -9,6 +9,7 @@ export class Chipmunk extends Effect {
 
   constructor(sampleRate: f32) {
     super()
+    this.delayMs = DELAY_MS
     this.shifter = new SpliceShifter(sampleRate, DELAY_MS)
     this.isLevelDependent = false
   }

@@ -14,6 +14,7 @@ export class Deep extends Effect {
 
   constructor(sampleRate: f32) {
     super()
+    this.delayMs = DELAY_MS
     this.shifter = new GrainShifter(sampleRate, DELAY_MS)
     this.chestResonance = new Biquad(sampleRate)
     this.isLevelDependent = false

@@ -10,6 +10,9 @@ export abstract class Effect {
    */
   isLevelDependent: bool = true
 
+  /** Nominal delay of the direct sound. The group delay of filters is not counted. */
+  delayMs: f32 = 0
+
   /**
    * Input RMS below which the talker is pausing. The host keeps it above the room noise, and
    * updates it at control-block boundaries.

@@ -12,6 +12,7 @@ export class Girl extends Effect {
 
   constructor(sampleRate: f32) {
     super()
+    this.delayMs = DELAY_MS
     this.shifter = new GrainShifter(sampleRate, DELAY_MS)
     this.breathNoise = new BreathNoise(sampleRate)
     this.isLevelDependent = false

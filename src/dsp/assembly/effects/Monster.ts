@@ -22,6 +22,7 @@ export class Monster extends Effect {
 
   constructor(sampleRate: f32) {
     super()
+    this.delayMs = DELAY_MS
     this.shifter = new GrainShifter(sampleRate, DELAY_MS)
     this.slowGrowl = new SineOscillator(sampleRate, SLOW_GROWL_HZ)
     this.fastGrowl = new SineOscillator(sampleRate, FAST_GROWL_HZ)

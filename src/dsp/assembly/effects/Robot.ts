@@ -1,4 +1,4 @@
-import { Vocoder } from '../pitch/Vocoder'
+import { MAX_LEVEL_LAG_MS, Vocoder } from '../pitch/Vocoder'
 import { Biquad } from '../primitives/Biquad'
 import { CombResonator } from '../primitives/CombResonator'
 import { applySmoothstep } from '../primitives/math'
@@ -19,6 +19,7 @@ export class Robot extends Effect {
 
   constructor(sampleRate: f32) {
     super()
+    this.delayMs = MAX_LEVEL_LAG_MS
     this.vocoder = new Vocoder(sampleRate, CARRIER_HZ)
     this.resonator = new CombResonator(
       sampleRate,

@@ -27,6 +27,7 @@ export class Underwater extends Effect {
 
   constructor(sampleRate: f32) {
     super()
+    this.delayMs = MEAN_DELAY_MS
     const meanDelayFrames = MEAN_DELAY_MS * 0.001 * sampleRate
     this.meanDelayFrames = meanDelayFrames
     this.delayLine = new DelayLine(2 * i32(meanDelayFrames))

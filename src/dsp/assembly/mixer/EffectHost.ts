@@ -1,11 +1,11 @@
 import { ParameterId } from '../../src/abi'
+import { SpeechLevel } from '../cleanup/SpeechLevel'
 import { NOMINAL_SPEECH_RMS } from '../constants'
 import { createEffects } from '../effects/createEffects'
 import { getControlRate } from '../primitives/ControlClock'
 import { clampValue, convertMsToFrames } from '../primitives/math'
 import { SlidingMinimum } from '../primitives/SlidingMinimum'
 import { EffectSlot } from './EffectSlot'
-import { SpeechLevelEstimator } from './SpeechLevelEstimator'
 import { StereoBuffer } from './StereoBuffer'
 
 const BYPASS_NUMBER = 0
@@ -20,7 +20,6 @@ const MAX_EFFECT_DELAY_MS: f32 = 8
 /** Runs the selected effect at the nominal speech level, and crossfades when the selection changes. */
 export class EffectHost {
   private readonly slots: EffectSlot[]
-  private readonly speechLevel: SpeechLevelEstimator
   private readonly minimumRestoringGain: SlidingMinimum
   private activeSlot: EffectSlot | null = null
   private outgoingSlot: EffectSlot | null = null
@@ -34,13 +33,17 @@ export class EffectHost {
       slots.push(new EffectSlot(sampleRate, effects[index]))
     }
     this.slots = slots
-    this.speechLevel = new SpeechLevelEstimator(sampleRate)
     this.minimumRestoringGain = new SlidingMinimum(
       convertMsToFrames(MAX_EFFECT_DELAY_MS, getControlRate(sampleRate))
     )
   }
 
-  /** Discards the effects' tails. The speech level is kept: the talker is probably the same. */
+  get delayMs(): f32 {
+    const activeSlot = this.activeSlot
+    return activeSlot != null ? activeSlot.delayMs : 0
+  }
+
+  /** Discards the effects' tails. */
   reset(): void {
     this.activeSlot = null
     this.outgoingSlot = null
@@ -55,10 +58,8 @@ export class EffectHost {
     else if (id == ParameterId.EffectIntensity) this.intensity = position / 100
   }
 
-  updateControl(): void {
+  updateControl(speechLevel: SpeechLevel): void {
     this.updateSelection()
-    const speechLevel = this.speechLevel
-    speechLevel.updateControl()
     const restoringGain = this.minimumRestoringGain.pushValue(
       speechLevel.speechRms / NOMINAL_SPEECH_RMS
     )
@@ -74,7 +75,6 @@ export class EffectHost {
     output: StereoBuffer,
     frameCount: i32
   ): void {
-    this.speechLevel.analyzeBlock(drySamples, frameCount)
     this.activeSlot!.mixBlock(drySamples, output, frameCount)
     const outgoingSlot = this.outgoingSlot
     if (outgoingSlot != null)

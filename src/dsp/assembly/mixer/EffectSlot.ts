@@ -1,3 +1,4 @@
+import { SpeechLevel } from '../cleanup/SpeechLevel'
 import { NOMINAL_SPEECH_RMS } from '../constants'
 import { Effect } from '../effects/Effect'
 import { createControlBlock, getControlRate } from '../primitives/ControlClock'
@@ -8,7 +9,6 @@ import {
   convertMsToFrames,
 } from '../primitives/math'
 import { LoudnessMatcher } from './LoudnessMatcher'
-import { SpeechLevelEstimator } from './SpeechLevelEstimator'
 import { StereoBuffer } from './StereoBuffer'
 
 /** A change that arrives during a crossfade waits for it, and still completes within 50 ms. */
@@ -50,6 +50,11 @@ export class EffectSlot {
     return this.remainingFadeFrames > 0
   }
 
+  get delayMs(): f32 {
+    const effect = this.effect
+    return effect != null ? effect.delayMs : 0
+  }
+
   startFadeIn(intensity: f32): void {
     this.isFadingOut = false
     this.remainingFadeFrames = this.crossfadeFrames
@@ -70,7 +75,7 @@ export class EffectSlot {
     this.remainingFadeFrames = this.crossfadeFrames
   }
 
-  updateControl(speechLevel: SpeechLevelEstimator, restoringGain: f32): void {
+  updateControl(speechLevel: SpeechLevel, restoringGain: f32): void {
     const effect = this.effect
     if (effect == null) return
     if (this.intensity != this.targetIntensity) this.advanceIntensity(effect)

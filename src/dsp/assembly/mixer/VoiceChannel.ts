@@ -17,6 +17,7 @@ import { SpectrumAnalyzer } from '../spectral/SpectrumAnalyzer'
 import { EffectHost } from './EffectHost'
 import { LevelMeter } from './LevelMeter'
 import { MicInput } from './MicInput'
+import { SpeechLevelEstimator } from './SpeechLevelEstimator'
 import { StereoBuffer } from './StereoBuffer'
 
 /** The fade starts at a control-block boundary and passes the limiter, within `MIC_FADE_MS`. */
@@ -30,6 +31,7 @@ export class VoiceChannel {
   /** The latest chunk. */
   readonly output: StereoBuffer = new StereoBuffer(CONTROL_BLOCK_FRAMES)
   private readonly effectHost: EffectHost
+  private readonly speechLevel: SpeechLevelEstimator
   private readonly micGain: Ramp
   private readonly muteGain: Ramp
   private readonly samples: StaticArray<f32> = createControlBlock()
@@ -52,6 +54,7 @@ export class VoiceChannel {
     private readonly phraseBuffer: PhraseBuffer = new PhraseBuffer(sampleRate)
   ) {
     this.effectHost = new EffectHost(sampleRate)
+    this.speechLevel = new SpeechLevelEstimator(sampleRate)
     this.micGain = new Ramp(sampleRate, GAIN_RAMP_MS, 1)
     this.muteGain = new Ramp(sampleRate, GAIN_RAMP_MS, 1)
     this.micInput = new MicInput(sampleRate)
@@ -66,7 +69,7 @@ export class VoiceChannel {
 
   /** From the mixer's output, through the room, to this channel's output. */
   get roundTripMs(): f32 {
-    return this.reportedLatencyMs
+    return this.reportedLatencyMs + this.effectHost.delayMs
   }
 
   setParameter(id: i32, value: f32): void {
@@ -156,7 +159,8 @@ export class VoiceChannel {
     this.feedbackControl.setForwardGain(this.micGain.value * masterGain)
     if (this.analyzer.updatePowers()) this.updateSpectralFilter()
     this.meter.updateControl(this.micGain.value)
-    this.effectHost.updateControl()
+    this.speechLevel.updateControl()
+    this.effectHost.updateControl(this.speechLevel)
   }
 
   processChunk(
@@ -177,6 +181,7 @@ export class VoiceChannel {
       this.spectralFilter.processBlock(samples, frameCount)
       this.meter.analyzeBlock(samples, frameCount)
       this.phraseBuffer.processBlock(samples, frameCount)
+      this.speechLevel.analyzeBlock(samples, frameCount)
       this.effectHost.processBlock(samples, output, frameCount)
     }
     for (let index = 0; index < frameCount; index++) {

@@ -19,7 +19,7 @@ const BAND_WIDTH_HARMONICS: f32 = 0.5
 const HOP_MS: f32 = 3
 const MIN_LEVEL_WINDOW_MS: f32 = 4
 /** The long window of a low voice lags by more, and its level is extrapolated by the excess. */
-const MAX_LEVEL_LAG_MS: f32 = 3.2
+export const MAX_LEVEL_LAG_MS: f32 = 3.2
 const LEVEL_SLOPE_MS: f32 = 12
 const VOICING_ATTACK_MS: f32 = 2
 const VOICING_RELEASE_MS: f32 = 8
