@@ -14,9 +14,10 @@ const FEATURE_LAYERS = [
   ['core'],
   ['settings', 'billing'],
   ['session'],
-  ['effects', 'music'],
-  ['playlists', 'vocal-removal', 'recordings'],
-  ['system-controls', 'analytics'],
+  ['music', 'meter'],
+  ['effects'],
+  ['playlists', 'vocal-removal', 'recordings', 'repeat'],
+  ['system-controls', 'analytics', 'speaker'],
 ]
 
 /** Directories of the mobile app that each directory must not import. */

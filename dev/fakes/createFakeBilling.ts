@@ -1,19 +1,23 @@
 import { add } from 'date-fns'
 import { createNanoEvents } from 'nanoevents'
 import { createStore } from 'zustand'
-import type {
-  Billing,
-  BillingEvents,
-  ProductId,
-  StoreEntitlement,
+import { isSubscription } from '@/features/billing/entitlement'
+import {
+  STORE_ERROR_CODES,
+  type Billing,
+  type BillingEvents,
+  type ProductId,
+  type StoreEntitlement,
 } from '@/services/Billing'
 
+/** `failure` rejects with the code `store-unavailable`, and each other code with itself. */
 export const STORE_OUTCOMES = [
   'success',
   'cancel',
   'pending',
   'failure',
   'delay',
+  ...STORE_ERROR_CODES.filter((code) => code !== 'store-unavailable'),
 ] as const
 
 /** Longer than every timeout in the app. */
@@ -24,6 +28,7 @@ export interface FakeStoreState {
   ownedProductId: ProductId | null
   /** Bought on another install: only `restore` finds it. */
   restorableProductId: ProductId | null
+  hasRedundantSubscription: boolean
 }
 
 export function createFakeBilling() {
@@ -32,24 +37,34 @@ export function createFakeBilling() {
     outcome: 'success',
     ownedProductId: null,
     restorableProductId: null,
+    hasRedundantSubscription: false,
   }))
 
   async function contactStore() {
     const { outcome } = store.getState()
-    if (outcome === 'failure') throw new Error('fake store: outcome=failure')
+    const code =
+      outcome === 'failure'
+        ? 'store-unavailable'
+        : STORE_ERROR_CODES.find((errorCode) => errorCode === outcome)
+    if (code) {
+      throw Object.assign(new Error(`fake store: outcome=${outcome}`), { code })
+    }
     if (outcome === 'delay') {
       await new Promise((resolve) => setTimeout(resolve, DELAY_MS))
     }
   }
 
   function getOwnedEntitlement(): StoreEntitlement {
-    const productId = store.getState().ownedProductId
+    const { ownedProductId: productId, hasRedundantSubscription } =
+      store.getState()
     const period = productId === 'weekly' ? { weeks: 1 } : { years: 1 }
-    const hasExpiry = productId !== null && productId !== 'lifetime'
     return {
       isPro: productId !== null,
       productId,
-      expiresAt: hasExpiry ? add(new Date(), period).toISOString() : null,
+      expiresAt: isSubscription(productId)
+        ? add(new Date(), period).toISOString()
+        : null,
+      hasRedundantSubscription,
     }
   }
 
@@ -70,7 +85,11 @@ export function createFakeBilling() {
         const status = outcome === 'cancel' ? 'cancelled' : 'pending'
         return { ...getOwnedEntitlement(), status }
       }
-      store.setState({ ownedProductId: productId })
+      store.setState(({ ownedProductId }) => ({
+        ownedProductId: productId,
+        hasRedundantSubscription:
+          productId === 'lifetime' && isSubscription(ownedProductId),
+      }))
       return { ...getOwnedEntitlement(), status: 'purchased' }
     },
     async restore() {
@@ -93,7 +112,7 @@ export function createFakeBilling() {
     store,
     /** A change outside the purchase flow: an approved purchase, or with null a refund. */
     setOwnedProduct(ownedProductId: ProductId | null) {
-      store.setState({ ownedProductId })
+      store.setState({ ownedProductId, hasRedundantSubscription: false })
       events.emit('updated')
     },
   }

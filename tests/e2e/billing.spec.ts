@@ -7,7 +7,7 @@ test('acceptance 4: paid effect locked', async ({ app }) => {
   await app.tapButtons('Effect: None')
   await app.selectEffect('Echo')
   await app.selectEffect('Robot')
-  await expect(app.getButton('Buy')).toBeVisible()
+  await expect(app.getButton(/^Buy for/)).toBeVisible()
   await app.tapButtons('Close')
 
   await app.dragBy(
@@ -15,7 +15,7 @@ test('acceptance 4: paid effect locked', async ({ app }) => {
     30,
     0
   )
-  await expect(app.getButton('Buy')).toBeVisible()
+  await expect(app.getButton(/^Buy for/)).toBeVisible()
   await app.tapButtons('Close')
   await expect(
     app.phone.getByRole('radio', { checked: true })
@@ -39,7 +39,7 @@ test('acceptance 5: vocal-removal trial limit', async ({ app }) => {
     await app.tapButtons('Back')
   }
   await app.tapButtons('More options for D', /^Remove vocals/)
-  await expect(app.getButton('Buy')).toBeVisible()
+  await expect(app.getButton(/^Buy for/)).toBeVisible()
 
   await app.tapButtons('Close')
   await app.selectTab('Karaoke Tracks')
@@ -51,7 +51,7 @@ test('acceptance 5: vocal-removal trial limit', async ({ app }) => {
 
 test('acceptance 6: recording locked for free users', async ({ app }) => {
   await app.tapButtons('Record, needs Belter Pro')
-  await expect(app.getButton('Buy')).toBeVisible()
+  await expect(app.getButton(/^Buy for/)).toBeVisible()
   expect(await app.listFiles('recordings')).toEqual([])
   expect(await app.isMicOpen()).toBe(false)
 })
@@ -80,7 +80,7 @@ test('a free user retries an unreachable store and subscribes', async ({
   await expect(
     app.getText('Renews automatically at $14.99 a year')
   ).toBeVisible()
-  await app.tapButtons('Buy', 'Settings')
+  await app.tapButtons(/^Buy for/, 'Settings')
   await expect(app.getText('Yearly plan is active')).toBeVisible()
   await expect(app.getButton('Manage subscription')).toBeVisible()
 })

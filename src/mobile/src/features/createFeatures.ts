@@ -3,11 +3,15 @@ import { createAnalytics } from './analytics/createAnalytics'
 import { createBilling } from './billing/createBilling'
 import { createCore } from './core/createCore'
 import { createEffects } from './effects/createEffects'
+import { createMeter } from './meter/createMeter'
 import { createMusic } from './music/createMusic'
 import { createPlaylists } from './playlists/createPlaylists'
 import { createRecordings } from './recordings/createRecordings'
+import { createPreview } from './repeat/createPreview'
+import { createRepeat } from './repeat/createRepeat'
 import { createSession } from './session/createSession'
 import { createSettings } from './settings/createSettings'
+import { createSpeaker } from './speaker/createSpeaker'
 import { connectSystemControls } from './system-controls/connectSystemControls'
 import { createVocalRemoval } from './vocal-removal/createVocalRemoval'
 
@@ -22,8 +26,8 @@ export async function createFeatures(services: Services) {
     }),
     createSession({ ...base, settings }),
   ])
-  const effects = createEffects({ ...base, settings, billing })
   const music = await createMusic({ ...base, settings, session })
+  const effects = createEffects({ ...base, settings, billing, session, music })
   const context = { ...base, settings, billing, session, effects, music }
   const [playlists, recordings, vocalRemoval] = await Promise.all([
     createPlaylists(context),
@@ -32,7 +36,17 @@ export async function createFeatures(services: Services) {
     createAnalytics(context),
   ])
   connectSystemControls(context)
-  return { ...context, playlists, recordings, vocalRemoval }
+  const repeat = createRepeat(context)
+  return {
+    ...context,
+    playlists,
+    recordings,
+    vocalRemoval,
+    repeat,
+    preview: createPreview(context, repeat),
+    meter: createMeter(context),
+    speaker: createSpeaker({ ...context, recordings }),
+  }
 }
 
 export type Features = Awaited<ReturnType<typeof createFeatures>>

@@ -1,85 +1,92 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { Button, IconButton } from '@/components/Button'
 import { LoadingState } from '@/components/EmptyState'
-import { IconBadge } from '@/components/Icon'
+import { Header } from '@/components/Header'
+import { Icon } from '@/components/Icon'
 import { ButtonRow, Column, Row } from '@/components/Layout'
 import { Notice } from '@/components/Notice'
 import { Screen, ScrollContent } from '@/components/Screen'
 import { spacing } from '@/components/tokens'
 import { Typography } from '@/components/Typography'
+import { isSubscription } from '@/features/billing/entitlement'
 import { useFeatures } from '@/features/FeaturesContext'
 import { LEGAL_DOCUMENTS, type ScreenProps } from '@/navigation/routes'
-import { useIsPro } from './common/useIsPro'
 import { ProductPicker } from './upgrade/ProductPicker'
 
 const BENEFITS = [
-  { key: 'voices', icon: 'bot' },
+  { key: 'voices', icon: 'sparkles' },
   { key: 'recording', icon: 'circle-dot' },
   { key: 'vocalRemoval', icon: 'mic-vocal' },
 ] as const
 
-export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>) {
+function Storefront() {
   const { t } = useTranslation()
   const { billing } = useFeatures()
-  const { products, operation } = useStore(billing.storefront)
-  const isPro = useIsPro()
-  const isFocused = useIsFocused()
-
+  const { products } = useStore(billing.storefront)
   useEffect(() => {
     void billing.loadProducts()
   }, [billing])
+
+  if (products === 'loading') return <LoadingState />
+  if (Array.isArray(products)) return <ProductPicker products={products} />
+  return (
+    <>
+      <Notice isWarning message={t(`billing.failures.${products}`)} />
+      <Button label={t('common.retry')} onPress={billing.loadProducts} />
+    </>
+  )
+}
+
+export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>) {
+  const { t } = useTranslation()
+  const { billing } = useFeatures()
+  const { isRestoring } = useStore(billing.storefront)
+  const { productId } = useStore(billing.store)
+  const [initialProductId] = useState(productId)
+  const hasUpgraded = productId !== null && productId !== initialProductId
+  const isFocused = useIsFocused()
+
   useEffect(() => {
-    if (isPro && isFocused) navigation.goBack()
-  }, [isPro, isFocused, navigation])
+    if (hasUpgraded && isFocused) navigation.goBack()
+  }, [hasUpgraded, isFocused, navigation])
 
   return (
     <Screen>
-      <IconButton
-        icon="x"
-        label={t('common.close')}
-        onPress={navigation.goBack}
-        style={styles.closeButton}
-      />
+      <Header title={t('billing.title')}>
+        <IconButton
+          icon="x"
+          label={t('common.close')}
+          onPress={navigation.goBack}
+        />
+      </Header>
       <ScrollContent>
-        <Column gap="md" style={styles.benefits}>
-          <Typography role="heading" variant="display">
-            {t('billing.title')}
-          </Typography>
+        {isSubscription(productId) && (
+          <Notice message={t('billing.lifetimeNote')} />
+        )}
+        <Column gap="xs" style={styles.benefits}>
           {BENEFITS.map(({ key, icon }) => (
             <Row key={key} gap="md">
-              <IconBadge name={icon} size={44} />
-              <Column isFlexible>
-                <Typography variant="label">
-                  {t(`billing.benefits.${key}.title`)}
-                </Typography>
-                <Typography variant="caption">
-                  {t(`billing.benefits.${key}.detail`)}
-                </Typography>
-              </Column>
+              <Icon name={icon} size={18} color="accent" />
+              <Typography variant="labelSmall">
+                {t(`billing.benefits.${key}`)}
+              </Typography>
             </Row>
           ))}
-          <Typography variant="caption">
-            {t('billing.streamingNote')}
-          </Typography>
         </Column>
-        {products === 'loading' && <LoadingState />}
-        {products === 'unavailable' && (
-          <>
-            <Notice isWarning message={t('billing.storeUnavailable')} />
-            <Button label={t('common.retry')} onPress={billing.loadProducts} />
-          </>
-        )}
-        {Array.isArray(products) && <ProductPicker products={products} />}
+        <Storefront />
+        <Typography variant="caption" isCentered>
+          {t('billing.streamingNote')}
+        </Typography>
         <ButtonRow>
           <Button
             isCompact
             variant="text"
             label={t('billing.restore')}
-            isBusy={operation === 'restore'}
+            isBusy={isRestoring}
             onPress={billing.restorePurchases}
           />
           {LEGAL_DOCUMENTS.map((document) => (
@@ -98,6 +105,5 @@ export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>) {
 }
 
 const styles = StyleSheet.create({
-  closeButton: { alignSelf: 'flex-end', margin: spacing.sm, marginBottom: 0 },
-  benefits: { flexGrow: 1 },
+  benefits: { flexGrow: 1, paddingHorizontal: spacing.sm },
 })

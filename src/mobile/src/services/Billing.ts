@@ -3,6 +3,18 @@ import type { EventSource } from './EventSource'
 export const PRODUCT_IDS = ['lifetime', 'yearly', 'weekly'] as const
 export type ProductId = (typeof PRODUCT_IDS)[number]
 
+/** The `code` of a rejection whose cause the store names. */
+export const STORE_ERROR_CODES = [
+  'offline',
+  'store-unavailable',
+  'sign-in-incomplete',
+  'purchase-not-allowed',
+  'payment-failed',
+  'product-unavailable',
+  'unverified',
+] as const
+export type StoreErrorCode = (typeof STORE_ERROR_CODES)[number]
+
 export interface Product {
   id: ProductId
   /** Formatted by the store for the user's storefront. */
@@ -16,6 +28,8 @@ export interface StoreEntitlement {
   expiresAt: string | null
   /** The signed transaction (iOS) or purchase token (Android), for server verification. */
   receipt?: string
+  /** A subscription is still active beside the lifetime purchase. */
+  hasRedundantSubscription?: boolean
 }
 
 export interface PurchaseResult extends StoreEntitlement {

@@ -5,6 +5,7 @@ import { createBilling } from '@/features/billing/createBilling'
 import { createCore } from '@/features/core/createCore'
 import { parseState, serializeState } from '@/features/core/storedFormat'
 import { createEffects } from '@/features/effects/createEffects'
+import { createMusic } from '@/features/music/createMusic'
 import { createSession } from '@/features/session/createSession'
 import { createSettings } from '@/features/settings/createSettings'
 import { createEvent } from '../../../../../tests/support/backend/requests'
@@ -58,10 +59,12 @@ async function launchApp(backendUrl: string | null = 'https://backend.test') {
     ...base,
     isBackendAllowed: () => false,
   })
+  const session = await createSession(context)
+  const music = await createMusic({ ...context, session })
   const app = {
     ...context,
-    session: await createSession(context),
-    effects: createEffects({ ...context, billing }),
+    session,
+    effects: createEffects({ ...context, billing, session, music }),
   }
   await createAnalytics(app)
   await app.settings.updateState({ feedbackWarning: false })

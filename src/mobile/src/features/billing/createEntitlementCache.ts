@@ -4,6 +4,7 @@ import type { StoreEntitlement } from '@/services/Billing'
 import {
   createEntitlement,
   entitlementFormat,
+  getRefreshDelayMs,
   isEntitlementActive,
   isSubscription,
 } from './entitlement'
@@ -22,6 +23,15 @@ export async function createEntitlementCache({
 }: BillingContext) {
   const cache = await core.openStore(entitlementFormat)
   const store = createStore(evaluateEntitlement)
+  /** From the store's last answer. It changes before `store` does. */
+  const accountStore = createStore(() => ({
+    /** False if the entitlement has only expired in the cache. */
+    isConfirmedFree:
+      !cache.getState().isPro &&
+      Date.parse(cache.getState().lastVerifiedAt) > 0,
+    hasRedundantSubscription: false,
+  }))
+  let refreshTimer: ReturnType<typeof setTimeout> | undefined
   let lastSequenceNumber = 0
   let appliedSequenceNumber = 0
 
@@ -31,12 +41,22 @@ export async function createEntitlementCache({
     return { isPro, productId: isPro ? entitlement.productId : null }
   }
 
+  /** Publishes the entitlement as of now, and schedules the lookup for its expiry. */
+  function updateStore() {
+    clearTimeout(refreshTimer)
+    const delayMs = getRefreshDelayMs(cache.getState(), new Date())
+    if (delayMs !== null) refreshTimer = setTimeout(refreshEntitlement, delayMs)
+    store.setState(evaluateEntitlement())
+  }
+
   /** Ignores the answer to a lookup that began before the one already applied. */
   function saveEntitlement(result: StoreEntitlement, sequenceNumber: number) {
     if (sequenceNumber < appliedSequenceNumber) return
     appliedSequenceNumber = sequenceNumber
     void cache.updateState(createEntitlement(result, new Date()))
-    store.setState(evaluateEntitlement())
+    const { isPro, hasRedundantSubscription = false } = result
+    accountStore.setState({ isConfirmedFree: !isPro, hasRedundantSubscription })
+    updateStore()
   }
 
   function applyStoreResult(
@@ -59,7 +79,7 @@ export async function createEntitlementCache({
   }
 
   async function refreshEntitlement() {
-    store.setState(evaluateEntitlement())
+    updateStore()
     const sequenceNumber = ++lastSequenceNumber
     try {
       applyStoreResult(await services.billing.getEntitlement(), sequenceNumber)
@@ -74,5 +94,9 @@ export async function createEntitlementCache({
   })
   void refreshEntitlement()
 
-  return { store, applyStoreResult }
+  return { store, accountStore, updateStore, applyStoreResult }
 }
+
+export type EntitlementCache = Awaited<
+  ReturnType<typeof createEntitlementCache>
+>

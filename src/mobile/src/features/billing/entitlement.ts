@@ -1,4 +1,5 @@
-import { add, addHours, type Duration } from 'date-fns'
+import { add, type Duration } from 'date-fns'
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants'
 import { z } from 'zod'
 import type { StoredFormat } from '@/features/core/storedFormat'
 import {
@@ -7,7 +8,9 @@ import {
   type StoreEntitlement,
 } from '@/services/Billing'
 
-const GRACE_PERIOD_HOURS = 3 * 24
+const GRACE_PERIOD_MS = 3 * millisecondsInDay
+/** An expiry raises no store event, and `expiresAt` is only an estimate on Android. */
+const MAX_REFRESH_INTERVAL_MS = millisecondsInHour
 
 const SUBSCRIPTION_PERIODS = {
   yearly: { years: 1 },
@@ -40,13 +43,41 @@ export function isSubscription(
   return productId !== null && productId in SUBSCRIPTION_PERIODS
 }
 
+/** A subscriber is offered only Lifetime, and its owner nothing. */
+export function isProductOffered(
+  productId: ProductId,
+  ownedProductId: ProductId | null
+): boolean {
+  if (ownedProductId === null) return true
+  return productId === 'lifetime' && isSubscription(ownedProductId)
+}
+
+/** A recent confirmation outranks `expiresAt`, which is on the store's clock and not the phone's. */
 export function isEntitlementActive(
-  { isPro, productId, expiresAt }: Entitlement,
+  { isPro, productId, expiresAt, lastVerifiedAt }: Entitlement,
   now: Date
 ): boolean {
   if (!isPro) return false
   if (productId === 'lifetime') return true
-  return expiresAt !== null && now < addHours(expiresAt, GRACE_PERIOD_HOURS)
+  const getElapsedMs = (date: string) => now.getTime() - Date.parse(date)
+  return (
+    expiresAt !== null &&
+    (getElapsedMs(expiresAt) < GRACE_PERIOD_MS ||
+      Math.abs(getElapsedMs(lastVerifiedAt)) < GRACE_PERIOD_MS)
+  )
+}
+
+/** Time until the store must be asked again, or null if the entitlement cannot expire. */
+export function getRefreshDelayMs(
+  { isPro, expiresAt }: Entitlement,
+  now: Date
+): number | null {
+  if (!isPro || expiresAt === null) return null
+  const remainingMs = Date.parse(expiresAt) - now.getTime()
+  return Math.min(
+    MAX_REFRESH_INTERVAL_MS,
+    ...[remainingMs, remainingMs + GRACE_PERIOD_MS].filter((ms) => ms > 0)
+  )
 }
 
 /** A subscription that the store confirms without an expiry date is trusted for one period. */

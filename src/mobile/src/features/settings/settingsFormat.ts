@@ -10,6 +10,13 @@ const percentSchema = z.int().min(0).max(100)
 export const activeEffectIdSchema = z.enum([...EFFECT_IDS, 'none'])
 export type ActiveEffectId = z.infer<typeof activeEffectIdSchema>
 
+const speakerLevelsSchema = z.object({
+  speakerKey: z.string(),
+  micGain: percentSchema,
+  masterVolume: percentSchema,
+})
+
+// A field with `default` may be absent from valid stored data.
 const settingsSchema = z.object({
   micGain: percentSchema,
   musicVolume: percentSchema,
@@ -23,6 +30,11 @@ const settingsSchema = z.object({
   feedbackWarning: z.boolean(),
   analyticsOptOut: z.boolean(),
   onboardingDone: z.boolean(),
+  voiceCleanup: z.boolean().default(true),
+  /** The most recent is first. */
+  recentEffectIds: z.array(z.enum(EFFECT_IDS)).default([]),
+  /** The most recent is first. */
+  speakerLevels: z.array(speakerLevelsSchema).default([]),
 })
 
 export type SettingsState = z.infer<typeof settingsSchema>
@@ -30,7 +42,7 @@ export type SettingsState = z.infer<typeof settingsSchema>
 export const settingsFormat: StoredFormat<typeof settingsSchema> = {
   key: 'settings',
   schema: settingsSchema,
-  defaults: {
+  defaults: settingsSchema.parse({
     micGain: 80,
     musicVolume: 60,
     masterVolume: 90,
@@ -42,7 +54,7 @@ export const settingsFormat: StoredFormat<typeof settingsSchema> = {
     feedbackWarning: true,
     analyticsOptOut: false,
     onboardingDone: false,
-  },
+  } satisfies z.input<typeof settingsSchema>),
   // An unreadable value may have held an opt-out.
   recoveryDefaults: { analyticsOptOut: true },
 }

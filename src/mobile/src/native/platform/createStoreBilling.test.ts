@@ -56,6 +56,18 @@ describe('getEntitlement', () => {
       productId: 'weekly',
       expiresAt: '2030-01-05T00:00:00.000Z',
       receipt: 'weekly-receipt',
+      hasRedundantSubscription: false,
+    })
+  })
+
+  test('reports a subscription that is active beside lifetime', async () => {
+    const { billing } = createFixture([
+      createPurchase('weekly'),
+      createPurchase('lifetime'),
+    ])
+    expect(await billing.getEntitlement()).toMatchObject({
+      productId: 'lifetime',
+      hasRedundantSubscription: true,
     })
   })
 

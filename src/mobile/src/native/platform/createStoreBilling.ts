@@ -18,7 +18,7 @@ const isSubscription = (productId: ProductId) => productId !== 'lifetime'
 
 /** Lifetime ranks first, then the later expiry date, then the longer period. */
 function selectEntitlement(purchases: NativePurchase[]): StoreEntitlement {
-  const [best] = PRODUCT_IDS.flatMap((productId, productIndex) =>
+  const [best, ...others] = PRODUCT_IDS.flatMap((productId, productIndex) =>
     purchases
       .filter((purchase) => purchase.productId === productId)
       .filter((purchase) => !purchase.isPending)
@@ -33,7 +33,16 @@ function selectEntitlement(purchases: NativePurchase[]): StoreEntitlement {
   if (!best) return NO_ENTITLEMENT
   const { productId, expiresAtMs, receipt } = best
   const expiresAt = expiresAtMs ? new Date(expiresAtMs).toISOString() : null
-  return { isPro: true, productId, expiresAt, receipt }
+  const hasRedundantSubscription =
+    !isSubscription(productId) &&
+    others.some((other) => isSubscription(other.productId))
+  return {
+    isPro: true,
+    productId,
+    expiresAt,
+    receipt,
+    hasRedundantSubscription,
+  }
 }
 
 export function createStoreBilling(nativeModule: Spec): Billing {

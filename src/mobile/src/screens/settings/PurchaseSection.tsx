@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native'
 import { useStore } from 'zustand'
 import { LinkRow, ListRow } from '@/components/ListRow'
+import { Notice } from '@/components/Notice'
 import { Section } from '@/components/Section'
 import { usePalette } from '@/components/theme'
 import { isSubscription } from '@/features/billing/entitlement'
@@ -14,26 +15,35 @@ export function PurchaseSection() {
   const navigation = useNavigation()
   const { billing } = useFeatures()
   const { productId } = useStore(billing.store)
-  const isRestoring = useStore(billing.storefront).operation === 'restore'
+  const { hasRedundantSubscription } = useStore(billing.accountStore)
+  const { isRestoring } = useStore(billing.storefront)
+  const { outstanding } = useStore(billing.purchase.store)
   return (
     <Section title={t('billing.title')}>
-      {productId ? (
+      {productId && (
         <ListRow
           icon="crown"
           title={t('settings.proActive', {
             name: t(`billing.products.${productId}.name`),
           })}
         />
-      ) : (
+      )}
+      {productId !== 'lifetime' && (
         <LinkRow
-          icon="crown"
-          title={t('settings.getPro')}
+          icon={productId ? undefined : 'crown'}
+          title={t(productId ? 'billing.getLifetime' : 'settings.getPro')}
+          subtitle={
+            outstanding ? t(`billing.stages.${outstanding.stage}`) : undefined
+          }
           onPress={() => navigation.navigate('Upgrade')}
         />
       )}
-      {isSubscription(productId) && (
+      {hasRedundantSubscription && (
+        <Notice isWarning message={t('billing.cancelReminder.message')} />
+      )}
+      {(isSubscription(productId) || hasRedundantSubscription) && (
         <LinkRow
-          title={t('settings.manage')}
+          title={t('billing.manage')}
           onPress={billing.openSubscriptionManagement}
         />
       )}
