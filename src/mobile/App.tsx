@@ -2,24 +2,29 @@ import { useEffect } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { createStore, useStore } from 'zustand'
+import { ScreenSlotsContext } from '@/components/ScreenSlotsContext'
 import { ThemeProvider } from '@/components/ThemeProvider'
 import { createFeatures, type Features } from '@/features/createFeatures'
 import { FeaturesContext } from '@/features/FeaturesContext'
 import { AppNavigator } from '@/navigation/AppNavigator'
 import { LaunchFailureScreen } from '@/screens/LaunchFailureScreen'
 import { ConfirmationHost } from '@/screens/common/ConfirmationHost'
-import { ToastHost } from '@/screens/common/ToastHost'
+import { DockedToast, ToastTimers } from '@/screens/common/Toasts'
 import type { Services } from '@/services/Services'
+
+const SCREEN_SLOTS = { toasts: <DockedToast /> }
 
 function AppContent({ features }: { features: Features }) {
   const isLocked = useStore(features.session.store, (state) => state.isLocked)
   return (
     <FeaturesContext value={features}>
       <ThemeProvider isAlwaysDark={isLocked}>
-        <ConfirmationHost>
-          <AppNavigator />
-        </ConfirmationHost>
-        <ToastHost />
+        <ScreenSlotsContext value={SCREEN_SLOTS}>
+          <ConfirmationHost>
+            <AppNavigator />
+          </ConfirmationHost>
+        </ScreenSlotsContext>
+        <ToastTimers />
       </ThemeProvider>
     </FeaturesContext>
   )

@@ -49,7 +49,7 @@ for (const { width, height, textScale, hasAxeScan } of LAYOUTS) {
       // A browser has no system text size. Icons, which are hidden text, do not scale on phones.
       await page.addStyleTag({
         content: `#phone [dir=auto]:not([aria-hidden]) { zoom: ${textScale} }
-          #phone [data-testid=header] [dir=auto]:not([aria-hidden]) { zoom: min(1.3, ${textScale}) }`,
+          #phone [data-testid=limited-text-scale] [dir=auto]:not([aria-hidden]) { zoom: min(1.3, ${textScale}) }`,
       })
       await page.evaluate(() => scrollTo(0, 0))
       await expect

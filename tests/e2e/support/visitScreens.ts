@@ -41,7 +41,7 @@ export async function visitScreens(
   await app.selectPanelOption('Outcome', 'success')
   await visitScreen('upgrade', 'Try again')
 
-  await visitScreen('songs-empty', 'Buy', 'Music: Off')
+  await visitScreen('songs-empty', /^Buy/, 'Music: Off')
   await app.importFiles([
     ...createSongFiles([LONG_NAME, 'Wellerman', 'Danny Boy'], 100),
     { name: 'notes.txt', buffer: Buffer.from('Not audio') },

@@ -1,5 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test'
 import type { SettingsState } from '../../../src/mobile/src/features/settings/settingsFormat'
+import { installTapClock } from './installTapClock'
+
+const DOUBLE_TAP_INTERVAL_MS = 300
 
 export interface LaunchOptions {
   isPro?: boolean
@@ -23,8 +26,16 @@ export class AppDriver {
     this.panel = page.locator('#panel')
   }
 
+  /** From the next page load, no two clicks count as a double tap, except those of `doubleTap`. */
+  async installTapClock() {
+    await this.page
+      .context()
+      .addInitScript(installTapClock, DOUBLE_TAP_INTERVAL_MS)
+  }
+
   /** Opens Mic with onboarding done. A later reload keeps what the app stored. */
   async launch({ isPro, settings, storedData }: LaunchOptions = {}) {
+    await this.installTapClock()
     await this.page.goto('/')
     await this.tapButtons('Skip')
     await expect(this.getButton('Go live')).toBeVisible()
@@ -67,13 +78,43 @@ export class AppDriver {
     for (const name of names) await this.getButton(name).click()
   }
 
+  /**
+   * Taps one point twice, at `yFraction` of the height of `target`. The timestamps are `intervalMs`
+   * apart under any load, and the second tap meets what the first one rendered.
+   */
+  async doubleTap(target: Locator, { intervalMs = 250, yFraction = 0.5 } = {}) {
+    await target.click({ trial: true })
+    const { x, y, width, height } = (await target.boundingBox())!
+    const cdpSession = await this.page.context().newCDPSession(this.page)
+    await this.page.evaluate((offsetMs) => {
+      window.tapClock!.offsetMs += offsetMs
+      window.tapClock!.isPaused = true
+    }, DOUBLE_TAP_INTERVAL_MS)
+    const startMs = Date.now()
+    for (const timeMs of [startMs, startMs + intervalMs]) {
+      await this.page.waitForTimeout(timeMs - startMs)
+      for (const type of ['mousePressed', 'mouseReleased'] as const) {
+        await cdpSession.send('Input.dispatchMouseEvent', {
+          type,
+          x: x + width / 2,
+          y: y + height * yFraction,
+          button: 'left',
+          clickCount: 1,
+          timestamp: timeMs / 1000,
+        })
+      }
+    }
+    await this.page.evaluate(() => (window.tapClock!.isPaused = false))
+    await cdpSession.detach()
+  }
+
   async goLive() {
     await this.tapButtons('Go live')
     await this.expectLive()
   }
 
   async expectLive() {
-    await expect(this.getText(/^Live · /)).toBeVisible()
+    await expect(this.getText(/^Live · /).last()).toBeVisible()
   }
 
   /** The Effects sheet must be open. */

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react'
-import { KeyboardAvoidingView } from 'react-native'
-import { SafeAreaView } from 'react-native-safe-area-context'
+import { KeyboardAvoidingView, StyleSheet } from 'react-native'
 import { Column } from './Layout'
+import { ModalLayer } from './ModalLayer'
 import { ScrollContent } from './Screen'
 import { createStylesHook } from './theme'
 import { radius, spacing } from './tokens'
 import { Typography } from './Typography'
-import { useHardwareBack } from './useHardwareBack'
 
 interface DialogProps {
   title: string
@@ -18,42 +17,39 @@ interface DialogProps {
 
 export function Dialog({ title, onCancel, children, actions }: DialogProps) {
   const styles = useStyles()
-  useHardwareBack(onCancel)
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      role="alertdialog"
-      aria-modal
-      aria-label={title}
-      onAccessibilityEscape={onCancel}
-      style={styles.scrim}
-    >
-      <SafeAreaView style={styles.safeArea}>
-        <ScrollContent contentContainerStyle={styles.scrollContent}>
-          <Column gap="md" style={styles.dialog}>
+    <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+      <Column isFlexible>
+        <ModalLayer
+          role="alertdialog"
+          label={title}
+          onEscape={onCancel}
+          panelStyle={styles.dialog}
+          isCentered
+        >
+          <ScrollContent contentContainerStyle={styles.content}>
             <Typography role="heading" variant="title">
               {title}
             </Typography>
             {children}
-            <Column gap="xs" style={styles.actions}>
+            <Column gap="sm" style={styles.actions}>
               {actions}
             </Column>
-          </Column>
-        </ScrollContent>
-      </SafeAreaView>
+          </ScrollContent>
+        </ModalLayer>
+      </Column>
     </KeyboardAvoidingView>
   )
 }
 
 const useStyles = createStylesHook((palette) => ({
-  scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
-  safeArea: { flex: 1 },
-  scrollContent: { justifyContent: 'center', paddingTop: spacing.lg },
   dialog: {
-    padding: spacing.xl,
-    paddingBottom: spacing.lg,
+    marginHorizontal: spacing.lg,
+    overflow: 'hidden',
+    borderWidth: 1,
     borderRadius: radius.sheet,
     backgroundColor: palette.surface,
   },
+  content: { paddingHorizontal: spacing.xl, paddingTop: spacing.xl },
   actions: { marginTop: spacing.sm },
 }))

@@ -5,10 +5,7 @@ import { StyleSheet } from 'react-native'
 import { IconButton } from './Button'
 import { Column, Row } from './Layout'
 import { spacing } from './tokens'
-import { MaxFontScaleContext, Typography } from './Typography'
-
-/** Like the systems' own navigation bars, the header scales less than the content. */
-const MAX_FONT_SCALE = 1.3
+import { LimitedTextScale, Typography } from './Typography'
 
 interface HeaderProps {
   title: string
@@ -21,8 +18,8 @@ export function Header({ title, hasBackButton, children }: HeaderProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
-    <MaxFontScaleContext value={MAX_FONT_SCALE}>
-      <Row testID="header" gap="xs" style={styles.header}>
+    <LimitedTextScale>
+      <Row gap="xs" style={styles.header}>
         {hasBackButton && (
           <IconButton
             icon="chevron-left"
@@ -38,14 +35,14 @@ export function Header({ title, hasBackButton, children }: HeaderProps) {
         </Column>
         {children}
       </Row>
-    </MaxFontScaleContext>
+    </LimitedTextScale>
   )
 }
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 60,
-    paddingVertical: spacing.sm,
+    minHeight: 52,
+    paddingVertical: spacing.xs,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },

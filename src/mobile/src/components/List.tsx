@@ -1,3 +1,4 @@
+import type { Ref } from 'react'
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native'
 import { spacing } from './tokens'
 
@@ -11,7 +12,9 @@ const styles = StyleSheet.create({
 })
 
 /** A virtualised list of cards: its cost does not depend on the number of items. */
-export function List<Item extends { id: string }>(props: FlatListProps<Item>) {
+export function List<Item extends { id: string }>(
+  props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }
+) {
   return (
     <FlatList
       initialNumToRender={14}

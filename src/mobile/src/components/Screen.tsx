@@ -1,28 +1,40 @@
-import type { ReactNode } from 'react'
+import { use, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
+import { InertView } from './InertView'
 import { Column } from './Layout'
+import { ScreenSlotsContext } from './ScreenSlotsContext'
 import { usePalette } from './theme'
 import { spacing } from './tokens'
 
 interface ScreenProps {
   children: ReactNode
-  /** A sheet or dialog. While it is shown, the content is hidden from screen readers. */
+  /** A sheet or dialog. While it is shown, the content is inert. */
   overlay?: ReactNode
   /** A bar docked below the content. It stays in position when a toast appears. */
   footer?: ReactNode
+  /** The content itself shows the session and the toasts, so neither is docked. */
+  hasOwnStatus?: boolean
 }
 
-export function Screen({ children, overlay, footer }: ScreenProps) {
+export function Screen({
+  children,
+  overlay,
+  footer,
+  hasOwnStatus,
+}: ScreenProps) {
   const palette = usePalette()
+  const { toasts, liveBar } = use(ScreenSlotsContext)
   return (
     <Column isFlexible style={{ backgroundColor: palette.background }}>
-      <Column isFlexible collapsable={false} aria-hidden={Boolean(overlay)}>
+      <InertView isInert={Boolean(overlay)} style={StyleSheet.absoluteFill}>
         <SafeAreaView style={styles.safeArea}>
           {children}
+          {!hasOwnStatus && toasts}
           {footer}
+          {!hasOwnStatus && liveBar}
         </SafeAreaView>
-      </Column>
+      </InertView>
       {overlay}
     </Column>
   )

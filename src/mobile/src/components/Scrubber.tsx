@@ -1,40 +1,64 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { formatDuration } from './formatDuration'
 import { Column, Row } from './Layout'
 import { Slider } from './Slider'
+import { spacing } from './tokens'
 import { Typography } from './Typography'
 
 interface ScrubberProps {
+  /** Takes the position's label, which moves to that of the duration. */
+  title?: string
   positionMs: number
   durationMs: number
   onSeek(positionMs: number): unknown
 }
 
-export function Scrubber({ positionMs, durationMs, onSeek }: ScrubberProps) {
+export function Scrubber({
+  title,
+  positionMs,
+  durationMs,
+  onSeek,
+}: ScrubberProps) {
   const { t } = useTranslation()
   const [draggedPositionMs, setDraggedPositionMs] = useState<number | null>(
     null
   )
-  const value = Math.min(draggedPositionMs ?? positionMs, durationMs)
+  const value = Math.round(
+    Math.min(draggedPositionMs ?? positionMs, durationMs)
+  )
   return (
-    <Row gap="sm">
-      <Typography variant="caption">{formatDuration(value)}</Typography>
-      <Column isFlexible>
-        <Slider
-          label={t('common.position')}
-          value={value}
-          valueText={formatDuration(value)}
-          maximumValue={Math.max(1, durationMs)}
-          step={0}
-          onValueChange={setDraggedPositionMs}
-          onSlidingComplete={(targetMs) => {
-            onSeek(targetMs)
-            setDraggedPositionMs(null)
-          }}
-        />
-      </Column>
-      <Typography variant="caption">{formatDuration(durationMs)}</Typography>
-    </Row>
+    <Column>
+      <Row gap="sm" style={styles.labels}>
+        <Typography variant="labelSmall" numberOfLines={1}>
+          {title ?? formatDuration(value)}
+        </Typography>
+        <Typography variant="caption" style={styles.time}>
+          {formatDuration(title === undefined ? durationMs : value)}
+        </Typography>
+      </Row>
+      <Slider
+        label={t('common.position')}
+        value={value}
+        valueText={t('common.positionValue', {
+          position: formatDuration(value),
+          duration: formatDuration(durationMs),
+        })}
+        maximumValue={Math.max(1, Math.round(durationMs))}
+        thumbSize={14}
+        onValueChange={setDraggedPositionMs}
+        onSlidingComplete={(targetMs) => {
+          onSeek(targetMs)
+          setDraggedPositionMs(null)
+        }}
+      />
+    </Column>
   )
 }
+
+const styles = StyleSheet.create({
+  // The labels overlap the empty top of the slider's touch area.
+  labels: { justifyContent: 'space-between', marginBottom: -spacing.md },
+  time: { flexShrink: 0 },
+})

@@ -1,57 +1,56 @@
-import type { ReactNode } from 'react'
+import { use, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './Button'
 import { Header } from './Header'
+import { ModalLayer } from './ModalLayer'
 import { ScrollContent } from './Screen'
+import { ScreenSlotsContext } from './ScreenSlotsContext'
 import { createStylesHook } from './theme'
 import { radius, spacing } from './tokens'
-import { useHardwareBack } from './useHardwareBack'
 
 interface SheetProps {
   title: string
   onClose(): void
   headerAction?: ReactNode
+  /** Stays below the header while the content scrolls. */
+  subheader?: ReactNode
   children: ReactNode
 }
 
-export function Sheet({ title, onClose, headerAction, children }: SheetProps) {
+export function Sheet({
+  title,
+  onClose,
+  headerAction,
+  subheader,
+  children,
+}: SheetProps) {
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  useHardwareBack(onClose)
   return (
-    <View
+    <ModalLayer
       role="dialog"
-      aria-modal
-      aria-label={title}
-      onAccessibilityEscape={onClose}
-      style={[styles.scrim, { paddingTop: insets.top }]}
+      label={title}
+      onEscape={onClose}
+      onScrimPress={onClose}
+      panelStyle={[styles.sheet, { paddingBottom: insets.bottom }]}
+      footer={use(ScreenSlotsContext).liveBar}
     >
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={onClose}
-        style={styles.dismissArea}
-      />
-      <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-        <Header title={title}>
-          {headerAction}
-          <IconButton icon="x" label={t('common.close')} onPress={onClose} />
-        </Header>
-        <ScrollContent>{children}</ScrollContent>
-      </View>
-    </View>
+      <Header title={title}>
+        {headerAction}
+        <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+      </Header>
+      {subheader}
+      <ScrollContent>{children}</ScrollContent>
+    </ModalLayer>
   )
 }
 
 const useStyles = createStylesHook((palette) => ({
-  scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
-  dismissArea: { flexGrow: 1, minHeight: spacing.xl },
   sheet: {
-    flexShrink: 1,
     paddingTop: spacing.xs,
+    borderTopWidth: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: palette.background,

@@ -12,7 +12,7 @@ export function TextField({
   return (
     <TextInput
       placeholderTextColor={palette.onSurfaceVariant}
-      selectionColor={palette.accentMuted}
+      selectionColor={palette.textSelection}
       {...props}
       style={[styles.field, isInvalid && styles.invalid, style]}
     />

@@ -1,44 +1,52 @@
-import { useEffect } from 'react'
-import { AccessibilityInfo } from 'react-native'
-import { Row } from './Layout'
+import { Column, Row } from './Layout'
 import { createStylesHook } from './theme'
-import { radius, spacing } from './tokens'
-import { Typography } from './Typography'
-
-const BASE_DURATION_MS = 2500
-const DURATION_PER_CHARACTER_MS = 50
+import { MIN_TOUCH_SIZE, radius, spacing } from './tokens'
+import { TouchTarget } from './TouchTarget'
+import { LimitedTextScale, Typography } from './Typography'
 
 interface ToastProps {
-  message: string
-  onDismiss(message: string): void
+  messages: string[]
+  /** The messages share this number of lines. */
+  maxLineCount: number
+  action?: { label: string; onPress(): unknown }
 }
 
-export function Toast({ message, onDismiss }: ToastProps) {
+export function Toast({ messages, maxLineCount, action }: ToastProps) {
   const styles = useStyles()
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message)
-    const timeoutId = setTimeout(
-      () => onDismiss(message),
-      BASE_DURATION_MS + DURATION_PER_CHARACTER_MS * message.length
-    )
-    return () => clearTimeout(timeoutId)
-  }, [message, onDismiss])
-
   return (
-    <Row role="status" style={styles.toast}>
-      <Typography variant="labelSmall" color="onInverseSurface" isCentered>
-        {message}
-      </Typography>
-    </Row>
+    <LimitedTextScale>
+      <Row role="status" style={styles.toast}>
+        <Column isFlexible style={styles.messages}>
+          {messages.map((message) => (
+            <Typography
+              key={message}
+              variant="labelSmall"
+              color="onInverseSurface"
+              numberOfLines={Math.floor(maxLineCount / messages.length)}
+              isCentered={!action}
+            >
+              {message}
+            </Typography>
+          ))}
+        </Column>
+        {action && (
+          <TouchTarget onPress={action.onPress} style={styles.action}>
+            <Typography variant="label" color="inverseAccent">
+              {action.label}
+            </Typography>
+          </TouchTarget>
+        )}
+      </Row>
+    </LimitedTextScale>
   )
 }
 
 const useStyles = createStylesHook((palette) => ({
   toast: {
-    maxWidth: '100%',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radius.card,
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: radius.control,
     backgroundColor: palette.inverseSurface,
   },
+  messages: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  action: { justifyContent: 'center', paddingHorizontal: spacing.md },
 }))

@@ -1,3 +1,4 @@
+import { useRef } from 'react'
 import {
   Pressable,
   StyleSheet,
@@ -5,7 +6,34 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native'
+import { acceptTap } from './acceptTap'
+import { useIsInert } from './InertView'
 import { MIN_TOUCH_SIZE, opacity } from './tokens'
+
+/** A `Pressable` that ignores the second tap of a double tap. */
+export function SingleTapPressable({
+  onPressIn,
+  onPress,
+  ...props
+}: PressableProps) {
+  // Null for a screen reader's press, which has no press-in event.
+  const startMsRef = useRef<number | null>(null)
+  return (
+    <Pressable
+      focusable={!useIsInert()}
+      {...props}
+      onPressIn={(event) => {
+        startMsRef.current = event.timeStamp
+        onPressIn?.(event)
+      }}
+      onPress={(event) => {
+        const startMs = startMsRef.current ?? event.timeStamp
+        startMsRef.current = null
+        if (onPress && acceptTap(startMs, event.timeStamp)) onPress(event)
+      }}
+    />
+  )
+}
 
 export interface TouchTargetProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>
@@ -14,7 +42,7 @@ export interface TouchTargetProps extends Omit<PressableProps, 'style'> {
 /** The base of every control: at least 44 pt, dimmed while pressed or disabled. */
 export function TouchTarget({ style, ...props }: TouchTargetProps) {
   return (
-    <Pressable
+    <SingleTapPressable
       role="button"
       {...props}
       style={({ pressed }) => [

@@ -1,10 +1,25 @@
 import { createContext, use } from 'react'
-import { StyleSheet, Text, type TextProps } from 'react-native'
+import {
+  StyleSheet,
+  Text,
+  View,
+  type TextProps,
+  type ViewProps,
+} from 'react-native'
 import { usePalette } from './theme'
 import { textStyles, type ColorName } from './tokens'
 
 /** Upper limit of the system's text scale. */
-export const MaxFontScaleContext = createContext(2)
+const MaxFontScaleContext = createContext(2)
+
+/** For headers and docked bars. Like the systems' own bars, they scale less than the content. */
+export function LimitedTextScale(props: ViewProps) {
+  return (
+    <MaxFontScaleContext value={1.3}>
+      <View testID="limited-text-scale" {...props} />
+    </MaxFontScaleContext>
+  )
+}
 
 interface TypographyProps extends TextProps {
   variant?: keyof typeof textStyles

@@ -1,11 +1,14 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useIsFocused,
   useNavigationContainerRef,
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { use, useEffect } from 'react'
+import { use, useEffect, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
+import { InertView } from '@/components/InertView'
 import { ColorSchemeContext, usePalette } from '@/components/theme'
 import { useFeatures } from '@/features/FeaturesContext'
 import { AboutScreen } from '@/screens/AboutScreen'
@@ -62,6 +65,15 @@ const mainScreens = (
   </>
 )
 
+/** A route that is covered or leaving takes no input and draws no meter. */
+function RouteLayout({ children }: { children: ReactNode }) {
+  return (
+    <InertView isInert={!useIsFocused()} style={StyleSheet.absoluteFill}>
+      {children}
+    </InertView>
+  )
+}
+
 export function AppNavigator() {
   const { settings, session, billing } = useFeatures()
   const isOnboarded = useStore(settings, (state) => state.onboardingDone)
@@ -89,7 +101,10 @@ export function AppNavigator() {
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
+      >
         {isOnboarded && !isLocked && mainScreens}
         {isLocked && (
           <Stack.Screen

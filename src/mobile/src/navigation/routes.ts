@@ -19,6 +19,7 @@ export type RouteParameters = {
   Volume: undefined
   Music: { tab: MusicTab }
   Playlist: { playlistId: string }
+  AddSongs: { playlistId: string }
   VocalRemoval: undefined
   RecordingLibrary: undefined
   Upgrade: undefined

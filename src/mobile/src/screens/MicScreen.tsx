@@ -17,6 +17,7 @@ import { SettingChips } from './mic/SettingChips'
 import { NowPlayingBar } from './common/NowPlayingBar'
 import { SessionMeter } from './common/SessionMeter'
 import { SessionStatus } from './common/SessionStatus'
+import { DockedToast } from './common/Toasts'
 import { useIsPro } from './common/useIsPro'
 
 /** Height of everything except the meter, the now playing bar included. */
@@ -32,7 +33,7 @@ export function MicScreen({ navigation }: ScreenProps<'Mic'>) {
   const meterSize = clamp(height - CONTROLS_HEIGHT, 172, 320)
 
   return (
-    <Screen>
+    <Screen hasOwnStatus>
       <Column
         isFlexible
         onLayout={(event) =>
@@ -68,6 +69,7 @@ export function MicScreen({ navigation }: ScreenProps<'Mic'>) {
           <SettingChips />
           <SessionActions />
         </ScrollContent>
+        <DockedToast />
         <NowPlayingBar />
       </Column>
     </Screen>

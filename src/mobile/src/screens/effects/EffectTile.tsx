@@ -1,5 +1,4 @@
 import type { EffectDefinition } from '@belter/dsp'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
@@ -26,8 +25,6 @@ export function EffectTile({
     (state) => state.activeEffectId === id
   )
   const intensity = useStore(effects.store, (state) => state.intensities[id])
-  // The slider keeps its own position, so a refused drag is undone by remounting it.
-  const [refusedDragCount, setRefusedDragCount] = useState(0)
   const name = t(`effects.names.${id}`)
 
   return (
@@ -48,17 +45,13 @@ export function EffectTile({
       </TouchTarget>
       <View style={styles.slider}>
         <Slider
-          key={refusedDragCount}
           label={t('effects.intensity', { name })}
           value={intensity}
-          color={isSelected ? 'accent' : 'accentMuted'}
+          color={isSelected ? 'accent' : 'outlineStrong'}
           onValueChange={(value) =>
             !isLocked && effects.setIntensity(id, value)
           }
-          onSlidingComplete={() => {
-            effects.selectEffect(id)
-            if (isLocked) setRefusedDragCount(refusedDragCount + 1)
-          }}
+          onSlidingComplete={() => effects.selectEffect(id)}
         />
       </View>
     </View>
