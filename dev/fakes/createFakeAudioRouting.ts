@@ -20,6 +20,9 @@ export const FAKE_DEVICES = {
 
 export const ROUTE_TYPES = Object.keys(FAKE_DEVICES) as RouteType[]
 
+/** Android has the settings screen or lacks it. With null, the picker lists TVs, as on iOS. */
+export const CAST_SETTINGS_STATES = [null, 'available', 'missing'] as const
+
 function createRoute(type: RouteType, isHandsFree = false): OutputRoute {
   const id = isHandsFree ? `${type}-hands-free` : type
   return { id, type, name: FAKE_DEVICES[type].name, isHandsFree }
@@ -33,25 +36,47 @@ export function createFakeAudioRouting(muteEngine: () => void) {
     disconnectedType: null as RouteType | null,
     hasMicPatterns: true,
     micPattern: null as MicPattern | null,
+    castSettings: null as (typeof CAST_SETTINGS_STATES)[number],
     isPickerOpen: false,
+    isCastSettingsOpen: false,
+    isExclusive: false,
+    isOtherAppPlaying: false,
   }))
 
+  const listPickerTypes = () =>
+    ROUTE_TYPES.filter(
+      (type) => type !== 'cast' || !store.getState().castSettings
+    )
+
   function getRoutingState(): RoutingState {
-    const { currentType, disconnectedType, hasMicPatterns } = store.getState()
+    const { currentType, disconnectedType, hasMicPatterns, castSettings } =
+      store.getState()
+    const isListed = ({ type }: OutputRoute) =>
+      type === currentType ||
+      (type !== disconnectedType && listPickerTypes().includes(type))
     return {
       currentRoute: createRoute(currentType),
       availableRoutes: [
         ...ROUTE_TYPES.map((type) => createRoute(type)),
         createRoute('bluetooth', true),
-      ].filter(({ type }) => type !== disconnectedType),
+      ].filter(isListed),
       roundTripLatencyMs: FAKE_DEVICES[currentType].latencyMs,
       micPatterns: hasMicPatterns ? [...MIC_PATTERNS] : [],
+      canOpenCastSettings: castSettings !== null,
     }
   }
 
-  store.subscribe(({ hasMicPatterns }, previous) => {
-    if (hasMicPatterns !== previous.hasMicPatterns) {
+  store.subscribe((state, previous) => {
+    if (
+      state.hasMicPatterns !== previous.hasMicPatterns ||
+      state.castSettings !== previous.castSettings
+    ) {
       events.emit('changed', getRoutingState())
+    }
+    // A music app takes the output permanently, so no end event follows.
+    if (state.isOtherAppPlaying && state.isExclusive) {
+      store.setState({ isExclusive: false })
+      events.emit('interruptionBegan')
     }
   })
 
@@ -59,12 +84,23 @@ export function createFakeAudioRouting(muteEngine: () => void) {
     events,
     getState: async () => getRoutingState(),
     showRoutePicker: async () => store.setState({ isPickerOpen: true }),
+    async openCastSettings() {
+      const isAvailable = store.getState().castSettings === 'available'
+      store.setState({ isCastSettingsOpen: isAvailable })
+      return isAvailable
+    },
+    setExclusive: async (isExclusive) =>
+      store.setState(({ isOtherAppPlaying }) => ({
+        isExclusive,
+        isOtherAppPlaying: isOtherAppPlaying && !isExclusive,
+      })),
     setMicPattern: async (micPattern) => store.setState({ micPattern }),
   } satisfies AudioRouting
 
   return {
     ...audioRouting,
     store,
+    listPickerTypes,
     selectRoute(currentType: RouteType) {
       if (currentType !== store.getState().currentType) muteEngine()
       store.setState({ currentType, disconnectedType: null })

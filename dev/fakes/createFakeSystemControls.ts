@@ -7,11 +7,13 @@ import type {
   SystemControlsState,
 } from '@/services/SystemControls'
 
+const IDLE_STATE: SystemControlsState = { state: 'idle', startedAtMs: null }
+
 /** @param closeMic What a native Stop does before it informs JavaScript. */
 export function createFakeSystemControls(closeMic: () => void) {
   const events = createNanoEvents<SystemControlsEvents>()
   const store = createStore(() => ({
-    published: { state: 'idle', startedAtMs: null } as SystemControlsState,
+    published: IDLE_STATE,
     level: 0,
     isWatchReachable: true,
     foregroundRequestCount: 0,
@@ -37,7 +39,10 @@ export function createFakeSystemControls(closeMic: () => void) {
       action: SystemCommand['action'],
       overrides?: Partial<SystemCommand>
     ) {
-      if (action === 'stop') closeMic()
+      if (action === 'stop') {
+        closeMic()
+        store.setState({ published: IDLE_STATE, level: 0 })
+      }
       commands.push({
         id: crypto.randomUUID(),
         action,

@@ -1,8 +1,14 @@
 import { useState } from 'react'
 import { useStore } from 'zustand'
-import { FAKE_DEVICES, ROUTE_TYPES } from '../../fakes/createFakeAudioRouting'
+import type { RouteType } from '@/services/AudioRouting'
+import {
+  CAST_SETTINGS_STATES,
+  FAKE_DEVICES,
+  ROUTE_TYPES,
+} from '../../fakes/createFakeAudioRouting'
 import type { MicSource } from '../audio/createBrowserAudioServices'
 import { Checkbox, Group, Select, type PanelProps } from './controls'
+import { useOtherAppMusic } from './useOtherAppMusic'
 
 export function MicGroup({ services: { audioControls } }: PanelProps) {
   const [status, setStatus] = useState('Source: microphone')
@@ -34,21 +40,57 @@ export function MicGroup({ services: { audioControls } }: PanelProps) {
   )
 }
 
+function RouteDialog(props: {
+  title: string
+  routeTypes: RouteType[]
+  onSelect(type: RouteType): void
+  onClose(): void
+}) {
+  return (
+    <dialog
+      aria-label={props.title}
+      ref={(dialog) => dialog?.showModal()}
+      onClose={props.onClose}
+    >
+      <form method="dialog">
+        {props.title}
+        {props.routeTypes.map((type) => (
+          <button key={type} onClick={() => props.onSelect(type)}>
+            {FAKE_DEVICES[type].name}
+          </button>
+        ))}
+      </form>
+    </dialog>
+  )
+}
+
 export function RoutingGroup({
   services: { audioRouting, audioControls },
 }: PanelProps) {
   const { store, events } = audioRouting
-  const { currentType, isPickerOpen } = useStore(store)
+  const state = useStore(store)
+  useOtherAppMusic(state.isOtherAppPlaying)
   const [sampleRate, setSampleRate] = useState('48000')
   return (
     <Group title="Output and interruptions">
       <Select
         label="Route"
-        value={currentType}
+        value={state.currentType}
         options={ROUTE_TYPES}
         onChange={audioRouting.selectRoute}
       />
       <button onClick={audioRouting.disconnectRoute}>Disconnect</button>
+      <Select
+        label="Android cast settings"
+        value={state.castSettings}
+        options={CAST_SETTINGS_STATES}
+        onChange={(castSettings) => store.setState({ castSettings })}
+      />
+      <Checkbox
+        label="Another app plays music"
+        store={store}
+        field="isOtherAppPlaying"
+      />
       <Checkbox label="Pickup patterns" store={store} field="hasMicPatterns" />
       <button onClick={() => events.emit('interruptionBegan')}>
         Begin call
@@ -67,21 +109,21 @@ export function RoutingGroup({
           events.emit('streamsInvalidated')
         }}
       />
-      {isPickerOpen && (
-        <dialog
-          aria-label="System route picker"
-          ref={(dialog) => dialog?.showModal()}
+      {state.isPickerOpen && (
+        <RouteDialog
+          title="System route picker"
+          routeTypes={audioRouting.listPickerTypes()}
+          onSelect={audioRouting.selectRoute}
           onClose={() => store.setState({ isPickerOpen: false })}
-        >
-          <form method="dialog">
-            System route picker
-            {ROUTE_TYPES.map((type) => (
-              <button key={type} onClick={() => audioRouting.selectRoute(type)}>
-                {FAKE_DEVICES[type].name}
-              </button>
-            ))}
-          </form>
-        </dialog>
+        />
+      )}
+      {state.isCastSettingsOpen && (
+        <RouteDialog
+          title="Cast screen"
+          routeTypes={['cast']}
+          onSelect={audioRouting.selectRoute}
+          onClose={() => store.setState({ isCastSettingsOpen: false })}
+        />
       )}
     </Group>
   )

@@ -7,11 +7,11 @@ export function SystemSurfaces({ services: { systemControls } }: PanelProps) {
   const { store, sendCommand } = systemControls
   const { published, level, isWatchReachable } = useStore(store)
   const duration = useElapsedTime(published.startedAtMs)
-  const isLive = published.state === 'live'
-  const toggleMic = () => sendCommand(isLive ? 'stop' : 'start')
+  const isOn = published.state !== 'idle'
+  const toggleMic = () => sendCommand(isOn ? 'stop' : 'start')
   const toggle = (
-    <button role="switch" aria-checked={isLive} onClick={toggleMic}>
-      Mic: {isLive ? 'on' : 'off'}
+    <button role="switch" aria-checked={isOn} onClick={toggleMic}>
+      Mic: {isOn ? published.state : 'off'}
     </button>
   )
   return (

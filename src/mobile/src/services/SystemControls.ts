@@ -1,8 +1,9 @@
 import type { EventSource } from './EventSource'
 
 export interface SystemControlsState {
-  state: 'idle' | 'live' | 'interrupted'
-  /** Unix time in milliseconds; null when idle. */
+  /** In every state except `idle`, a toggle shows on and stops the session. */
+  state: 'idle' | 'live' | 'muted' | 'interrupted'
+  /** Unix time in milliseconds; null until the session has been live. */
   startedAtMs: number | null
 }
 

@@ -1,5 +1,7 @@
 import { createNanoEvents } from 'nanoevents'
 import type { CoreContext } from '@/features/core/createCore'
+import { t } from '@/i18n'
+import { createAudioFocus } from './createAudioFocus'
 import type { SessionMachine } from './createSessionMachine'
 
 export interface SessionEvents {
@@ -14,11 +16,18 @@ export interface SessionEvents {
 
 /** Suspends the mic and the other users of the output for an interruption, and resumes them. */
 export function createInterruptions(
-  { services: { audioRouting, appLifecycle, haptics } }: CoreContext,
+  { services: { audioRouting, appLifecycle, haptics }, core }: CoreContext,
   { store, dispatchEvent }: SessionMachine
 ) {
   const events = createNanoEvents<SessionEvents>()
   const resumeCallbacks: (() => void)[] = []
+  const audioFocus = createAudioFocus(audioRouting, (error, isExclusive) => {
+    core.reportError('session', 'routing-failed', error)
+    if (!isExclusive) return
+    suspendOutput()
+    discardResume()
+    core.toasts.showToast(t('session.playbackRefused'))
+  })
   let isResuming = false
 
   function suspendOutput() {
@@ -27,10 +36,12 @@ export function createInterruptions(
 
   function discardResume() {
     resumeCallbacks.length = 0
+    audioFocus.endInterruption()
   }
 
   function resumeOutput() {
     for (const resume of resumeCallbacks.splice(0)) resume()
+    audioFocus.endInterruption()
   }
 
   store.subscribe(({ state, isTaskOnly }, previous) => {
@@ -46,6 +57,7 @@ export function createInterruptions(
     }
   })
   audioRouting.events.on('interruptionBegan', () => {
+    audioFocus.beginInterruption()
     suspendOutput()
     dispatchEvent({ type: 'interruptionBegan' })
   })
@@ -59,5 +71,10 @@ export function createInterruptions(
     }
   })
 
-  return { events, suspendOutput, discardResume }
+  return {
+    events,
+    suspendOutput,
+    discardResume,
+    setPlaying: audioFocus.setPlaying,
+  }
 }

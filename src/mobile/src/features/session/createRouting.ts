@@ -73,6 +73,14 @@ export async function createRouting({
       audioRouting
         .showRoutePicker()
         .catch((error) => reportRoutingError(error, t('output.pickerFailed'))),
+    async openCastSettings() {
+      try {
+        if (await audioRouting.openCastSettings()) return
+        core.toasts.showToast(t('session.cast.unavailable'))
+      } catch (error) {
+        reportRoutingError(error, t('session.cast.failed'))
+      }
+    },
   }
 }
 

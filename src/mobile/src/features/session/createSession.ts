@@ -1,13 +1,13 @@
-import { createStore } from 'zustand'
 import type { CoreContext } from '@/features/core/createCore'
 import type { Settings } from '@/features/settings/createSettings'
 import { t } from '@/i18n'
 import { connectSpeakerWarning } from './connectSpeakerWarning'
+import type { PlaybackSource } from './createAudioFocus'
+import { createInputMonitor } from './createInputMonitor'
 import { createInterruptions } from './createInterruptions'
 import { createMicPermission } from './createMicPermission'
 import { createRouting } from './createRouting'
 import { createSessionMachine } from './createSessionMachine'
-import { getInputHint, type InputHint } from './getInputHint'
 import {
   getMicUsage,
   isMicRequested,
@@ -42,10 +42,7 @@ export async function createSession(
   store.subscribe(applyState)
   connectSpeakerWarning(core, machine)
   const interruptions = createInterruptions(context, machine)
-  const hintStore = createStore<{ hint: InputHint | null }>(() => ({
-    hint: null,
-  }))
-  /** Aborted by each event after which an earlier request must not open the mic. */
+  const { hintStore } = createInputMonitor(audioEngine, machine)
   let startController = new AbortController()
 
   const isLive = () => store.getState().state === 'live'
@@ -63,7 +60,6 @@ export async function createSession(
       roundTripLatencyMs: routing.store.getState().roundTripLatencyMs ?? 0,
     })
     core.wakeLock.setHeld('session', keepAwake && isLive())
-    if (!isLive()) hintStore.setState({ hint: null })
   }
 
   function applyOutput() {
@@ -139,12 +135,6 @@ export async function createSession(
   })
   audioEngine.events.on('streamsRestarted', machine.verifyOutput)
   audioEngine.events.on('failed', handleStreamFailure)
-  audioEngine.events.on('status', (status) => {
-    if (!isLive()) return
-    hintStore.setState({
-      hint: getInputHint(status, getMicUsage(store.getState())),
-    })
-  })
 
   return {
     store,
@@ -156,10 +146,9 @@ export async function createSession(
     isSpeakerWarningRequired: () =>
       requiresConfirmation(store.getState(), { type: 'startRequested' }),
     startSession,
-    /**
-     * Starts the session if `checkPrecondition` resolves to true and its signal is not aborted. A
-     * stop and `outputSuspended` abort it.
-     */
+    /** The next stop or `outputSuspended` aborts it: a start that was requested before is void. */
+    getStartSignal: () => startController.signal,
+    /** Starts if `checkPrecondition` resolves to true before the start signal is aborted. */
     async startSessionAfter(
       checkPrecondition: (signal: AbortSignal) => Promise<boolean>
     ): Promise<boolean> {
@@ -183,7 +172,8 @@ export async function createSession(
       haptics.trigger(isLocked ? 'impact' : 'success')
     },
     /** Call it before the player starts. Idempotent. */
-    setPlaying(source: 'music' | 'recording', isPlaying: boolean) {
+    setPlaying(source: PlaybackSource, isPlaying: boolean) {
+      interruptions.setPlaying(source, isPlaying)
       if (source === 'recording') {
         dispatchEvent({ type: 'recordingPlaybackChanged', isPlaying })
       }

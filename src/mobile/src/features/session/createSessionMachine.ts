@@ -3,6 +3,7 @@ import pTimeout from 'p-timeout'
 import { createStore } from 'zustand'
 import { shallow } from 'zustand/shallow'
 import type { CoreContext } from '@/features/core/createCore'
+import type { InputSharingMode } from '@/services/AudioEngine'
 import type { Routing } from './createRouting'
 import {
   IDLE_SESSION,
@@ -68,7 +69,9 @@ export function createSessionMachine(
    * finds that the session knows the route, so that it has applied its rules to it.
    */
   async function clearRouteMute(verifyRoute = routing.isRouteCurrent) {
-    if ((await verifyRoute()) && !isRouteLost) audioEngine.clearRouteMute()
+    const generation = audioEngine.getRouteMuteGeneration()
+    const isVerified = await verifyRoute()
+    if (isVerified && !isRouteLost) audioEngine.clearRouteMute(generation)
   }
 
   function closeMic() {
@@ -114,6 +117,12 @@ export function createSessionMachine(
     unmuteOutput(): Promise<void> {
       isRouteLost = false
       return verifyOutput()
+    },
+
+    setInputSharingMode(mode: InputSharingMode) {
+      callEngine('setInputSharingMode', () =>
+        audioEngine.setInputSharingMode(mode)
+      ).catch(onStreamFailure)
     },
 
     restartStreams() {

@@ -143,3 +143,48 @@ test('the level is published only while a watch is reachable', async () => {
   app.services.audioEngine.emitStatus({ level: 0.9 })
   expect(app.getSurfaces().level).toBe(0.5)
 })
+
+test.each([
+  ['the user', (app) => app.session.toggleMute()],
+  [
+    'the speaker rule',
+    (app) => app.services.audioRouting.selectRoute('builtin'),
+  ],
+])(
+  'a voice that %s mutes is published as muted, without a level',
+  async (_name, muteVoice) => {
+    const app = await launchApp()
+    await app.sendCommand('start')
+    muteVoice(app)
+    await flushPromises()
+    app.services.audioEngine.emitStatus({ level: 0.5 })
+    expect(app.getSurfaces()).toMatchObject({
+      published: { state: 'muted', startedAtMs: Date.now() },
+      level: 0,
+    })
+  }
+)
+
+test.each(['live', 'starting'])(
+  'a stop during a call that began while %s ends the session',
+  async (state) => {
+    const app = await launchApp()
+    const start = app.session.startSession()
+    if (state === 'live') await start
+    app.services.audioRouting.events.emit('interruptionBegan')
+    await flushPromises()
+    expect(app.getSurfaces().published.state).toBe('interrupted')
+    await app.sendCommand('stop')
+    app.services.audioRouting.events.emit('interruptionEnded')
+    await flushPromises()
+    expect(app.engine.isMicOpen).toBe(false)
+  }
+)
+
+test('a surface that never answers does not block a stop', async () => {
+  const app = await launchApp()
+  app.services.systemControls.publishState = () => new Promise(() => {})
+  await app.sendCommand('start')
+  await app.sendCommand('stop')
+  expect(app.session.store.getState().state).toBe('idle')
+})

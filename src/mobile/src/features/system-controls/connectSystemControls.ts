@@ -1,7 +1,7 @@
 import pLimit from 'p-limit'
 import type { CoreContext } from '@/features/core/createCore'
 import type { SessionFeature } from '@/features/session/createSession'
-import type { Session } from '@/features/session/reduceSession'
+import { isVoiceMuted, type Session } from '@/features/session/reduceSession'
 import type { Settings } from '@/features/settings/createSettings'
 import type {
   SystemCommand,
@@ -10,10 +10,14 @@ import type {
 
 const START_COMMAND_TTL_MS = 10_000
 
-function getSurfaceState({ state, startedAtMs }: Session): SystemControlsState {
-  if (state === 'live') return { state, startedAtMs }
+function getSurfaceState(session: Session): SystemControlsState {
+  const { state, startedAtMs } = session
+  if (state === 'live') {
+    return { state: isVoiceMuted(session) ? 'muted' : state, startedAtMs }
+  }
   // A session that is resuming keeps its surface: a new one cannot be created in the background.
-  return { state: startedAtMs === null ? 'idle' : 'interrupted', startedAtMs }
+  const isInterrupted = state === 'interrupted' || startedAtMs !== null
+  return { state: isInterrupted ? 'interrupted' : 'idle', startedAtMs }
 }
 
 /** The absolute value also rejects a command from a watch whose clock runs ahead. */
@@ -27,24 +31,24 @@ export function connectSystemControls({
   settings,
   session,
 }: CoreContext & { settings: Settings; session: SessionFeature }) {
-  const enqueueCall = pLimit(1)
+  // Two queues, so that a slow surface does not delay a stop.
+  const enqueuePublish = pLimit(1)
+  const enqueueCommandRead = pLimit(1)
   const handledCommandIds = new Set<string>()
   let lastCommand: SystemCommand | null = null
   let isStartDeferred = false
 
-  const callPlatform = (operation: () => Promise<unknown>) =>
-    enqueueCall(operation).catch((error) =>
-      core.reportError('system-controls', 'publish-failed', error)
-    )
-
+  const reportError = (error: unknown) =>
+    core.reportError('system-controls', 'publish-failed', error)
+  const getState = () => getSurfaceState(session.store.getState())
   const publishState = () =>
-    callPlatform(() =>
-      systemControls.publishState(getSurfaceState(session.store.getState()))
+    enqueuePublish(() => systemControls.publishState(getState())).catch(
+      reportError
     )
 
   function deferStart() {
     isStartDeferred = true
-    void callPlatform(() => systemControls.requestForeground())
+    enqueuePublish(() => systemControls.requestForeground()).catch(reportError)
   }
 
   async function handleStart(command: SystemCommand) {
@@ -77,21 +81,29 @@ export function connectSystemControls({
     await publishState()
   }
 
-  const processCommands = () =>
-    callPlatform(async () => {
-      for (const command of await systemControls.takeCommands()) {
-        // A repeated stop is applied again, because the platform has closed the mic again.
-        if (handledCommandIds.has(command.id)) continue
-        if (command.action === 'start') handledCommandIds.add(command.id)
-        void handleCommand(command)
-      }
-    })
+  async function readCommands(startSignal: AbortSignal) {
+    const commands = await systemControls.takeCommands()
+    const areStartsVoid = startSignal.aborted
+    for (const command of commands) {
+      // A repeated stop is applied again, because the platform has closed the mic again.
+      if (handledCommandIds.has(command.id)) continue
+      if (command.action === 'start') handledCommandIds.add(command.id)
+      if (command.action === 'start' && areStartsVoid) void publishState()
+      else void handleCommand(command)
+    }
+  }
 
-  session.store.subscribe(({ state }, previous) => {
-    if (state !== previous.state) void publishState()
+  const processCommands = () =>
+    enqueueCommandRead(readCommands, session.getStartSignal()).catch(
+      reportError
+    )
+
+  session.store.subscribe((_session, previous) => {
+    if (getState().state !== getSurfaceState(previous).state)
+      void publishState()
   })
   audioEngine.events.on('status', ({ level }) => {
-    if (session.isLive() && systemControls.isWatchReachable()) {
+    if (getState().state === 'live' && systemControls.isWatchReachable()) {
       systemControls.publishLevel(level)
     }
   })

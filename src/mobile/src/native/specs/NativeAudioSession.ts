@@ -15,11 +15,21 @@ export type NativeRoutingState = {
   /** Zero if the system reports none. */
   roundTripLatencyMs: number
   micPatterns: string[]
+  canOpenCastSettings: boolean
 }
 
 export type NativeRouteLoss = {
   lostRoute: NativeRoute
   state: NativeRoutingState
+}
+
+export type NativeInterruption = {
+  /**
+   * `session` is the iOS audio session or Android's audio focus. Android also reports its audio
+   * mode as `call` and alarm playback as `alarm`, which need no focus.
+   */
+  source: 'session' | 'call' | 'alarm'
+  isActive: boolean
 }
 
 export interface Spec extends TurboModule {
@@ -28,8 +38,15 @@ export interface Spec extends TurboModule {
   /** Resolves to the hardware sample rate. */
   activate(isMicNeeded: boolean): Promise<number>
   deactivate(): Promise<void>
+  setExclusive(isExclusive: boolean): Promise<void>
   getRoutingState(): Promise<NativeRoutingState>
+  /**
+   * Plays silence, and resolves to one round-trip estimate in milliseconds per output timestamp.
+   * Null on iOS, which reports the latency, and while the app is idle in the background.
+   */
+  sampleLatency(): Promise<number[] | null>
   showRoutePicker(): Promise<void>
+  openCastSettings(): Promise<boolean>
   /** A `pattern` that the device does not offer selects the system default. */
   setMicPattern(pattern: string): Promise<void>
 
@@ -37,8 +54,7 @@ export interface Spec extends TurboModule {
   readonly onRouteLost: CodegenTypes.EventEmitter<NativeRouteLoss>
   /** The hardware sample rate changed, or iOS reset its media services. */
   readonly onStreamsInvalidated: CodegenTypes.EventEmitter<void>
-  /** True when an interruption begins, false when it ends. */
-  readonly onInterruptionChanged: CodegenTypes.EventEmitter<boolean>
+  readonly onInterruptionChanged: CodegenTypes.EventEmitter<NativeInterruption>
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('BelterAudioSession')

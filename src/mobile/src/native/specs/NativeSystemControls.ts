@@ -1,7 +1,7 @@
 import type { CodegenTypes, TurboModule } from 'react-native'
 import { TurboModuleRegistry } from 'react-native'
 
-export type NativeMicState = 'idle' | 'live' | 'interrupted'
+export type NativeMicState = 'idle' | 'live' | 'muted' | 'interrupted'
 
 export type NativeCommand = {
   id: string
@@ -11,7 +11,7 @@ export type NativeCommand = {
 
 export interface Spec extends TurboModule {
   startObserving(): void
-  /** @param startedAtMs Unix time in milliseconds; ignored when `state` is `idle`. */
+  /** @param startedAtMs Unix time in milliseconds; used when `state` is `live` or `muted`. */
   publishState(state: NativeMicState, startedAtMs: number): Promise<void>
   publishLevel(level: number): void
   isWatchReachable(): boolean
