@@ -2,6 +2,8 @@ import { createNanoEvents } from 'nanoevents'
 import {
   CODEC_SAMPLE_RATE,
   type AudioFileInfo,
+  type ImportResult,
+  type Loudness,
   type ProbeResult,
 } from '@/services/AudioCodec'
 import type { PickedFile } from '@/services/FileSystem'
@@ -11,7 +13,8 @@ import { createFakePlayer } from './createFakePlayer'
 
 export interface FakeFile {
   sizeBytes: number
-  probeResult: ProbeResult
+  probeResult: ProbeResult & ImportResult
+  loudness?: Loudness
   text?: string
 }
 
@@ -115,6 +118,9 @@ export function createFakeFiles() {
     },
     audioCodec: {
       probeFile: async (path) => getFile(path).probeResult,
+      prepareFile: async (path) => getFile(path).probeResult,
+      measureLoudness: async (path) =>
+        getFile(path).loudness ?? { integratedLufs: null, peak: 0 },
       async openReader(path) {
         let remainingCount = (getDurationMs(path) * CODEC_SAMPLE_RATE) / 1000
         return {

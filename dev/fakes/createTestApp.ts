@@ -38,15 +38,20 @@ export async function createTestApp({
       )
       await features.music.songImport.importSongs()
       const { songs } = features.music.library.store.getState()
-      return songs.slice(0, titles.length).reverse()
+      return songs.slice(0, titles.length)
     },
   }
+}
+
+/** Returns new services with a copy of the stored values and files of `source`. */
+export function copyStorage(source: FakeServices): FakeServices {
+  const services = createFakeServices(new Map(source.storedValues))
+  for (const entry of source.disk.files) services.disk.files.set(...entry)
+  return services
 }
 
 /** Starts a second app on a copy of the storage, as after a kill. */
 export async function relaunchTestApp(app: { services: FakeServices }) {
   await flushPromises()
-  const services = createFakeServices(new Map(app.services.storedValues))
-  for (const entry of app.services.disk.files) services.disk.files.set(...entry)
-  return createTestApp({ services })
+  return createTestApp({ services: copyStorage(app.services) })
 }

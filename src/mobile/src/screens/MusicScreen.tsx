@@ -5,18 +5,26 @@ import { Button } from '@/components/Button'
 import { Header } from '@/components/Header'
 import { Screen } from '@/components/Screen'
 import { useFeatures } from '@/features/FeaturesContext'
-import type { Track } from '@/features/music/track'
-import type { ScreenProps } from '@/navigation/routes'
+import { createSongTrack, type Track } from '@/features/music/track'
+import {
+  MUSIC_TABS,
+  type MusicTab,
+  type ScreenProps,
+} from '@/navigation/routes'
+import { NowPlayingBar } from './common/NowPlayingBar'
+import { useSelection } from './library/useSelection'
 import { ActivityBanners } from './music/ActivityBanners'
-import { ImportFailuresDialog } from './music/ImportFailuresDialog'
 import { NewPlaylistDialog } from './music/NewPlaylistDialog'
 import { PlaylistList } from './music/PlaylistList'
 import { PlaylistMenu } from './music/PlaylistMenu'
-import { SongList } from './music/SongList'
+import { PlaylistPicker } from './music/PlaylistPicker'
+import { SongSelectionBar } from './music/SongSelectionBar'
+import { SongTab } from './music/SongTab'
 import { StreamingList } from './music/StreamingList'
 import { TabBar } from './music/TabBar'
 import { TrackMenu } from './music/TrackMenu'
-import { NowPlayingBar } from './common/NowPlayingBar'
+import { useImportFailuresDialog } from './music/useImportFailuresDialog'
+import { useSongSearch } from './music/useSongSearch'
 
 export function MusicScreen({ route, navigation }: ScreenProps<'Music'>) {
   const { t } = useTranslation()
@@ -25,44 +33,82 @@ export function MusicScreen({ route, navigation }: ScreenProps<'Music'>) {
     songImport.store,
     (state) => state.progress !== null
   )
-  const hasFailures = useStore(
-    songImport.store,
-    (state) => state.failures.length > 0
-  )
+  const failuresDialog = useImportFailuresDialog()
   const [overlay, setOverlay] = useState<ReactNode>(null)
   const { tab } = route.params
+  const search = useSongSearch(tab === 'karaoke' ? 'karaoke' : 'original')
+  const selection = useSelection(search.songs)
+  // Other screens also change the tab, through the route.
+  const [previousTab, setPreviousTab] = useState(tab)
+  if (tab !== previousTab) {
+    setPreviousTab(tab)
+    search.setQuery('')
+    selection.endSelection()
+  }
 
+  const selectTab = (nextTab: MusicTab) =>
+    navigation.setParams({ tab: nextTab })
   const closeOverlay = () => setOverlay(null)
   const openTrackMenu = (track: Track, onPlay: () => unknown) =>
     setOverlay(
       <TrackMenu track={track} onPlay={onPlay} onClose={closeOverlay} />
     )
+  const openPlaylistPicker = () =>
+    setOverlay(
+      <PlaylistPicker
+        tracks={selection.selectedItems.map(createSongTrack)}
+        onAdded={selection.endSelection}
+        onClose={closeOverlay}
+      />
+    )
 
   return (
     <Screen
-      overlay={overlay ?? (hasFailures && <ImportFailuresDialog />)}
-      footer={<NowPlayingBar />}
+      overlay={overlay ?? failuresDialog}
+      footer={
+        selection.isActive ? (
+          <SongSelectionBar
+            search={search}
+            selection={selection}
+            onAddToPlaylist={openPlaylistPicker}
+          />
+        ) : (
+          <NowPlayingBar />
+        )
+      }
     >
-      <Header title={t('music.title')} hasBackButton>
-        <Button
-          isCompact
-          variant="tonal"
-          icon="plus"
-          label={t('music.import')}
-          isBusy={isImporting}
-          onPress={() => {
-            navigation.setParams({ tab: 'original' })
-            void songImport.importSongs()
-          }}
-        />
+      <Header
+        hasBackButton
+        title={
+          selection.isActive
+            ? t('selection.count', { count: selection.selectedItems.length })
+            : t('music.title')
+        }
+      >
+        {!selection.isActive && (
+          <Button
+            isCompact
+            variant="tonal"
+            icon="plus"
+            label={t('music.import')}
+            isBusy={isImporting}
+            onPress={() => {
+              selectTab('original')
+              search.setQuery('')
+              void songImport.importSongs()
+            }}
+          />
+        )}
       </Header>
-      <TabBar
-        selectedTab={tab}
-        onSelect={(nextTab) => navigation.setParams({ tab: nextTab })}
-      />
+      <TabBar tabs={MUSIC_TABS} selectedTab={tab} onSelect={selectTab} />
       <ActivityBanners />
-      {(tab === 'original' || tab === 'karaoke') && (
-        <SongList key={tab} kind={tab} onOpenMenu={openTrackMenu} />
+      {tab === search.kind && (
+        <SongTab
+          key={tab}
+          search={search}
+          selection={selection}
+          onOpenMenu={openTrackMenu}
+        />
       )}
       {tab === 'playlists' && (
         <PlaylistList

@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import DraggableFlatList from 'react-native-draggable-flatlist'
 import { useStore } from 'zustand'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { Header } from '@/components/Header'
+import { ButtonRow } from '@/components/Layout'
 import { Screen, ScrollContent } from '@/components/Screen'
+import { spacing } from '@/components/tokens'
 import { useFeatures } from '@/features/FeaturesContext'
 import type { ScreenProps } from '@/navigation/routes'
-import { PlaylistItemRow } from './playlist/PlaylistItemRow'
 import { NowPlayingBar } from './common/NowPlayingBar'
-
-/** Above the scroll view's touch slop, so that a drag outside the handle scrolls on Android. */
-const DRAG_ACTIVATION_DISTANCE = 16
+import { PlaylistItemList } from './playlist/PlaylistItemList'
 
 export function PlaylistScreen({ route, navigation }: ScreenProps<'Playlist'>) {
   const { t } = useTranslation()
@@ -21,32 +19,34 @@ export function PlaylistScreen({ route, navigation }: ScreenProps<'Playlist'>) {
   const playlist = useStore(playlists.store, (state) =>
     state.playlists.find(({ id }) => id === playlistId)
   )
-  const items = playlist?.items ?? []
+  const addSongsProps = {
+    icon: 'plus',
+    label: t('playlists.addSongs'),
+    onPress: () => navigation.navigate('AddSongs', { playlistId }),
+  } as const
 
   return (
     <Screen footer={<NowPlayingBar />}>
-      <Header title={playlist?.name ?? ''} hasBackButton>
-        {items.length > 0 && (
-          <Button
-            isCompact
-            icon="play"
-            label={t('playlists.playAll')}
-            onPress={() => playlists.playPlaylist(playlistId)}
-          />
-        )}
-      </Header>
-      {items.length > 0 ? (
-        <DraggableFlatList
-          data={items}
-          keyExtractor={({ id }) => id}
-          renderItem={(parameters) => (
-            <PlaylistItemRow playlistId={playlistId} {...parameters} />
-          )}
-          onDragEnd={({ from, to }) => playlists.moveItem(playlistId, from, to)}
-          activationDistance={DRAG_ACTIVATION_DISTANCE}
-          windowSize={5}
-          containerStyle={styles.list}
-        />
+      <Header title={playlist?.name ?? ''} hasBackButton />
+      {playlist?.items.length ? (
+        <>
+          <ButtonRow style={styles.actions}>
+            <Button
+              isCompact
+              icon="play"
+              label={t('playlists.playAll')}
+              onPress={() => playlists.playPlaylist(playlistId)}
+              style={styles.action}
+            />
+            <Button
+              isCompact
+              variant="tonal"
+              {...addSongsProps}
+              style={styles.action}
+            />
+          </ButtonRow>
+          <PlaylistItemList playlist={playlist} />
+        </>
       ) : (
         <ScrollContent>
           <EmptyState
@@ -54,10 +54,7 @@ export function PlaylistScreen({ route, navigation }: ScreenProps<'Playlist'>) {
             title={t('playlists.noItemsTitle')}
             message={t('playlists.noItemsMessage')}
           >
-            <Button
-              label={t('playlists.browse')}
-              onPress={() => navigation.popTo('Music', { tab: 'original' })}
-            />
+            <Button {...addSongsProps} />
           </EmptyState>
         </ScrollContent>
       )}
@@ -65,4 +62,7 @@ export function PlaylistScreen({ route, navigation }: ScreenProps<'Playlist'>) {
   )
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 } })
+const styles = StyleSheet.create({
+  actions: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  action: { flexGrow: 1 },
+})

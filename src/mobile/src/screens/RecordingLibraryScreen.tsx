@@ -1,7 +1,6 @@
-import { useCallback, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
-import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { Header } from '@/components/Header'
 import { List } from '@/components/List'
@@ -12,26 +11,19 @@ import {
   recordingNameSchema,
   type Recording,
 } from '@/features/recordings/recording'
+import { SelectButton } from './library/SelectButton'
+import { SelectionBar } from './library/SelectionBar'
+import { useSelection } from './library/useSelection'
 import { PlayerSheet } from './recordings/PlayerSheet'
-import { RecordingRow } from './recordings/RecordingRow'
-import { SelectionBar } from './recordings/SelectionBar'
+import { RecordingCheckboxRow, RecordingRow } from './recordings/RecordingRow'
 
 export function RecordingLibraryScreen() {
   const { t } = useTranslation()
   const { library } = useFeatures().recordings
   const recordings = useStore(library.store, (state) => state.recordings)
-  /** Null outside select mode. */
-  const [selectedIds, setSelectedIds] = useState<Set<string> | null>(null)
+  const selection = useSelection(recordings)
   const [openRecording, setOpenRecording] = useState<Recording | null>(null)
   const [renameTarget, setRenameTarget] = useState<Recording | null>(null)
-
-  const toggleSelection = useCallback(({ id }: Recording) => {
-    setSelectedIds((previousIds) => {
-      const ids = new Set(previousIds)
-      if (!ids.delete(id)) ids.add(id)
-      return ids
-    })
-  }, [])
 
   const renameDialog = renameTarget && (
     <NameDialog
@@ -49,13 +41,18 @@ export function RecordingLibraryScreen() {
       onClose={() => setOpenRecording(null)}
     />
   )
-  const selectionBar = selectedIds && (
+  const selectionBar = selection.isActive && (
     <SelectionBar
-      selectedRecordings={recordings.filter(({ id }) => selectedIds.has(id))}
-      onSelectAll={() =>
-        setSelectedIds(new Set(recordings.map(({ id }) => id)))
-      }
-      onDeleted={() => setSelectedIds(null)}
+      selection={selection}
+      listedItems={recordings}
+      actions={[
+        {
+          icon: 'share',
+          label: t('common.share'),
+          onPress: () => library.shareRecordings(selection.selectedItems),
+        },
+      ]}
+      onDelete={library.deleteRecordings}
     />
   )
 
@@ -64,30 +61,26 @@ export function RecordingLibraryScreen() {
       <Header
         hasBackButton
         title={
-          selectedIds
-            ? t('recordings.selectedCount', { count: selectedIds.size })
+          selection.isActive
+            ? t('selection.count', { count: selection.selectedItems.length })
             : t('recordings.title')
         }
       >
-        {recordings.length > 0 && (
-          <Button
-            isCompact
-            variant="tonal"
-            label={t(selectedIds ? 'common.done' : 'recordings.select')}
-            onPress={() => setSelectedIds(selectedIds ? null : new Set())}
-          />
-        )}
+        {recordings.length > 0 && <SelectButton selection={selection} />}
       </Header>
       <List
         data={recordings}
-        renderItem={({ item }) => (
-          <RecordingRow
-            recording={item}
-            isSelected={selectedIds?.has(item.id)}
-            onPress={selectedIds ? toggleSelection : setOpenRecording}
-            onRename={setRenameTarget}
-          />
-        )}
+        renderItem={({ item }) =>
+          selection.isActive ? (
+            <RecordingCheckboxRow recording={item} selection={selection} />
+          ) : (
+            <RecordingRow
+              recording={item}
+              onPress={setOpenRecording}
+              onRename={setRenameTarget}
+            />
+          )
+        }
         ListEmptyComponent={
           <EmptyState icon="audio-lines" message={t('recordings.empty')} />
         }

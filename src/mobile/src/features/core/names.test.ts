@@ -36,3 +36,15 @@ test('allocated names are distinct, valid and well formed', () => {
     { seed: 5 }
   )
 })
+
+test.each([
+  '\u200b',
+  '\u200d \u2060',
+  '\ufe0f',
+  '\u3164',
+  '\u2800',
+  '\u00ad\0',
+])('the invisible name %j is refused, and is valid beside a letter', (text) => {
+  expect(schema.safeParse(text).error?.issues[0].message).toBe('Enter a name.')
+  expect(schema.parse(`a${text}b`)).toBe(`a${text}b`)
+})

@@ -6,12 +6,23 @@ export function truncateName(name: string, maxLength: number): string {
   return Array.from(name).slice(0, maxLength).join('').trim()
 }
 
-/** The one rule for a typed name, shared by its form and its store. Messages are for users. */
+/** Any character but white space, controls, zero-width ones, fillers and the blank Braille cell. */
+const VISIBLE_CHARACTER_PATTERN =
+  /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u
+
+export function hasVisibleText(text: string): boolean {
+  return VISIBLE_CHARACTER_PATTERN.test(text)
+}
+
+/** A stored name stays valid when the rule for typed names becomes stricter. */
+export const storedNameSchema = z.string().min(1)
+
+/** The one rule for a typed name, shared by its form and its feature. Messages are for users. */
 export function createNameSchema(maxLength: number) {
   return z
     .string()
     .trim()
-    .min(1, t('names.empty'))
+    .refine(hasVisibleText, t('names.empty'))
     .refine(
       (name) => Array.from(name).length <= maxLength,
       t('names.tooLong', { maxLength })

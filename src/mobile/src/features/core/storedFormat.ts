@@ -10,7 +10,7 @@ export interface StoredFormat<Schema extends z.ZodObject> {
   migrations?: ((data: Record<string, unknown>) => Record<string, unknown>)[]
 }
 
-const envelopeSchema = z.object({
+export const envelopeSchema = z.object({
   version: z.int().min(1),
   data: z.record(z.string(), z.unknown()),
 })

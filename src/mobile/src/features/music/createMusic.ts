@@ -6,6 +6,7 @@ import { connectPlaybackControls } from './connectPlaybackControls'
 import { createPlayback } from './createPlayback'
 import { createSongImport } from './createSongImport'
 import { createSongLibrary } from './createSongLibrary'
+import { createSongLoudness } from './createSongLoudness'
 import { createStreamingBrowser } from './createStreamingBrowser'
 
 export async function createMusic(
@@ -14,7 +15,9 @@ export async function createMusic(
   const { services, settings } = context
   const { setGain } = services.streamingLibrary
   const library = await createSongLibrary(context)
-  const playback = createPlayback(context, library)
+  const songImport = createSongImport(context, library)
+  const loudness = createSongLoudness(context, library, songImport)
+  const playback = createPlayback(context, library, loudness)
   connectPlaybackControls(context, playback)
 
   /** Streaming tracks bypass the DSP module, so their player applies both volumes. */
@@ -30,7 +33,7 @@ export async function createMusic(
   return {
     library,
     playback,
-    songImport: createSongImport(context, library),
+    songImport,
     streaming: createStreamingBrowser(context),
     canSetStreamingVolume: setGain !== null,
   }

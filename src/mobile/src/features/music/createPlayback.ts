@@ -1,11 +1,11 @@
-import pLimit from 'p-limit'
 import { createStore } from 'zustand'
 import type { CoreContext } from '@/features/core/createCore'
 import type { SessionFeature } from '@/features/session/createSession'
 import { t } from '@/i18n'
-import type { Player } from '@/services/Player'
 import type { SongLibrary } from './createSongLibrary'
-import { isOfflineError } from './isOfflineError'
+import type { SongLoudness } from './createSongLoudness'
+import { createTrackPlayer } from './createTrackPlayer'
+import { getProviderFailure } from './getProviderFailure'
 import type { Track } from './track'
 
 interface PlaybackState {
@@ -13,6 +13,7 @@ interface PlaybackState {
   /** The list that `track` and `upcomingTracks` come from, if it can change during playback. */
   listId: string | null
   upcomingTracks: Track[]
+  isLoading: boolean
   /** The requested state: it is true while the track is still loading. */
   isPlaying: boolean
   positionMs: number
@@ -21,23 +22,29 @@ interface PlaybackState {
 
 /** The background music queue. It advances on player events, so it runs with the screen off. */
 export function createPlayback(
-  { services, core, session }: CoreContext & { session: SessionFeature },
-  library: SongLibrary
+  context: CoreContext & { session: SessionFeature },
+  library: SongLibrary,
+  loudness: SongLoudness
 ) {
-  const { musicPlayer, streamingLibrary } = services
+  const { core, session } = context
   const store = createStore<PlaybackState>(() => ({
     track: null,
     listId: null,
     upcomingTracks: [],
+    isLoading: false,
     isPlaying: false,
     positionMs: 0,
     durationMs: 0,
   }))
-  const enqueueCall = pLimit(1)
-  let loadedPlayer: Player | null = null
-  let loadedGeneration = 0
-  /** Incremented at each track change, to discard calls and events of the previous track. */
-  let trackGeneration = 0
+  const player = createTrackPlayer(context, {
+    library,
+    loudness,
+    isPlayRequested: () => store.getState().isPlaying,
+  })
+  /** Consecutive failures give one message and one report. */
+  let hasPreviousTrackFailed = false
+  /** Set while a call holds the music, until the user plays, pauses or changes the track. */
+  let isResumable = false
 
   function describeTrack(track: Track) {
     const source = track.streamingRef ?? library.findSong(track.songId)
@@ -47,117 +54,100 @@ export function createPlayback(
     }
   }
 
-  function handleFailure(error: unknown) {
-    const { track } = store.getState()
-    if (!track) return
-    core.reportError('music', 'playback-failed', error)
-    core.toasts.showToast(
-      t(isOfflineError(error) ? 'music.playOffline' : 'common.playFailed', {
-        name: describeTrack(track).title,
-      })
-    )
-    skipTrack()
-  }
-
-  function callPlayer(operation: (isCurrent: () => boolean) => unknown) {
-    const generation = trackGeneration
-    const isCurrent = () => generation === trackGeneration
-    return enqueueCall(async () => {
-      try {
-        if (isCurrent()) await operation(isCurrent)
-      } catch (error) {
-        if (isCurrent()) handleFailure(error)
-      }
-    })
-  }
-
-  async function applyPlayState() {
-    if (!store.getState().isPlaying) return loadedPlayer?.pause()
-    await loadedPlayer?.play()
-    // Starting the streams can set the mute, and the route can be lost while they start.
-    if (store.getState().isPlaying) await session.unmuteOutput()
-  }
-
   function loadQueue([track, ...upcomingTracks]: Track[], isPlaying: boolean) {
-    trackGeneration++
+    isResumable = false
     store.setState({
       track: track ?? null,
       upcomingTracks,
+      isLoading: track !== undefined,
       isPlaying: isPlaying && track !== undefined,
       positionMs: 0,
       durationMs: 0,
     })
-    return callPlayer(async (isCurrent) => {
-      const player = track?.streamingRef ? streamingLibrary.player : musicPlayer
-      if (!track || player !== loadedPlayer) await loadedPlayer?.unload()
-      loadedPlayer = track ? player : null
-      if (!track) return
-      const source = track.streamingRef
-        ? track.streamingRef.id
-        : library.findSong(track.songId)?.filePath
-      if (!source) throw new Error(`songId=${track.songId} does not exist`)
-      const { durationMs } = await player.load(source)
-      if (!isCurrent()) return
-      loadedGeneration = trackGeneration
-      store.setState({ durationMs })
-      await applyPlayState()
-    })
+    return player.loadTrack(track)
   }
 
-  function skipTrack() {
+  /** Continues at the first upcoming track for which `isPlayable` holds. */
+  function advanceQueue(isPlayable: (track: Track) => boolean = () => true) {
     const { upcomingTracks, isPlaying } = store.getState()
-    void loadQueue(upcomingTracks, isPlaying)
+    const index = upcomingTracks.findIndex(isPlayable)
+    void loadQueue(index < 0 ? [] : upcomingTracks.slice(index), isPlaying)
   }
 
   function setPlaying(isPlaying: boolean) {
     if (!store.getState().track) return
+    isResumable = false
     store.setState({ isPlaying })
-    void callPlayer(applyPlayState)
+    void player.applyPlayState()
   }
 
-  for (const player of [musicPlayer, streamingLibrary.player]) {
-    const isActive = () =>
-      player === loadedPlayer && loadedGeneration === trackGeneration
-    player.events.on('progress', (positionMs) => {
-      if (isActive()) store.setState({ positionMs })
-    })
-    player.events.on('playingChanged', (isPlaying) => {
-      // An event that arrives during a call predates that call.
-      if (isActive() && enqueueCall.activeCount === 0)
-        store.setState({ isPlaying })
-    })
-    player.events.on('ended', () => isActive() && skipTrack())
-    player.events.on('failed', (error) => isActive() && handleFailure(error))
+  function handleFailure(error: unknown) {
+    const { track } = store.getState()
+    if (!track) return
+    const providerFailure = getProviderFailure(error)
+    if (!hasPreviousTrackFailed) {
+      const name = describeTrack(track).title
+      core.toasts.showToast(
+        providerFailure
+          ? t(`music.providerFailures.${providerFailure}`, { name })
+          : t('common.playFailed', { name })
+      )
+      if (providerFailure !== 'offline') {
+        core.reportError('music', 'playback-failed', error)
+      }
+    }
+    hasPreviousTrackFailed = true
+    advanceQueue(({ songId }) => !providerFailure || songId !== null)
   }
-  session.events.on('outputSuspended', () => setPlaying(false))
-  library.events.on('songDeleted', (deletedSongId) => {
+
+  player.events.on('loaded', (durationMs) => {
+    store.setState({ durationMs, isLoading: false })
+    const nextSongId = store.getState().upcomingTracks[0]?.songId
+    const nextSong = nextSongId && library.findSong(nextSongId)
+    if (nextSong) loudness.prepareSong(nextSong)
+  })
+  player.events.on('progress', (positionMs) => {
+    hasPreviousTrackFailed = false
+    store.setState({ positionMs })
+  })
+  player.events.on('playingChanged', (isPlaying) =>
+    store.setState({ isPlaying })
+  )
+  player.events.on('ended', () => advanceQueue())
+  player.events.on('failed', handleFailure)
+  store.subscribe(({ isPlaying }) => session.setPlaying('music', isPlaying))
+  session.events.on('outputSuspended', (deferResume) => {
+    if (!store.getState().isPlaying) return
+    setPlaying(false)
+    isResumable = true
+    deferResume(() => isResumable && setPlaying(true))
+  })
+  library.events.on('songsDeleted', (songIds) => {
+    const isKept = ({ songId }: Track) => !songId || !songIds.has(songId)
     const { track, upcomingTracks } = store.getState()
-    store.setState({
-      upcomingTracks: upcomingTracks.filter(
-        ({ songId }) => songId !== deletedSongId
-      ),
-    })
-    if (track?.songId === deletedSongId) skipTrack()
+    store.setState({ upcomingTracks: upcomingTracks.filter(isKept) })
+    if (track && !isKept(track)) advanceQueue()
   })
 
   return {
     store,
     describeTrack,
     setPlaying,
-    skipTrack,
+    skipTrack: () => advanceQueue(),
     playTracks(tracks: Track[], listId: string | null = null) {
+      hasPreviousTrackFailed = false
       store.setState({ listId })
       return loadQueue(tracks, true)
     },
     stopPlayback: () => loadQueue([], false),
     seekTo(positionMs: number) {
       store.setState({ positionMs })
-      return callPlayer(() => loadedPlayer?.seek(positionMs))
+      return player.seekTo(positionMs)
     },
     /** Follows an edit of the list that is playing. The current track plays to its end. */
-    updateList(listId: string, tracks: Track[]) {
+    updateList(tracks: Track[]) {
       const state = store.getState()
-      if (state.listId !== listId || !state.track) return
+      if (!state.track) return
       const indexById = new Map(tracks.map(({ id }, index) => [id, index]))
       const currentIndex = indexById.get(state.track.id)
       const nextIndex =

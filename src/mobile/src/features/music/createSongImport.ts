@@ -1,40 +1,38 @@
+import uuid from 'react-native-uuid'
 import { createStore } from 'zustand'
 import type { CoreContext } from '@/features/core/createCore'
-import { truncateName } from '@/features/core/names'
+import { isStorageLow } from '@/features/core/isStorageLow'
 import { t } from '@/i18n'
-import type { ProbeResult } from '@/services/AudioCodec'
+import type { ImportRefusal } from '@/services/AudioCodec'
 import type { PickedFile } from '@/services/FileSystem'
 import type { SongLibrary } from './createSongLibrary'
-import { MAX_SONG_TITLE_LENGTH } from './song'
+import { describeSongFile } from './song'
 
 const MAX_FILE_BYTES = 1e9
 const MAX_DURATION_MS = 3 * 3_600_000
 /** Left free after a copy, so that the song's record can still be written. */
 const RESERVED_BYTES = 10e6
 
-type ImportFailureCause =
-  | Exclude<ProbeResult['status'], 'ok'>
-  | 'empty'
-  | 'too-large'
-  | 'too-long'
-  | 'low-storage'
-  | 'unreadable'
+interface ImportFailure {
+  cause:
+    | ImportRefusal['status']
+    | 'empty'
+    | 'too-large'
+    | 'too-long'
+    | 'low-storage'
+    | 'unreadable'
+    | 'save-failed'
+  formatName?: string
+}
 
 interface ImportState {
   progress: { fileNumber: number; fileCount: number } | null
-  failures: { fileName: string; cause: ImportFailureCause }[]
+  failures: (ImportFailure & { fileName: string })[]
 }
 
-function checkFileSize(sizeBytes: number | null): ImportFailureCause | null {
-  if (sizeBytes === 0) return 'empty'
-  return (sizeBytes ?? 0) > MAX_FILE_BYTES ? 'too-large' : null
-}
-
-function getTitle(tagTitle: string | null, fileName: string): string {
-  // An extension starts with a letter, which keeps "Symphony No. 5" and "Take 1.2" whole.
-  const baseName = fileName.replace(/\.[a-z][a-z\d]{1,3}$/i, '')
-  const title = tagTitle?.trim() || baseName.trim() || t('music.untitled')
-  return truncateName(title.normalize(), MAX_SONG_TITLE_LENGTH)
+function checkFileSize(sizeBytes: number | null): ImportFailure | null {
+  if (sizeBytes === 0) return { cause: 'empty' }
+  return (sizeBytes ?? 0) > MAX_FILE_BYTES ? { cause: 'too-large' } : null
 }
 
 export function createSongImport(
@@ -48,45 +46,55 @@ export function createSongImport(
 
   async function importFile(
     file: PickedFile,
-    stagingPath: string
-  ): Promise<ImportFailureCause | null> {
+    stagingPath: string,
+    importedAt: string
+  ): Promise<ImportFailure | null> {
+    const isSpaceLow = () =>
+      isStorageLow(fileSystem, (file.sizeBytes ?? 0) + RESERVED_BYTES)
     const reportedSizeFailure = checkFileSize(file.sizeBytes)
     if (reportedSizeFailure) return reportedSizeFailure
-    const requiredBytes = (file.sizeBytes ?? 0) + RESERVED_BYTES
-    if ((await fileSystem.getFreeBytes()) < requiredBytes) return 'low-storage'
+    if (await isSpaceLow()) return { cause: 'low-storage' }
 
-    await fileSystem.copyPickedFile(file, stagingPath)
-    const sizeFailure = checkFileSize(await fileSystem.getFileSize(stagingPath))
-    if (sizeFailure) return sizeFailure
-    const result = await audioCodec.probeFile(stagingPath)
-    if (result.status !== 'ok') return result.status
-    const { extension, durationMs, title, artist } = result.info
-    if (durationMs === 0) return 'empty'
-    if (durationMs > MAX_DURATION_MS) return 'too-long'
+    let errorCause: ImportFailure['cause'] = 'unreadable'
+    try {
+      await fileSystem.copyPickedFile(file, stagingPath)
+      const sizeFailure = checkFileSize(
+        await fileSystem.getFileSize(stagingPath)
+      )
+      if (sizeFailure) return sizeFailure
+      const result = await audioCodec.probeFile(stagingPath)
+      if (result.status !== 'ok') {
+        const { status, ...details } = result
+        return { cause: status, ...details }
+      }
+      const { info } = result
+      if (info.durationMs === 0) return { cause: 'empty' }
+      if (info.durationMs > MAX_DURATION_MS) return { cause: 'too-long' }
 
-    await library.addSong(stagingPath, extension, {
-      title: getTitle(title, file.name),
-      artist: truncateName(artist ?? '', MAX_SONG_TITLE_LENGTH) || null,
-      durationMs,
-      kind: 'original',
-      sourceSongId: null,
-    })
-    return null
+      errorCause = 'save-failed'
+      await library.addSong(stagingPath, info.extension, {
+        id: uuid.v4(),
+        ...describeSongFile(info, file.name),
+        importedAt,
+      })
+      return null
+    } catch (error) {
+      core.reportError('music', 'import-failed', error)
+      return { cause: (await isSpaceLow()) ? 'low-storage' : errorCause }
+    }
   }
 
   async function importFiles(files: PickedFile[]) {
     const failures: ImportState['failures'] = []
+    const importedAt = library.createBatchTimestamp()
     for (const [index, file] of files.entries()) {
       store.setState({
         progress: { fileNumber: index + 1, fileCount: files.length },
       })
-      const cause = await library
-        .withStagingFile((stagingPath) => importFile(file, stagingPath))
-        .catch((error) => {
-          core.reportError('music', 'import-failed', error)
-          return 'unreadable' as const
-        })
-      if (cause) failures.push({ fileName: file.name, cause })
+      const failure = await library.withStagingFile((stagingPath) =>
+        importFile(file, stagingPath, importedAt)
+      )
+      if (failure) failures.push({ fileName: file.name, ...failure })
     }
     store.setState({ progress: null, failures })
     const count = files.length - failures.length
@@ -107,3 +115,5 @@ export function createSongImport(
     dismissFailures: () => store.setState({ failures: [] }),
   }
 }
+
+export type SongImport = ReturnType<typeof createSongImport>

@@ -1,43 +1,97 @@
 import { createNanoEvents } from 'nanoevents'
 import uuid from 'react-native-uuid'
+import { createStore } from 'zustand'
 import type { CoreContext } from '@/features/core/createCore'
-import { updateRecord } from '@/features/core/records'
+import {
+  openFileCollection,
+  type FileRecord,
+} from '@/features/core/records/openFileCollection'
+import { processFiles } from '@/features/core/records/processFiles'
+import { sortNewestFirst } from '@/features/core/records/sortNewestFirst'
 import { t } from '@/i18n'
-import { songsFormat, songTitleSchema, type Song } from './song'
+import {
+  describeSongFile,
+  songFormat,
+  songTitleSchema,
+  type Song,
+} from './song'
 
 const SONG_DIRECTORY = 'songs'
 /** Holds files that are still being written. It is emptied at launch. */
 const STAGING_DIRECTORY = 'staging'
 
-export async function createSongLibrary({
-  services: { fileSystem },
-  core,
-}: CoreContext) {
-  const events = createNanoEvents<{ songDeleted(songId: string): void }>()
+/** Returns the sorted `songs` with `song` at the end of its batch. */
+function insertSong(songs: Song[], song: Song): Song[] {
+  const index = songs.findIndex(
+    ({ importedAt }) => importedAt < song.importedAt
+  )
+  const result = songs.slice()
+  result.splice(index < 0 ? songs.length : index, 0, song)
+  return result
+}
 
-  async function prepareDirectories() {
-    await fileSystem.createDirectory(SONG_DIRECTORY)
+export async function createSongLibrary(context: CoreContext) {
+  const { services, core } = context
+  const { fileSystem, audioCodec } = services
+  const events = createNanoEvents<{
+    songsDeleted(songIds: ReadonlySet<string>): void
+  }>()
+
+  async function clearStagingDirectory() {
     await fileSystem.createDirectory(STAGING_DIRECTORY)
     for (const path of await fileSystem.listFiles(STAGING_DIRECTORY)) {
       await fileSystem.deleteFile(path)
     }
   }
 
-  const [store] = await Promise.all([
-    core.openStore(songsFormat),
-    prepareDirectories().catch((error) =>
+  const [collection] = await Promise.all([
+    openFileCollection(context, songFormat, SONG_DIRECTORY),
+    clearStagingDirectory().catch((error) =>
       core.reportError('music', 'write-failed', error)
     ),
   ])
-  const getSongs = () => store.getState().songs
-  const indexSongs = () => new Map(getSongs().map((song) => [song.id, song]))
-  let songsById = indexSongs()
-  store.subscribe(() => (songsById = indexSongs()))
+  const readState = () => ({
+    songs: sortNewestFirst(collection.listItems(), (song) => song.importedAt),
+  })
+  const store = createStore(readState)
+  collection.events.on('changed', (addedSong) =>
+    store.setState(({ songs }) =>
+      addedSong ? { songs: insertSong(songs, addedSong) } : readState()
+    )
+  )
+  let lastBatchMs = new Date(
+    store.getState().songs[0]?.importedAt ?? 0
+  ).getTime()
+
+  async function restoreSong(file: FileRecord) {
+    const result = await audioCodec.probeFile(file.filePath)
+    if (result.status !== 'ok') return
+    const fileName = file.filePath
+      .slice(SONG_DIRECTORY.length + 1)
+      .replace(file.id, '')
+    const date = await fileSystem.getModificationDate(file.filePath)
+    const fields = describeSongFile(result.info, fileName)
+    await collection.adoptItem({
+      ...file,
+      ...fields,
+      importedAt: date.toISOString(),
+    })
+  }
+
+  void processFiles(collection.unrecordedFiles, restoreSong).catch((error) =>
+    core.reportError('music', 'import-failed', error)
+  )
 
   return {
     store,
     events,
-    findSong: (songId: string) => songsById.get(songId),
+    findSong: collection.findItem,
+
+    /** Returns the `importedAt` that puts a batch of songs first, whatever the clock says. */
+    createBatchTimestamp(): string {
+      lastBatchMs = Math.max(Date.now(), lastBatchMs + 1)
+      return new Date(lastBatchMs).toISOString()
+    },
 
     /** Calls `writeFile` with a new path, and deletes whatever it leaves there. */
     async withStagingFile<Result>(
@@ -55,48 +109,34 @@ export async function createSongLibrary({
     },
 
     /** Moves a finished file into the library. The decoder is chosen by `extension`. */
-    async addSong(
+    addSong(
       stagingPath: string,
       extension: string,
-      fields: Omit<Song, 'id' | 'filePath' | 'importedAt'>
+      fields: Omit<Song, 'filePath'>
     ) {
-      const id = uuid.v4()
-      const song: Song = {
-        ...fields,
-        id,
-        filePath: `${SONG_DIRECTORY}/${id}.${extension}`,
-        durationMs: Math.round(fields.durationMs),
-        importedAt: new Date().toISOString(),
-      }
-      await fileSystem.moveFile(stagingPath, song.filePath)
-      await store.updateState({ songs: [song, ...getSongs()] })
+      const filePath = `${SONG_DIRECTORY}/${fields.id}.${extension}`
+      return collection.addItem({ ...fields, filePath }, () =>
+        fileSystem.moveFile(stagingPath, filePath)
+      )
     },
 
-    renameSong(songId: string, title: string) {
-      return store.updateState({
-        songs: updateRecord(getSongs(), songId, {
-          title: songTitleSchema.parse(title),
-        }),
-      })
-    },
+    renameSong: (id: string, title: string) =>
+      collection.saveFields({ id, title: songTitleSchema.parse(title) }),
 
-    async deleteSong(song: Song) {
+    /** Resolves to whether the user confirmed. */
+    async deleteSongs(songs: Song[]): Promise<boolean> {
+      const count = songs.length
       const isConfirmed = await core.confirmations.confirmDeletion({
-        title: t('music.deleteTitle'),
-        message: t('music.deleteMessage', { name: song.title }),
+        title: t('music.deleteTitle', { count }),
+        message: t('music.deleteMessage', { count, name: songs[0]?.title }),
       })
-      if (!isConfirmed) return
-      try {
-        await fileSystem.deleteFile(song.filePath)
-      } catch (error) {
-        core.reportError('music', 'delete-failed', error)
-        core.toasts.showToast(t('common.deleteFailed', { name: song.title }))
-        return
-      }
-      events.emit('songDeleted', song.id)
-      await store.updateState({
-        songs: getSongs().filter(({ id }) => id !== song.id),
-      })
+      if (!isConfirmed) return false
+      await collection.deleteItems(songs)
+      const deletedIds = songs
+        .map(({ id }) => id)
+        .filter((id) => !collection.findItem(id))
+      events.emit('songsDeleted', new Set(deletedIds))
+      return true
     },
   }
 }

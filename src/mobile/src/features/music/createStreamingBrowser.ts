@@ -1,7 +1,8 @@
+import pTimeout from 'p-timeout'
 import { createStore } from 'zustand'
 import type { CoreContext } from '@/features/core/createCore'
 import type { StreamingTrack } from '@/services/StreamingLibrary'
-import { isOfflineError } from './isOfflineError'
+import { getProviderFailure, PROVIDER_TIMEOUT_MS } from './getProviderFailure'
 
 const PAGE_SIZE = 25
 
@@ -40,10 +41,10 @@ export function createStreamingBrowser({
     if (!(await streamingLibrary.hasSubscription())) {
       return { blocker: 'unsubscribed' }
     }
-    const page = await streamingLibrary.findTracks(query, {
-      offset,
-      limit: PAGE_SIZE,
-    })
+    const page = await pTimeout(
+      streamingLibrary.findTracks(query, { offset, limit: PAGE_SIZE }),
+      { milliseconds: PROVIDER_TIMEOUT_MS }
+    )
     // A catalogue that changes between two requests can repeat a track.
     const tracksById = new Map(
       [...previousTracks, ...page].map((track) => [track.id, track])
@@ -60,7 +61,7 @@ export function createStreamingBrowser({
     const requestId = ++lastRequestId
     store.setState({ isLoading: true })
     const changes = await request().catch((error): Partial<BrowserState> => {
-      if (isOfflineError(error)) return { blocker: 'offline' }
+      if (getProviderFailure(error) === 'offline') return { blocker: 'offline' }
       core.reportError('streaming', 'read-failed', error)
       return { blocker: 'failed' }
     })

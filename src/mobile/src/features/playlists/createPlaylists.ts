@@ -1,83 +1,142 @@
 import uuid from 'react-native-uuid'
+import { createStore } from 'zustand'
 import type { CoreContext } from '@/features/core/createCore'
-import { updateRecord } from '@/features/core/records'
+import { openRecordStore } from '@/features/core/records/openRecordStore'
 import type { MusicFeature } from '@/features/music/createMusic'
 import type { Track } from '@/features/music/track'
 import { t } from '@/i18n'
-import { playlistNameSchema, playlistsFormat, type Playlist } from './playlist'
+import {
+  playlistFormat,
+  playlistItemFormat,
+  playlistNameSchema,
+  type Playlist,
+  type PlaylistItem,
+} from './playlist'
 
-export async function createPlaylists({
-  core,
-  music: { library, playback },
-}: CoreContext & { music: MusicFeature }) {
-  const store = await core.openStore(playlistsFormat)
-  const getPlaylists = () => store.getState().playlists
-  const getItems = (playlistId: string) =>
-    getPlaylists().find(({ id }) => id === playlistId)?.items ?? []
+export async function createPlaylists(
+  context: CoreContext & { music: MusicFeature }
+) {
+  const { core, music } = context
+  const { library, playback } = music
+  const [playlistRecords, itemRecords] = await Promise.all([
+    openRecordStore(context, playlistFormat),
+    openRecordStore(context, playlistItemFormat),
+  ])
+  /** Positions are never reused, so an undone removal gets its own back. */
+  let lastPosition = itemRecords
+    .listRecords()
+    .reduce((maximum, { position }) => Math.max(maximum, position), 0)
 
-  const updatePlaylist = (playlistId: string, changes: Partial<Playlist>) =>
-    store.updateState({
-      playlists: updateRecord(getPlaylists(), playlistId, changes),
-    })
+  /** An item shows only while its song exists, so deleting a song needs no second write to hold. */
+  const isPlayable = ({ songId }: Track) =>
+    songId === null || library.findSong(songId) !== undefined
+  let hiddenItems: PlaylistItem[] = []
 
-  function setItems(playlistId: string, items: Track[]) {
-    playback.updateList(playlistId, items)
-    return updatePlaylist(playlistId, { items })
+  function readState() {
+    const items = itemRecords.listRecords()
+    hiddenItems = items.filter((item) => !isPlayable(item))
+    const playlistsById = new Map<string, Playlist>()
+    for (const record of playlistRecords.listRecords().reverse()) {
+      playlistsById.set(record.id, { ...record, items: [] })
+    }
+    items
+      .filter(isPlayable)
+      .sort((first, second) => first.position - second.position)
+      .forEach((item) => playlistsById.get(item.playlistId)?.items.push(item))
+    return { playlists: [...playlistsById.values()] }
   }
 
-  library.events.on('songDeleted', (songId) => {
-    void store.updateState({
-      playlists: getPlaylists().map((playlist) => ({
-        ...playlist,
-        items: playlist.items.filter((item) => item.songId !== songId),
-      })),
-    })
+  const store = createStore(readState)
+  const getItems = (playlistId: string) =>
+    store.getState().playlists.find(({ id }) => id === playlistId)?.items ?? []
+
+  function updateState() {
+    store.setState(readState())
+    const { listId } = playback.store.getState()
+    if (listId) playback.updateList(getItems(listId))
+  }
+
+  async function purgeItems(isObsolete: (item: PlaylistItem) => boolean) {
+    const items = itemRecords.listRecords().filter(isObsolete)
+    if (items.length === 0) return
+    await itemRecords.writeOptionalChange({ delete: items.map(({ id }) => id) })
+  }
+
+  playlistRecords.events.on('changed', updateState)
+  itemRecords.events.on('changed', updateState)
+  library.store.subscribe(({ songs }, previous) => {
+    const hasLostSong = songs.length < previous.songs.length
+    if (hasLostSong || hiddenItems.some(isPlayable)) updateState()
   })
+  library.events.on('songsDeleted', (songIds) =>
+    purgeItems(({ songId }) => songId !== null && songIds.has(songId))
+  )
 
   return {
     store,
 
-    createPlaylist(name: string): Playlist {
-      const playlist = {
+    /** Resolves to null if the playlist could not be saved. */
+    async createPlaylist(name: string): Promise<Playlist | null> {
+      const record = {
         id: uuid.v4(),
         name: playlistNameSchema.parse(name),
         createdAt: new Date().toISOString(),
-        items: [],
       }
-      void store.updateState({ playlists: [playlist, ...getPlaylists()] })
-      return playlist
+      const isSaved = await playlistRecords.saveChange({ put: [record] })
+      return isSaved ? { ...record, items: [] } : null
     },
 
-    renamePlaylist: (playlistId: string, name: string) =>
-      updatePlaylist(playlistId, { name: playlistNameSchema.parse(name) }),
+    renamePlaylist: (id: string, name: string) =>
+      playlistRecords.saveChange({
+        update: [{ id, name: playlistNameSchema.parse(name) }],
+      }),
 
-    async deletePlaylist(playlist: Playlist) {
+    async deletePlaylist({ id, name }: Playlist) {
       const isConfirmed = await core.confirmations.confirmDeletion({
         title: t('playlists.deleteTitle'),
-        message: t('playlists.deleteMessage', { name: playlist.name }),
+        message: t('playlists.deleteMessage', { name }),
       })
-      if (!isConfirmed) return
-      await store.updateState({
-        playlists: getPlaylists().filter(({ id }) => id !== playlist.id),
-      })
-    },
-
-    async addItem({ id, name }: Playlist, track: Track) {
-      if (await setItems(id, [...getItems(id), { ...track, id: uuid.v4() }])) {
-        core.toasts.showToast(t('playlists.added', { name }))
+      if (isConfirmed && (await playlistRecords.saveChange({ delete: [id] }))) {
+        await purgeItems(({ playlistId }) => playlistId === id)
       }
     },
 
-    removeItem: (playlistId: string, itemId: string) =>
-      setItems(
+    /** Resolves to whether the items were saved. */
+    async addItems(playlistId: string, tracks: Track[]): Promise<boolean> {
+      const items = tracks.map((track) => ({
+        ...track,
+        id: uuid.v4(),
         playlistId,
-        getItems(playlistId).filter(({ id }) => id !== itemId)
-      ),
+        position: ++lastPosition,
+      }))
+      const isSaved = await itemRecords.saveChange({ put: items })
+      if (isSaved) {
+        const name = playlistRecords.findRecord(playlistId)?.name
+        core.toasts.showToast(
+          t('playlists.added', { name, count: items.length })
+        )
+      }
+      return isSaved
+    },
+
+    async removeItem(item: PlaylistItem) {
+      if (!(await itemRecords.saveChange({ delete: [item.id] }))) return
+      const name = playback.describeTrack(item).title
+      core.toasts.showToast(t('playlists.removed', { name }), {
+        label: t('common.undo'),
+        onPress: () => itemRecords.saveChange({ put: [item] }),
+      })
+    },
 
     moveItem(playlistId: string, fromIndex: number, toIndex: number) {
-      const items = [...getItems(playlistId)]
-      items.splice(Math.max(0, toIndex), 0, ...items.splice(fromIndex, 1))
-      return setItems(playlistId, items)
+      const items = getItems(playlistId)
+      const ids = items.map(({ id }) => id)
+      ids.splice(Math.max(0, toIndex), 0, ...ids.splice(fromIndex, 1))
+      const update = items.flatMap((item, index) => {
+        const id = ids[index] ?? item.id
+        return id === item.id ? [] : [{ id, position: item.position }]
+      })
+      if (update.length > 0) return itemRecords.saveChange({ update })
     },
 
     playPlaylist: (playlistId: string, startIndex = 0) =>

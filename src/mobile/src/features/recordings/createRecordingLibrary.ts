@@ -1,137 +1,138 @@
 import { format } from 'date-fns'
+import uuid from 'react-native-uuid'
+import { createStore } from 'zustand'
 import type { CoreContext } from '@/features/core/createCore'
 import { createNameAllocator } from '@/features/core/names'
-import { updateRecord } from '@/features/core/records'
-import { t } from '@/i18n'
-import { createFileNameAllocator } from './createFileNameAllocator'
 import {
+  openFileCollection,
+  type FileRecord,
+} from '@/features/core/records/openFileCollection'
+import { processFiles } from '@/features/core/records/processFiles'
+import { sortNewestFirst } from '@/features/core/records/sortNewestFirst'
+import { t } from '@/i18n'
+import {
+  DEFAULT_LABELS,
+  isFinished,
   MAX_RECORDING_NAME_LENGTH,
+  recordingFormat,
   recordingNameSchema,
-  recordingsFormat,
   type Recording,
-  type UnfinishedRecording,
+  type RecordingLabels,
+  type RecordingRecord,
 } from './recording'
+import { shareRecordings } from './shareRecordings'
 
-export async function createRecordingLibrary({
-  services: { fileSystem, audioCodec, mixRecorder, sharing },
-  core,
-}: CoreContext) {
-  const store = await core.openStore(recordingsFormat)
-  const getRecordings = () => store.getState().recordings
-  const getOtherUnfinished = (recordingId: string) =>
-    store.getState().unfinishedRecordings.filter(({ id }) => id !== recordingId)
+const RECORDING_DIRECTORY = 'recordings'
+
+export async function createRecordingLibrary(context: CoreContext) {
+  const { services, core } = context
+  const { fileSystem, audioCodec, mixRecorder } = services
+  const collection = await openFileCollection(
+    context,
+    recordingFormat,
+    RECORDING_DIRECTORY
+  )
+  const readState = () => ({
+    recordings: sortNewestFirst(
+      collection.listItems().filter(isFinished).reverse(),
+      ({ createdAt }) => createdAt
+    ),
+  })
+  const store = createStore(readState)
+  collection.events.on('changed', () => store.setState(readState()))
 
   function createUniqueName(recordingId: string, name: string): string {
-    const otherNames = getRecordings()
-      .filter(({ id }) => id !== recordingId)
+    const otherNames = store
+      .getState()
+      .recordings.filter(({ id }) => id !== recordingId)
       .map((recording) => recording.name)
     return createNameAllocator(otherNames, MAX_RECORDING_NAME_LENGTH)(name)
   }
 
-  /** Adds a recording whose file is complete. */
-  async function finishRecording(unfinished: UnfinishedRecording) {
-    const { id, filePath, createdAt } = unfinished
+  /** Returns `record` with the fields that come from its complete file. */
+  async function completeRecord(record: RecordingRecord): Promise<Recording> {
+    const { id, filePath, createdAt } = record
     const result = await audioCodec.probeFile(filePath)
     if (result.status !== 'ok') {
       throw new Error(`probing a recording gave status=${result.status}`)
     }
     const sizeBytes = await fileSystem.getFileSize(filePath)
-    const name = createUniqueName(
-      id,
+    const name =
+      record.name ??
       t('recordings.defaultName', { date: format(createdAt, 'MMM d') })
-    )
-    const durationMs = Math.round(result.info.durationMs)
-    await store.updateState({
-      recordings: [
-        { ...unfinished, name, durationMs, sizeBytes },
-        ...getRecordings(),
-      ],
-      unfinishedRecordings: getOtherUnfinished(id),
-    })
-  }
-
-  /** A path stays in `deletedFilePaths` until its file is gone, so the next launch retries it. */
-  async function deleteFiles(filePaths: string[]) {
-    const removedPaths = new Set<string>()
-    for (const filePath of filePaths) {
-      await fileSystem.deleteFile(filePath).then(
-        () => removedPaths.add(filePath),
-        (error) => core.reportError('recordings', 'delete-failed', error)
-      )
+    return {
+      ...record,
+      name: createUniqueName(id, name),
+      durationMs: Math.round(result.info.durationMs),
+      sizeBytes,
     }
-    if (removedPaths.size === 0) return
-    const { deletedFilePaths } = store.getState()
-    await store.updateState({
-      deletedFilePaths: deletedFilePaths.filter(
-        (path) => !removedPaths.has(path)
-      ),
-    })
   }
 
-  void deleteFiles(store.getState().deletedFilePaths)
+  const finishRecording = async (record: RecordingRecord) =>
+    collection.writeFields(await completeRecord(record))
+
+  /** Resolves to false if the file held no audio. After a rejection, the next launch retries. */
+  async function recoverRecording(record: RecordingRecord): Promise<boolean> {
+    const hasAudio = await mixRecorder.recover(record.filePath)
+    if (hasAudio) await finishRecording(record)
+    return hasAudio
+  }
+
+  async function restoreRecording(file: FileRecord) {
+    // Recovery can rewrite the file, so its date is read first.
+    const date = await fileSystem.getModificationDate(file.filePath)
+    if (!(await mixRecorder.recover(file.filePath))) return
+    const record = { ...file, ...DEFAULT_LABELS, createdAt: date.toISOString() }
+    await collection.adoptItem(await completeRecord(record))
+  }
+
+  const unfinishedRecords = collection
+    .listItems()
+    .filter((record) => !isFinished(record))
+  processFiles(unfinishedRecords, async (record) => {
+    if (await recoverRecording(record)) {
+      core.toasts.showToast(t('recorder.recovered'))
+    }
+  })
+    .finally(() => processFiles(collection.unrecordedFiles, restoreRecording))
+    .catch((error) => core.reportError('recordings', 'write-failed', error))
 
   return {
     store,
     finishRecording,
+    recoverRecording,
 
-    saveUnfinished: (unfinished: UnfinishedRecording) =>
-      store.updateState({
-        unfinishedRecordings: [
-          ...getOtherUnfinished(unfinished.id),
-          unfinished,
-        ],
-      }),
-
-    /** Resolves to false if the file held no audio. After a rejection, the next launch retries. */
-    async recoverRecording(unfinished: UnfinishedRecording): Promise<boolean> {
-      if (await mixRecorder.recover(unfinished.filePath)) {
-        await finishRecording(unfinished)
-        return true
-      }
-      await store.updateState({
-        unfinishedRecordings: getOtherUnfinished(unfinished.id),
-      })
-      return false
+    async beginRecording(): Promise<RecordingRecord> {
+      const id = uuid.v4()
+      const filePath = `${RECORDING_DIRECTORY}/${id}.m4a`
+      const createdAt = new Date().toISOString()
+      const record = { ...DEFAULT_LABELS, id, filePath, createdAt }
+      await collection.addItem(record, () => mixRecorder.start(filePath))
+      return record
     },
 
-    renameRecording: (recordingId: string, name: string) =>
-      store.updateState({
-        recordings: updateRecord(getRecordings(), recordingId, {
-          name: createUniqueName(recordingId, recordingNameSchema.parse(name)),
-        }),
+    /** Keeps the labels of a running recording for a recovery after a kill. */
+    saveLabels: (id: string, labels: RecordingLabels) =>
+      collection.writeFields({ id, ...labels }),
+
+    renameRecording: (id: string, name: string) =>
+      collection.saveFields({
+        id,
+        name: createUniqueName(id, recordingNameSchema.parse(name)),
       }),
 
-    /** Resolves to whether the user confirmed. The list changes at once, and the files are deleted afterwards. */
+    /** Resolves to whether the user confirmed. */
     async deleteRecordings(recordings: Recording[]): Promise<boolean> {
       const isConfirmed = await core.confirmations.confirmDeletion({
         title: t('recordings.deleteTitle', { count: recordings.length }),
         message: t('recordings.deleteMessage'),
       })
-      if (!isConfirmed) return false
-      const deletedIds = new Set(recordings.map(({ id }) => id))
-      const filePaths = recordings.map(({ filePath }) => filePath)
-      await store.updateState({
-        recordings: getRecordings().filter(({ id }) => !deletedIds.has(id)),
-        deletedFilePaths: [...store.getState().deletedFilePaths, ...filePaths],
-      })
-      void deleteFiles(filePaths)
-      return true
+      if (isConfirmed) await collection.deleteItems(recordings)
+      return isConfirmed
     },
 
-    async shareRecordings(recordings: Recording[]) {
-      const allocateFileName = createFileNameAllocator()
-      try {
-        await sharing.shareFiles(
-          recordings.map(({ filePath, name }) => ({
-            path: filePath,
-            fileName: allocateFileName(name),
-          }))
-        )
-      } catch (error) {
-        core.reportError('recordings', 'share-failed', error)
-        core.toasts.showToast(t('recordings.shareFailed'))
-      }
-    },
+    shareRecordings: (recordings: Recording[]) =>
+      shareRecordings(context, recordings),
   }
 }
 

@@ -1,15 +1,22 @@
 import pLimit from 'p-limit'
 import { createStore } from 'zustand'
 import { t } from '@/i18n'
-import type { RecorderContext } from './createRecorder'
+import {
+  isRecorderActive,
+  type Recorder,
+  type RecorderContext,
+} from './createRecorder'
 import type { Recording } from './recording'
 
-export function createRecordingPlayback({
-  services: { recordingPlayer: player },
-  core,
-  session,
-  music,
-}: RecorderContext) {
+export function createRecordingPlayback(
+  {
+    services: { recordingPlayer: player },
+    core,
+    session,
+    music,
+  }: RecorderContext,
+  recorder: Recorder
+) {
   const store = createStore(() => ({ isPlaying: false, positionMs: 0 }))
   const enqueueCall = pLimit(1)
   let recordingName = ''
@@ -25,6 +32,9 @@ export function createRecordingPlayback({
 
   function setPlaying(isPlaying: boolean) {
     if (isPlaying === store.getState().isPlaying) return
+    if (isPlaying && isRecorderActive(recorder.store.getState())) {
+      return core.toasts.showToast(t('recordings.playWhileRecording'))
+    }
     if (isPlaying) music.playback.setPlaying(false)
     store.setState({ isPlaying })
     void callPlayer(async () => {
@@ -45,7 +55,14 @@ export function createRecordingPlayback({
     setPlaying(false)
     seekTo(0)
   })
+  store.subscribe(({ isPlaying }) => session.setPlaying('recording', isPlaying))
   session.events.on('outputSuspended', () => setPlaying(false))
+  music.playback.store.subscribe(({ isPlaying }) => {
+    if (isPlaying) setPlaying(false)
+  })
+  recorder.store.subscribe((state) => {
+    if (isRecorderActive(state)) setPlaying(false)
+  })
 
   return {
     store,

@@ -4,9 +4,10 @@ import { createRecordingPlayback } from './createRecordingPlayback'
 
 export async function createRecordings(context: RecorderContext) {
   const library = await createRecordingLibrary(context)
+  const recorder = createRecorder(context, library)
   return {
     library,
-    recorder: createRecorder(context, library),
-    playback: createRecordingPlayback(context),
+    recorder,
+    playback: createRecordingPlayback(context, recorder),
   }
 }

@@ -7,9 +7,9 @@ import { Column } from '@/components/Layout'
 import { Notice } from '@/components/Notice'
 import { spacing } from '@/components/tokens'
 import { useFeatures } from '@/features/FeaturesContext'
-import { isJobActive } from '@/features/vocal-removal/createVocalRemoval'
+import { isJobActive } from '@/features/vocal-removal/job'
 
-/** Imports and vocal-removal jobs in progress. */
+/** Imports and vocal-removal jobs that are in progress, and jobs that failed. */
 export function ActivityBanners() {
   const { t } = useTranslation()
   const navigation = useNavigation()
@@ -19,16 +19,25 @@ export function ActivityBanners() {
     vocalRemoval.store,
     ({ jobs }) => jobs.filter(isJobActive).length
   )
-  if (!progress && jobCount === 0) return null
+  const failureCount = useStore(
+    vocalRemoval.store,
+    ({ jobs }) => jobs.filter(({ error }) => error).length
+  )
+  const hasJobs = jobCount + failureCount > 0
+  if (!progress && !hasJobs) return null
   return (
     <Column gap="sm" style={styles.banners}>
       {progress && <Notice message={t('music.importing', progress)} />}
-      {jobCount > 0 && (
+      {hasJobs && (
         <Button
           isCompact
           variant="tonal"
-          icon="wand-sparkles"
-          label={t('vocalRemoval.banner', { count: jobCount })}
+          icon={jobCount > 0 ? 'wand-sparkles' : 'triangle-alert'}
+          label={
+            jobCount > 0
+              ? t('vocalRemoval.banner', { count: jobCount })
+              : t('vocalRemoval.failureBanner', { count: failureCount })
+          }
           onPress={() => navigation.navigate('VocalRemoval')}
         />
       )}

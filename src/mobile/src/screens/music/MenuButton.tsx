@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
 import { IconButton } from '@/components/Button'
 
 export function MenuButton({
@@ -14,7 +15,10 @@ export function MenuButton({
       icon="ellipsis-vertical"
       color="onSurfaceVariant"
       label={t('common.moreOptions', { name })}
-      onPress={onPress}
+      onPress={() => {
+        Keyboard.dismiss()
+        onPress()
+      }}
     />
   )
 }

@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next'
 import { NameDialog } from '@/components/NameDialog'
 import { useFeatures } from '@/features/FeaturesContext'
-import type { Track } from '@/features/music/track'
-import { playlistNameSchema } from '@/features/playlists/playlist'
+import {
+  playlistNameSchema,
+  type Playlist,
+} from '@/features/playlists/playlist'
 
 interface NewPlaylistDialogProps {
-  firstTrack?: Track
+  onCreated?(playlist: Playlist): unknown
   onClose(): void
 }
 
 export function NewPlaylistDialog({
-  firstTrack,
+  onCreated,
   onClose,
 }: NewPlaylistDialogProps) {
   const { t } = useTranslation()
@@ -20,9 +22,9 @@ export function NewPlaylistDialog({
       title={t('playlists.new')}
       submitLabel={t('playlists.create')}
       schema={playlistNameSchema}
-      onSubmit={(name) => {
-        const playlist = playlists.createPlaylist(name)
-        if (firstTrack) void playlists.addItem(playlist, firstTrack)
+      onSubmit={async (name) => {
+        const playlist = await playlists.createPlaylist(name)
+        if (playlist) onCreated?.(playlist)
       }}
       onClose={onClose}
     />

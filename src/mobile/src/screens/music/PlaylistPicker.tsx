@@ -6,22 +6,30 @@ import { Column } from '@/components/Layout'
 import { Sheet } from '@/components/Sheet'
 import { useFeatures } from '@/features/FeaturesContext'
 import type { Track } from '@/features/music/track'
+import type { Playlist } from '@/features/playlists/playlist'
 import { NewPlaylistDialog } from './NewPlaylistDialog'
 import { PlaylistRow } from './PlaylistRow'
 
 export function PlaylistPicker({
-  track,
+  tracks,
+  onAdded,
   onClose,
 }: {
-  track: Track
+  tracks: Track[]
+  onAdded?(): void
   onClose(): void
 }) {
   const { t } = useTranslation()
-  const { store, addItem } = useFeatures().playlists
+  const { store, addItems } = useFeatures().playlists
   const { playlists } = useStore(store)
   const [isCreating, setIsCreating] = useState(playlists.length === 0)
+
+  async function addTracks({ id }: Playlist) {
+    if (await addItems(id, tracks)) onAdded?.()
+  }
+
   if (isCreating)
-    return <NewPlaylistDialog firstTrack={track} onClose={onClose} />
+    return <NewPlaylistDialog onCreated={addTracks} onClose={onClose} />
   return (
     <Sheet title={t('music.addToPlaylist')} onClose={onClose}>
       <Column gap="sm">
@@ -37,7 +45,7 @@ export function PlaylistPicker({
             playlist={playlist}
             onPress={() => {
               onClose()
-              void addItem(playlist, track)
+              void addTracks(playlist)
             }}
           />
         ))}

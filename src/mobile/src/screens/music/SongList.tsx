@@ -1,50 +1,37 @@
-import { useMemo } from 'react'
+import { useRef, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useStore } from 'zustand'
+import type { FlatList } from 'react-native'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { List } from '@/components/List'
+import { ScrollContent } from '@/components/Screen'
 import { useFeatures } from '@/features/FeaturesContext'
 import type { Song } from '@/features/music/song'
-import { createSongTrack } from '@/features/music/track'
-import { TrackRow } from '../common/TrackRow'
-import { MenuButton } from './MenuButton'
-import type { OpenTrackMenu } from './TrackMenu'
+import { NoSearchResults } from './NoSearchResults'
+import { SearchField } from './SearchField'
+import type { SongSearch } from './useSongSearch'
 
 interface SongListProps {
-  kind: Song['kind']
-  onOpenMenu: OpenTrackMenu
+  search: SongSearch
+  /** Shown beside the search field. */
+  action?: ReactNode
+  renderSong(song: Song, index: number): ReactElement
 }
 
-export function SongList({ kind, onOpenMenu }: SongListProps) {
+export function SongList({ search, action, renderSong }: SongListProps) {
   const { t } = useTranslation()
-  const { library, playback, songImport } = useFeatures().music
-  const allSongs = useStore(library.store, (state) => state.songs)
-  const songs = useMemo(
-    () => allSongs.filter((song) => song.kind === kind),
-    [allSongs, kind]
-  )
-  return (
-    <List
-      data={songs}
-      renderItem={({ item: song, index }) => {
-        const track = createSongTrack(song)
-        const playSong = () =>
-          playback.playTracks(songs.slice(index).map(createSongTrack))
-        return (
-          <TrackRow
-            track={track}
-            onPlay={playSong}
-            actions={
-              <MenuButton
-                name={song.title}
-                onPress={() => onOpenMenu(track, playSong)}
-              />
-            }
-          />
-        )
-      }}
-      ListEmptyComponent={
+  const { songImport } = useFeatures().music
+  const { kind, songs, matchingSongs, query, setQuery } = search
+  const listRef = useRef<FlatList<Song>>(null)
+
+  function changeQuery(text: string) {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false })
+    setQuery(text)
+  }
+
+  if (songs.length === 0) {
+    return (
+      <ScrollContent>
         <EmptyState
           icon={kind === 'original' ? 'music' : 'mic-vocal'}
           title={t(`music.empty.${kind}.title`)}
@@ -57,7 +44,20 @@ export function SongList({ kind, onOpenMenu }: SongListProps) {
             />
           )}
         </EmptyState>
-      }
-    />
+      </ScrollContent>
+    )
+  }
+  return (
+    <>
+      <SearchField query={query} onChange={changeQuery}>
+        {action}
+      </SearchField>
+      <List
+        ref={listRef}
+        data={matchingSongs}
+        renderItem={({ item, index }) => renderSong(item, index)}
+        ListEmptyComponent={<NoSearchResults />}
+      />
+    </>
   )
 }

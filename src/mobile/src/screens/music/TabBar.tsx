@@ -4,19 +4,24 @@ import { createStylesHook } from '@/components/theme'
 import { spacing } from '@/components/tokens'
 import { TouchTarget } from '@/components/TouchTarget'
 import { Typography } from '@/components/Typography'
-import { MUSIC_TABS, type MusicTab } from '@/navigation/routes'
+import type { MusicTab } from '@/navigation/routes'
 
-interface TabBarProps {
-  selectedTab: MusicTab
-  onSelect(tab: MusicTab): void
+interface TabBarProps<Tab> {
+  tabs: readonly Tab[]
+  selectedTab: Tab
+  onSelect(tab: Tab): void
 }
 
-export function TabBar({ selectedTab, onSelect }: TabBarProps) {
+export function TabBar<Tab extends MusicTab>({
+  tabs,
+  selectedTab,
+  onSelect,
+}: TabBarProps<Tab>) {
   const { t } = useTranslation()
   const styles = useStyles()
   return (
     <Row role="tablist" style={styles.tabs}>
-      {MUSIC_TABS.map((tab) => (
+      {tabs.map((tab) => (
         <TouchTarget
           key={tab}
           role="tab"

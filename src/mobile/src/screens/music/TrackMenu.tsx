@@ -34,7 +34,7 @@ export function TrackMenu({ track, onPlay, onClose }: TrackMenuProps) {
   }
 
   if (step === 'playlist')
-    return <PlaylistPicker track={track} onClose={onClose} />
+    return <PlaylistPicker tracks={[track]} onClose={onClose} />
   if (step === 'rename' && song) {
     return (
       <NameDialog
@@ -59,8 +59,8 @@ export function TrackMenu({ track, onPlay, onClose }: TrackMenuProps) {
             icon="wand-sparkles"
             title={t('music.removeVocals')}
             subtitle={removalAllowance}
-            onPress={closeAndRun(() => {
-              if (vocalRemoval.enqueueJob(song))
+            onPress={closeAndRun(async () => {
+              if (await vocalRemoval.enqueueJobs([song]))
                 navigation.navigate('VocalRemoval')
             })}
           />
@@ -80,7 +80,7 @@ export function TrackMenu({ track, onPlay, onClose }: TrackMenuProps) {
             <ListRow
               icon="trash-2"
               title={t('common.delete')}
-              onPress={closeAndRun(() => music.library.deleteSong(song))}
+              onPress={closeAndRun(() => music.library.deleteSongs([song]))}
             />
           </>
         )}

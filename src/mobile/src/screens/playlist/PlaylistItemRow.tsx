@@ -4,18 +4,18 @@ import type { RenderItemParams } from 'react-native-draggable-flatlist'
 import { IconButton } from '@/components/Button'
 import { spacing } from '@/components/tokens'
 import { useFeatures } from '@/features/FeaturesContext'
-import type { Track } from '@/features/music/track'
-import { TrackRow } from '../common/TrackRow'
+import type { PlaylistItem } from '@/features/playlists/playlist'
+import { TrackRow } from '../music/TrackRow'
 
 export function PlaylistItemRow({
-  playlistId,
   item,
   getIndex,
   drag,
   isActive,
-}: RenderItemParams<Track> & { playlistId: string }) {
+}: RenderItemParams<PlaylistItem>) {
   const { t } = useTranslation()
   const { playlists, music } = useFeatures()
+  const { playlistId } = item
   const name = music.playback.describeTrack(item).title
 
   function moveItem(offset: number) {
@@ -35,7 +35,7 @@ export function PlaylistItemRow({
               icon="circle-minus"
               color="onSurfaceVariant"
               label={t('playlists.remove', { name })}
-              onPress={() => playlists.removeItem(playlistId, item.id)}
+              onPress={() => playlists.removeItem(item)}
             />
             <IconButton
               testID="drag-handle"

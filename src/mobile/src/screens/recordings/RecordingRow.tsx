@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { IconButton } from '@/components/Button'
 import { Row } from '@/components/Layout'
-import { ListRow } from '@/components/ListRow'
+import { ListRow, type ListRowProps } from '@/components/ListRow'
 import { usePalette } from '@/components/theme'
 import { radius, spacing } from '@/components/tokens'
 import { useFeatures } from '@/features/FeaturesContext'
 import type { Recording } from '@/features/recordings/recording'
+import { getCheckboxProps, type Selection } from '../library/useSelection'
 import { useRecordingDetails } from './useRecordingDetails'
 
 const SWIPE_ACTIONS = [
@@ -16,27 +17,51 @@ const SWIPE_ACTIONS = [
   { name: 'delete', icon: 'trash-2', fill: 'liveFill' },
 ] as const
 
+function RecordingSummary({
+  recording,
+  ...props
+}: Partial<ListRowProps> & { recording: Recording }) {
+  return (
+    <ListRow
+      title={recording.name}
+      subtitle={useRecordingDetails(recording)}
+      maxLineCount={4}
+      {...props}
+    />
+  )
+}
+
+/** It is not swipeable, so entering select mode also closes a row that was swiped open. */
+export function RecordingCheckboxRow({
+  recording,
+  selection,
+}: {
+  recording: Recording
+  selection: Selection<Recording>
+}) {
+  return (
+    <RecordingSummary
+      recording={recording}
+      {...getCheckboxProps(selection, recording)}
+    />
+  )
+}
+
 interface RecordingRowProps {
   recording: Recording
-  /** Undefined outside select mode. */
-  isSelected: boolean | undefined
   onPress(recording: Recording): void
   onRename(recording: Recording): void
 }
 
 export const RecordingRow = memo(function RecordingRow({
   recording,
-  isSelected,
   onPress,
   onRename,
 }: RecordingRowProps) {
   const { t } = useTranslation()
   const palette = usePalette()
   const { library } = useFeatures().recordings
-  const details = useRecordingDetails(recording)
   const [isSwiped, setIsSwiped] = useState(false)
-  const isSelecting = isSelected !== undefined
-  const selectionIcon = isSelected ? 'check' : 'circle'
 
   function runAction(actionName: string) {
     if (actionName === 'rename') onRename(recording)
@@ -45,7 +70,6 @@ export const RecordingRow = memo(function RecordingRow({
 
   return (
     <Swipeable
-      enabled={!isSelecting}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
@@ -68,14 +92,9 @@ export const RecordingRow = memo(function RecordingRow({
         </Row>
       )}
     >
-      <ListRow
-        role={isSelecting ? 'checkbox' : 'button'}
-        aria-checked={isSelected}
-        icon={isSelecting ? selectionIcon : 'play'}
-        title={recording.name}
-        subtitle={details}
-        maxLineCount={4}
-        isHighlighted={isSelected}
+      <RecordingSummary
+        recording={recording}
+        icon="play"
         onPress={() => !isSwiped && onPress(recording)}
         accessibilityActions={SWIPE_ACTIONS.map(({ name }) => ({
           name,

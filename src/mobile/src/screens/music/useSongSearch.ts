@@ -1,0 +1,23 @@
+import { useDeferredValue, useMemo, useState } from 'react'
+import { useStore } from 'zustand'
+import { useFeatures } from '@/features/FeaturesContext'
+import { searchSongs } from '@/features/music/searchSongs'
+import type { Song } from '@/features/music/song'
+
+/** Returns the songs of `kind`, and those of them that match the query. */
+export function useSongSearch(kind: Song['kind']) {
+  const { songs: allSongs } = useStore(useFeatures().music.library.store)
+  const [query, setQuery] = useState('')
+  const deferredQuery = useDeferredValue(query)
+  const songs = useMemo(
+    () => allSongs.filter((song) => song.kind === kind),
+    [allSongs, kind]
+  )
+  const matchingSongs = useMemo(
+    () => searchSongs(songs, deferredQuery),
+    [songs, deferredQuery]
+  )
+  return { kind, songs, matchingSongs, query, setQuery }
+}
+
+export type SongSearch = ReturnType<typeof useSongSearch>
