@@ -4,11 +4,8 @@ import { Row } from '@/components/Layout'
 import { createStylesHook } from '@/components/theme'
 import { spacing, type ColorName } from '@/components/tokens'
 import { TouchTarget } from '@/components/TouchTarget'
-import { MaxFontScaleContext, Typography } from '@/components/Typography'
+import { LimitedTextScale, Typography } from '@/components/Typography'
 import type { Selection } from './useSelection'
-
-/** Like the systems' own toolbars, the bar scales less than the content. */
-const MAX_FONT_SCALE = 1.15
 
 export interface SelectionAction {
   icon: IconName
@@ -61,7 +58,7 @@ export function SelectionBar<Item extends { id: string }>({
     },
   }
   return (
-    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+    <LimitedTextScale>
       <Row style={styles.bar}>
         <ActionButton icon="list-checks" {...selectAllAction} />
         {[...actions, deleteAction].map((action) => (
@@ -72,7 +69,7 @@ export function SelectionBar<Item extends { id: string }>({
           />
         ))}
       </Row>
-    </MaxFontScaleContext>
+    </LimitedTextScale>
   )
 }
 
