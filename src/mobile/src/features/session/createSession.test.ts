@@ -147,9 +147,11 @@ describe('routes', () => {
     expect(await app.getState()).toEqual(['idle', false])
     expect(app.engine.isRouteMuted).toBe(true)
     expect(app.getToasts()).toEqual(['Wired speaker disconnected'])
+    expect(app.session.store.getState().lostRouteName).toBe('Wired speaker')
 
     await app.answerConfirmation(app.session.startSession())
     expect(app.engine.isRouteMuted).toBe(false)
+    expect(app.session.store.getState().lostRouteName).toBeNull()
   })
 
   test.each([

@@ -78,11 +78,13 @@ export async function createSession(
     controller.abort()
   }
 
-  function stopSession() {
+  function endSession(event: SessionEvent) {
     abortStarts()
     interruptions.discardResume()
-    dispatchEvent({ type: 'stopRequested' })
+    dispatchEvent(event)
   }
+
+  const stopSession = () => endSession({ type: 'stopRequested' })
 
   function handleStreamFailure(error: unknown) {
     interruptions.suspendOutput()
@@ -115,7 +117,11 @@ export async function createSession(
   settings.subscribe(applyOutput)
   routing.store.subscribe(({ currentRoute }, previous) => {
     applyOutput()
-    if (currentRoute.id !== previous.currentRoute.id) machine.restartStreams()
+    if (currentRoute.id === previous.currentRoute.id) return
+    machine.restartStreams()
+    if (currentRoute.type !== 'builtin') {
+      dispatchEvent({ type: 'externalRouteSelected' })
+    }
   })
   micPermission.store.subscribe(({ status }) => {
     if (status === 'denied') stopSession()
@@ -127,9 +133,8 @@ export async function createSession(
   audioRouting.events.on('streamsInvalidated', machine.restartStreams)
   audioRouting.events.on('routeLost', (lostRoute, routingState) => {
     // The mic and the music stop before the new route restarts the streams.
-    machine.markRouteLost()
     interruptions.suspendOutput()
-    stopSession()
+    endSession({ type: 'routeLost', routeName: lostRoute.name })
     routing.store.setState(routingState)
     core.toasts.showToast(t('session.routeLost', { name: lostRoute.name }))
   })
@@ -160,7 +165,7 @@ export async function createSession(
     toggleSession: () =>
       isMicRequested(store.getState()) ? stopSession() : startSession(),
     setMode: (mode: MicMode) => dispatchEvent({ type: 'modeChanged', mode }),
-    /** Opens the mic if it is closed. Resolves to whether `task` is running. */
+    /** Opens the mic if it is closed, which ends an interrupted session. Resolves to whether `task` is running. */
     async startTask(task: MicTask): Promise<boolean> {
       const session = await requestMic({ type: 'taskStarted', task })
       return session.state === 'live' && session.task === task

@@ -47,6 +47,7 @@ export function createSessionMachine(
     )
 
   function dispatchEvent(event: SessionEvent) {
+    if (event.type === 'routeLost') isRouteLost = true
     const previous = store.getState()
     const session = reduceSession(previous, event)
     if (shallow(session, previous)) return
@@ -108,10 +109,6 @@ export function createSessionMachine(
     dispatchEvent,
     failSession,
     verifyOutput,
-
-    markRouteLost() {
-      isRouteLost = true
-    },
 
     /** Queued, so that a `closeMic` caused by the lost route completes first. */
     unmuteOutput(): Promise<void> {

@@ -13,6 +13,8 @@ export interface Session {
   errorCause: SessionErrorCause | null
   /** The streams failed in the background, so the session resumes in the foreground. */
   isForegroundRequired: boolean
+  /** The output whose loss ended the last session, until the next start or external output. */
+  lostRouteName: string | null
   mode: MicMode
   task: MicTask | null
   /** `task` opened the mic, so the session ends with it. */
@@ -41,6 +43,8 @@ export type SessionEvent =
   | { type: 'engineFailed'; cause: SessionErrorCause; isForeground: boolean }
   | { type: 'interruptionBegan' }
   | { type: 'interruptionEnded' }
+  | { type: 'routeLost'; routeName: string }
+  | { type: 'externalRouteSelected' }
   | { type: 'outputChanged'; hasFeedbackRisk: boolean }
   | { type: 'recordingPlaybackChanged'; isPlaying: boolean }
 
@@ -59,6 +63,7 @@ const ENDED_FIELDS = {
 
 export const IDLE_SESSION: Session = {
   ...ENDED_FIELDS,
+  lostRouteName: null,
   mode: 'live',
   isLocked: false,
   isRecordingPlaying: false,
@@ -111,7 +116,12 @@ export function requiresConfirmation(
 
 function requestMic(session: Session): Session {
   if (isMicRequested(session)) return session
-  return { ...session, state: 'starting', errorCause: null }
+  return {
+    ...session,
+    state: 'starting',
+    errorCause: null,
+    lostRouteName: null,
+  }
 }
 
 function applyWarningAnswer(session: Session, answer: WarningAnswer): Session {
@@ -149,6 +159,7 @@ function applyFailure(
 
 function applyEvent(session: Session, event: SessionEvent): Session {
   const endedSession = { ...session, ...ENDED_FIELDS }
+  const hasEnded = session.state === 'idle' || session.state === 'error'
   switch (event.type) {
     case 'startRequested':
       return requestMic({ ...session, task: null, isTaskOnly: false })
@@ -183,7 +194,7 @@ function applyEvent(session: Session, event: SessionEvent): Session {
       return applyFailure(session, event.cause, event.isForeground)
     case 'interruptionBegan':
       if (session.isTaskOnly) return endedSession
-      if (session.state === 'idle' || session.state === 'error') return session
+      if (hasEnded) return session
       return {
         ...session,
         state: 'interrupted',
@@ -193,6 +204,11 @@ function applyEvent(session: Session, event: SessionEvent): Session {
       }
     case 'interruptionEnded':
       return session.state === 'interrupted' ? requestMic(session) : session
+    case 'routeLost':
+      if (hasEnded || session.isTaskOnly) return endedSession
+      return { ...endedSession, lostRouteName: event.routeName }
+    case 'externalRouteSelected':
+      return { ...session, lostRouteName: null }
     case 'outputChanged':
       return { ...session, hasFeedbackRisk: event.hasFeedbackRisk }
     case 'recordingPlaybackChanged':

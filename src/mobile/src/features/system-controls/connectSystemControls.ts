@@ -36,7 +36,8 @@ export function connectSystemControls({
   const enqueueCommandRead = pLimit(1)
   const handledCommandIds = new Set<string>()
   let lastCommand: SystemCommand | null = null
-  let isStartDeferred = false
+  /** Set while `lastCommand` is a start that waits for the foreground. */
+  let deferredStartSignal: AbortSignal | null = null
 
   const reportError = (error: unknown) =>
     core.reportError('system-controls', 'publish-failed', error)
@@ -47,7 +48,7 @@ export function connectSystemControls({
     )
 
   function deferStart() {
-    isStartDeferred = true
+    deferredStartSignal = session.getStartSignal()
     enqueuePublish(() => systemControls.requestForeground()).catch(reportError)
   }
 
@@ -74,7 +75,7 @@ export function connectSystemControls({
 
   async function handleCommand(command: SystemCommand) {
     lastCommand = command
-    isStartDeferred = false
+    deferredStartSignal = null
     if (command.action === 'stop') session.stopSession()
     else await handleStart(command)
     // A toggle changes optimistically, so it needs the state also when nothing happened.
@@ -108,6 +109,7 @@ export function connectSystemControls({
     }
   })
   appLifecycle.events.on('foregroundChanged', (isForeground) => {
+    const isStartDeferred = deferredStartSignal?.aborted === false
     if (isForeground && isStartDeferred && lastCommand) {
       void handleCommand(lastCommand)
     }
