@@ -14,21 +14,36 @@ export function createFakePlayer(getDurationMs: (source: string) => number) {
     durationMs: 0,
   }
   const state = { ...emptyState }
-  const updateState = async (changes: Partial<typeof state>) => {
-    Object.assign(state, changes)
+  const unload = () => void Object.assign(state, emptyState)
+
+  function requireSource() {
+    if (state.source === null) throw new Error('the player has no file loaded')
   }
 
   const player = {
     events,
     async load(source, { gain = 1 } = {}) {
+      unload()
       const durationMs = getDurationMs(source)
-      await updateState({ ...emptyState, source, gain, durationMs })
+      Object.assign(state, { source, gain, durationMs })
       return { durationMs }
     },
-    play: () => updateState({ isPlaying: true }),
-    pause: () => updateState({ isPlaying: false }),
-    seek: (positionMs) => updateState({ positionMs }),
-    unload: () => updateState(emptyState),
+    async play() {
+      requireSource()
+      if (!state.isPlaying && state.positionMs >= state.durationMs)
+        state.positionMs = 0
+      state.isPlaying = true
+    },
+    async pause() {
+      state.isPlaying = false
+    },
+    async seek(positionMs) {
+      requireSource()
+      if (Number.isNaN(positionMs))
+        throw new RangeError('positionMs must be a number, got NaN')
+      state.positionMs = Math.min(Math.max(positionMs, 0), state.durationMs)
+    },
+    unload: async () => unload(),
   } satisfies Player
 
   function advanceTime(elapsedMs: number) {
