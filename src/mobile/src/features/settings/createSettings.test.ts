@@ -15,7 +15,9 @@ test('corrupt settings start the app with an error, and without sending analytic
 
 test('one invalid setting does not reset the others', async () => {
   const { settings, services } = await createTestApp()
-  await settings.updateState({ micGain: 900, musicVolume: 12 })
+  await settings.updateState({ micGain: 77, musicVolume: 12 })
+  const rawValue = services.storedValues.get('settings')
+  services.storedValues.set('settings', rawValue.replaceAll(':77', ':900'))
   const app = await createTestApp({
     services: createFakeServices(services.storedValues),
   })
