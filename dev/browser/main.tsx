@@ -4,10 +4,11 @@ import { createBrowserServices } from './createBrowserServices'
 import { loadFonts } from './loadFonts'
 import './page.css'
 import { DeveloperPanel } from './panel/DeveloperPanel'
+import { PhoneFrame } from './panel/PhoneFrame'
 
 const services = createBrowserServices()
 window.services = services
-const App = createApp(services)
+const App = createApp(services, PhoneFrame)
 
 await loadFonts()
 createRoot(document.getElementById('phone')!).render(<App />)

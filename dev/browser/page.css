@@ -1,3 +1,7 @@
+:root {
+  color-scheme: light dark;
+}
+
 body {
   display: flex;
   flex-wrap: wrap;
@@ -6,7 +10,7 @@ body {
   gap: 32px;
   min-height: 100dvh;
   margin: 0;
-  background: #e9e7f1;
+  background: light-dark(#e9e7f1, #2c2940);
 }
 
 #phone {
@@ -15,8 +19,30 @@ body {
   width: 100vw;
   height: 100dvh;
   overflow: clip;
-  background: #f7f6fb;
+  background: light-dark(#f7f6fb, #13111c);
   user-select: none;
+
+  .cutout,
+  .home-indicator {
+    position: absolute;
+    left: 50%;
+    translate: -50%;
+    border-radius: 20px;
+    pointer-events: none;
+  }
+
+  .cutout {
+    top: 11px;
+    width: 110px;
+    background: #000;
+  }
+
+  .home-indicator {
+    bottom: 8px;
+    width: 134px;
+    height: 5px;
+    background: #8e8aa0;
+  }
 }
 
 /* A browser would scroll the list and cancel the drag. */
@@ -26,7 +52,6 @@ body {
 
 #panel {
   width: 400px;
-  color: #1a1726;
   font:
     13px system-ui,
     sans-serif;
@@ -38,7 +63,7 @@ body {
     gap: 6px 10px;
     min-width: 0;
     margin: 0 0 8px;
-    border: 1px solid #c9c5da;
+    border: 1px solid #8e8aa0;
     border-radius: 8px;
   }
 
@@ -56,10 +81,10 @@ body {
 
 @media (min-width: 600px) {
   #phone {
-    width: 390px;
-    height: min(844px, 100dvh - 32px);
+    width: var(--width, 390px);
+    height: min(var(--height, 844px), 100dvh - 32px);
     border-radius: 20px;
-    box-shadow: 0 0 0 6px #13111c;
+    box-shadow: 0 0 0 6px #000;
   }
 
   #panel {

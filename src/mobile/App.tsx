@@ -1,18 +1,20 @@
-import { useEffect } from 'react'
+import { useEffect, type ComponentType, type PropsWithChildren } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { createStore, useStore } from 'zustand'
 import { ScreenSlotsContext } from '@/components/ScreenSlotsContext'
+import { TextScaleProvider } from '@/components/TextScale'
 import { ThemeProvider } from '@/components/ThemeProvider'
 import { createFeatures, type Features } from '@/features/createFeatures'
 import { FeaturesContext } from '@/features/FeaturesContext'
 import { AppNavigator } from '@/navigation/AppNavigator'
 import { LaunchFailureScreen } from '@/screens/LaunchFailureScreen'
 import { ConfirmationHost } from '@/screens/common/ConfirmationHost'
+import { LiveBar } from '@/screens/common/LiveBar'
 import { DockedToast, ToastTimers } from '@/screens/common/Toasts'
 import type { Services } from '@/services/Services'
 
-const SCREEN_SLOTS = { toasts: <DockedToast /> }
+const SCREEN_SLOTS = { toasts: <DockedToast />, liveBar: <LiveBar /> }
 
 function AppContent({ features }: { features: Features }) {
   const isLocked = useStore(features.session.store, (state) => state.isLocked)
@@ -21,7 +23,9 @@ function AppContent({ features }: { features: Features }) {
       <ThemeProvider isAlwaysDark={isLocked}>
         <ScreenSlotsContext value={SCREEN_SLOTS}>
           <ConfirmationHost>
-            <AppNavigator />
+            <TextScaleProvider>
+              <AppNavigator />
+            </TextScaleProvider>
           </ConfirmationHost>
         </ScreenSlotsContext>
         <ToastTimers />
@@ -33,8 +37,12 @@ function AppContent({ features }: { features: Features }) {
 /**
  * Returns the root component. The features are created here and not on mount, because the session
  * must outlive the UI: Android destroys the activity while the mic stays live.
+ * @param SafeAreaRoot Provides the safe area's frame and insets.
  */
-export function createApp(services: Services) {
+export function createApp(
+  services: Services,
+  SafeAreaRoot: ComponentType<PropsWithChildren> = SafeAreaProvider
+) {
   const launchStore = createStore<{ features?: Features; error?: unknown }>(
     () => ({})
   )
@@ -54,14 +62,14 @@ export function createApp(services: Services) {
 
     return (
       <GestureHandlerRootView>
-        <SafeAreaProvider>
+        <SafeAreaRoot>
           {features && <AppContent features={features} />}
           {Boolean(error) && (
             <ThemeProvider>
               <LaunchFailureScreen />
             </ThemeProvider>
           )}
-        </SafeAreaProvider>
+        </SafeAreaRoot>
       </GestureHandlerRootView>
     )
   }

@@ -1,80 +1,100 @@
 import AxeBuilder from '@axe-core/playwright'
+import { findLayoutFaults } from './support/findLayoutFaults'
 import { expect, test } from './support/test'
 import { visitScreens } from './support/visitScreens'
 
+const { SCREENSHOT_DIRECTORY } = process.env
+
 const LAYOUTS = [
-  { width: 390, height: 844, textScale: 1, hasAxeScan: true },
-  { width: 320, height: 568, textScale: 2 },
+  {
+    size: '390x844',
+    textScale: 1,
+    schemes: ['light', 'dark'],
+    hasAxeScan: true,
+  },
+  { size: '320x568', textScale: 2, schemes: ['light'] },
   // The remaining sizes run on request, for their screenshots.
-  ...(process.env.SCREENSHOT_DIRECTORY
+  ...(SCREENSHOT_DIRECTORY
     ? [
-        { width: 320, height: 568, textScale: 1 },
-        { width: 430, height: 932, textScale: 1 },
+        { size: '320x568', textScale: 1, schemes: ['dark'] },
+        { size: '430x932', textScale: 1, schemes: ['light'] },
       ]
     : []),
 ]
 
-/** Runs in the page. */
-function findLayoutFaults() {
-  const faults = []
-  const controls = ['button', 'radio', 'tab', 'checkbox', 'slider']
-    .map((role) => `[role=${role}]`)
-    .join()
-  for (const element of document.querySelectorAll(
-    `#phone :is(${controls}, [dir=auto])`
-  )) {
-    if (!element.checkVisibility() || element.closest('[aria-hidden=true]'))
-      continue
-    const { left, right, width, height } = element.getBoundingClientRect()
-    const name = element.ariaLabel ?? element.textContent
-    if (left < 0 || right > innerWidth + 0.5)
-      faults.push(`"${name}" spans x=${left}..${right}`)
-    if (element.matches(controls) && Math.min(width, height) < 43.5) {
-      faults.push(`"${name}" measures ${width}×${height}`)
-    }
-  }
-  return faults
+test.use({ viewport: { width: 900, height: 980 } })
+
+/** Runs in the page. Returns the boxes of the controls that Mic shows in every state. */
+function getMicControlBoxes() {
+  const labels =
+    /^(Settings|Output: .*|Mode|Go live|Start listening|Stop the mic|(Effect|Music|Volume): .*|Mute|Unmute|Record(, .*)?|Stop recording|Saving…|Lock)$/
+  const elements = [...document.querySelectorAll('#phone [aria-label]')].filter(
+    (element) => labels.test(element.ariaLabel)
+  )
+  elements[1].scrollIntoView({ block: 'nearest' })
+  return elements.map((element) => element.getBoundingClientRect().toJSON())
 }
 
-for (const { width, height, textScale, hasAxeScan } of LAYOUTS) {
-  const layoutName = `${width}x${height}-${textScale * 100}`
+/** Only the colours differ in the dark scheme. */
+async function findAxeViolations(page, colorScheme) {
+  const axe = new AxeBuilder({ page }).include('#phone').setLegacyMode()
+  if (colorScheme === 'dark') axe.withRules('color-contrast')
+  const { violations } = await axe.analyze()
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`)
+}
+
+for (const { size, textScale, schemes, hasAxeScan } of LAYOUTS) {
+  const layoutName = `${size}-${textScale * 100}`
 
   test(`every screen is usable at ${layoutName}% text`, async ({
     app,
     page,
   }) => {
     test.slow()
-    await page.setViewportSize({ width, height })
+    let micControlBoxes
+    await page.goto('/')
+    await app.selectPanelOption('Screen', size)
+    // A browser has no system text size. Icons, which are hidden text, do not scale on phones.
+    await page.addStyleTag({
+      content: `#phone [dir=auto]:not([aria-hidden]) { zoom: ${textScale} }
+        #phone [data-testid=limited-text-scale] [dir=auto]:not([aria-hidden]) { zoom: min(1.3, ${textScale}) }`,
+    })
+
     await visitScreens(app, async (screenName) => {
-      // A browser has no system text size. Icons, which are hidden text, do not scale on phones.
-      await page.addStyleTag({
-        content: `#phone [dir=auto]:not([aria-hidden]) { zoom: ${textScale} }
-          #phone [data-testid=limited-text-scale] [dir=auto]:not([aria-hidden]) { zoom: min(1.3, ${textScale}) }`,
-      })
-      await page.evaluate(() => scrollTo(0, 0))
-      await expect
-        .configure({ soft: true, timeout: 3000 })
+      const softExpect = expect.configure({ soft: true, timeout: 5000 })
+      await softExpect
         .poll(() => page.evaluate(findLayoutFaults), screenName)
         .toEqual([])
-      if (process.env.SCREENSHOT_DIRECTORY) {
-        await page.waitForTimeout(400)
-        await page.screenshot({
-          path: `${process.env.SCREENSHOT_DIRECTORY}/${layoutName}/${screenName}.png`,
-          style:
-            screenName === 'mic-interrupted'
-              ? ''
-              : '[role=status] { display: none !important }',
-        })
+      if (screenName.startsWith('mic-')) {
+        micControlBoxes ??= await page.evaluate(getMicControlBoxes)
+        expect(micControlBoxes).toHaveLength(10)
+        await softExpect
+          .poll(() => page.evaluate(getMicControlBoxes), screenName)
+          .toEqual(micControlBoxes)
       }
-      if (!hasAxeScan) return
-      const { violations } = await new AxeBuilder({ page })
-        .include('#phone')
-        .setLegacyMode()
-        .analyze()
-      const seriousViolations = violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .map(({ id, nodes }) => `${id}: ${nodes[0].html}`)
-      expect.soft(seriousViolations, screenName).toEqual([])
+      // Each screen starts in the scheme that the previous one ended in, which saves a render.
+      for (const colorScheme of schemes.reverse()) {
+        await page.emulateMedia({ colorScheme })
+        await expect(app.phone.getByRole('heading').first()).toHaveCSS(
+          'color',
+          colorScheme === 'light' && screenName !== 'lock'
+            ? 'rgb(26, 23, 38)'
+            : /rgb\((255|185),/
+        )
+        if (SCREENSHOT_DIRECTORY) {
+          await app.phone.screenshot({
+            path: `${SCREENSHOT_DIRECTORY}/${layoutName}-${colorScheme}/${screenName}.png`,
+          })
+        }
+        if (hasAxeScan) {
+          softExpect(
+            await findAxeViolations(page, colorScheme),
+            `${screenName}, ${colorScheme}`
+          ).toEqual([])
+        }
+      }
     })
   })
 }

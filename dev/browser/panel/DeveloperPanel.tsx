@@ -4,6 +4,7 @@ import { PRODUCT_IDS } from '@/services/Billing'
 import { STORE_OUTCOMES } from '../../fakes/createFakeBilling'
 import { MicGroup, RoutingGroup } from './AudioGroups'
 import { Checkbox, Group, Select, type PanelProps } from './controls'
+import { PhoneSizeSelect } from './PhoneFrame'
 import { SystemSurfaces } from './SystemSurfaces'
 
 function StoreGroup({ services: { billing } }: PanelProps) {
@@ -67,6 +68,7 @@ function DeviceGroup({ services }: PanelProps) {
   const lastError = device.capturedErrors.at(-1)
   return (
     <Group title="Device">
+      <PhoneSizeSelect />
       <Checkbox
         label="App in foreground"
         store={deviceStore}

@@ -117,7 +117,11 @@ export class AppDriver {
     await expect(this.getText(/^Live · /).last()).toBeVisible()
   }
 
-  /** The Effects sheet must be open. */
+  async selectMode(name: 'Live' | 'Repeat after me') {
+    await this.phone.getByRole('radio', { name, exact: true }).click()
+  }
+
+  /** On the Effects sheet, or among the recent voices on Mic. */
   async selectEffect(name: string) {
     await this.phone.getByRole('radio', { name }).click()
   }

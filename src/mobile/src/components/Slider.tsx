@@ -142,7 +142,7 @@ export function Slider({
 export function LabelledSlider({
   note,
   ...props
-}: SliderProps & { note?: string }) {
+}: SliderProps & { note: string }) {
   return (
     <Column>
       <Row gap="sm" style={styles.labelRow}>
@@ -151,7 +151,7 @@ export function LabelledSlider({
           {props.valueText ?? props.value}
         </Typography>
       </Row>
-      {note && <Typography variant="caption">{note}</Typography>}
+      <Typography variant="caption">{note}</Typography>
       <Slider {...props} />
     </Column>
   )

@@ -21,7 +21,7 @@ export function LimitedTextScale(props: ViewProps) {
   )
 }
 
-interface TypographyProps extends TextProps {
+export interface TypographyProps extends TextProps {
   variant?: keyof typeof textStyles
   color?: ColorName
   isCentered?: boolean

@@ -7,6 +7,7 @@ const LIGHT_PALETTE = {
   live: '#C41840',
   liveFill: '#D6204B',
   liveContainer: '#FDE8ED',
+  neutralFill: '#605C73',
   onFill: '#FFFFFF',
   success: '#0E7A46',
   warning: '#8A5300',
@@ -73,4 +74,5 @@ export const textStyles = {
   body: { fontFamily: 'Figtree-Regular', fontSize: 16, lineHeight: 22 },
   labelSmall: { fontFamily: 'Figtree-SemiBold', fontSize: 14, lineHeight: 18 },
   caption: { fontFamily: 'Figtree-Regular', fontSize: 13, lineHeight: 18 },
+  footnote: { fontFamily: 'Figtree-SemiBold', fontSize: 12, lineHeight: 14 },
 } as const

@@ -12,6 +12,7 @@ import { InertView } from '@/components/InertView'
 import { ColorSchemeContext, usePalette } from '@/components/theme'
 import { useFeatures } from '@/features/FeaturesContext'
 import { AboutScreen } from '@/screens/AboutScreen'
+import { AddSongsScreen } from '@/screens/AddSongsScreen'
 import { EffectsScreen } from '@/screens/EffectsScreen'
 import { LegalScreen } from '@/screens/LegalScreen'
 import { LicencesScreen } from '@/screens/LicencesScreen'
@@ -39,6 +40,7 @@ const mainScreens = (
     />
     <Stack.Screen name="Music" component={MusicScreen} />
     <Stack.Screen name="Playlist" component={PlaylistScreen} />
+    <Stack.Screen name="AddSongs" component={AddSongsScreen} />
     <Stack.Screen name="VocalRemoval" component={VocalRemovalScreen} />
     <Stack.Screen name="RecordingLibrary" component={RecordingLibraryScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -1,27 +1,25 @@
 import { EFFECTS } from '@belter/dsp'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { Button } from '@/components/Button'
-import { Notice } from '@/components/Notice'
+import { Grid } from '@/components/Grid'
 import { Section } from '@/components/Section'
 import { Sheet } from '@/components/Sheet'
+import { SwitchRow } from '@/components/SwitchRow'
 import { spacing } from '@/components/tokens'
+import { LimitedTextScale, Typography } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
 import type { ScreenProps } from '@/navigation/routes'
 import { EffectTile } from './effects/EffectTile'
 
 export function EffectsScreen({ navigation }: ScreenProps<'Effects'>) {
   const { t } = useTranslation()
-  const { effects, music } = useFeatures()
-  const isMusicPlaying = useStore(
-    music.playback.store,
-    (state) => state.isPlaying
-  )
-  const hasNoEffect = useStore(
-    effects.store,
-    (state) => state.activeEffectId === 'none'
-  )
+  const { effects } = useFeatures()
+  const effectId = useStore(effects.store, (state) => state.activeEffectId)
+  const isStayInTune = useStore(effects.store, (state) => state.isStayInTune)
+  const hasNoEffect = effectId === 'none'
+  const description = t(`effects.descriptions.${effectId}`)
   return (
     <Sheet
       title={t('effects.title')}
@@ -37,27 +35,38 @@ export function EffectsScreen({ navigation }: ScreenProps<'Effects'>) {
           onPress={() => effects.selectEffect('none')}
         />
       }
+      subheader={
+        <LimitedTextScale style={styles.description}>
+          <Typography variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+            {hasNoEffect
+              ? description
+              : t('effects.summary', {
+                  name: t(`effects.names.${effectId}`),
+                  description,
+                })}
+          </Typography>
+        </LimitedTextScale>
+      }
     >
       {(['free', 'pro'] as const).map((tier) => (
         <Section key={tier} title={t(`effects.tiers.${tier}`)}>
-          {tier === 'pro' && isMusicPlaying && (
-            <Notice message={t('effects.octaveNote')} />
-          )}
-          <View style={styles.grid}>
-            {EFFECTS.filter((effect) => effect.tier === tier).map((effect) => (
-              <View key={effect.id} style={styles.cell}>
-                <EffectTile effect={effect} />
-              </View>
+          <Grid columnCount={3}>
+            {EFFECTS.filter((effect) => effect.tier === tier).map(({ id }) => (
+              <EffectTile key={id} effectId={id} />
             ))}
-          </View>
+          </Grid>
         </Section>
       ))}
+      <SwitchRow
+        title={t('effects.stayInTune')}
+        subtitle={t('effects.stayInTuneNote')}
+        isOn={isStayInTune}
+        onChange={effects.setStayInTune}
+      />
     </Sheet>
   )
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  // Large text widens a cell, and the row wraps.
-  cell: { flexGrow: 1, minWidth: '33.3%', padding: spacing.xs },
+  description: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 })

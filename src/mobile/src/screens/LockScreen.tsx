@@ -7,25 +7,25 @@ import { spacing } from '@/components/tokens'
 import { Typography } from '@/components/Typography'
 import { useHardwareBack } from '@/components/useHardwareBack'
 import { useFeatures } from '@/features/FeaturesContext'
+import { SessionPanel } from './common/SessionPanel'
+import { SessionSummary } from './lock/SessionSummary'
 import { UnlockSlider } from './lock/UnlockSlider'
-import { SessionMeter } from './common/SessionMeter'
-import { SessionStatus } from './common/SessionStatus'
 
 export function LockScreen() {
   const { t } = useTranslation()
   const { session } = useFeatures()
   useHardwareBack()
   return (
-    <Screen>
+    <Screen hasOwnStatus>
       <Row gap="sm" style={styles.header}>
         <Icon name="lock" size={18} color="onSurfaceVariant" />
         <Typography role="heading" color="onSurfaceVariant">
           {t('lock.title')}
         </Typography>
       </Row>
-      <ScrollContent tabIndex={0} contentContainerStyle={styles.content}>
-        <SessionMeter size={272} />
-        <SessionStatus />
+      <ScrollContent tabIndex={0}>
+        <SessionPanel />
+        <SessionSummary />
       </ScrollContent>
       <UnlockSlider onUnlock={() => session.setLocked(false)} />
     </Screen>
@@ -33,6 +33,5 @@ export function LockScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { justifyContent: 'center', padding: spacing.xl },
-  content: { justifyContent: 'center' },
+  header: { justifyContent: 'center', padding: spacing.lg },
 })

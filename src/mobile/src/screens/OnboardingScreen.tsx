@@ -1,22 +1,25 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useDerivedValue, withTiming } from 'react-native-reanimated'
 import { Button } from '@/components/Button'
 import { Header } from '@/components/Header'
-import { IconBadge } from '@/components/Icon'
 import { Column, Row } from '@/components/Layout'
-import { LevelMeter } from '@/components/LevelMeter'
 import { Screen, ScrollContent } from '@/components/Screen'
 import { createStylesHook } from '@/components/theme'
 import { radius, spacing } from '@/components/tokens'
 import { Typography } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
+import { useIsShortScreen } from './common/useIsShortScreen'
+import {
+  KaraokeIllustration,
+  MicIllustration,
+  VoicesIllustration,
+} from './onboarding/illustrations'
 
 const PANELS = [
-  { key: 'live', icon: 'mic' },
-  { key: 'karaoke', icon: 'music' },
-  { key: 'effects', icon: 'sparkles' },
+  { key: 'live', Illustration: MicIllustration },
+  { key: 'karaoke', Illustration: KaraokeIllustration },
+  { key: 'effects', Illustration: VoicesIllustration },
 ] as const
 
 export function OnboardingScreen() {
@@ -26,13 +29,7 @@ export function OnboardingScreen() {
   const [panelIndex, setPanelIndex] = useState(0)
   const panel = PANELS[panelIndex] ?? PANELS[0]
   const isLastPanel = panelIndex === PANELS.length - 1
-  const progress = useDerivedValue(() =>
-    withTiming((panelIndex + 1) / (PANELS.length + 0.5))
-  )
-  const levels = useDerivedValue(() => ({
-    level: progress.get(),
-    peakLevel: 0,
-  }))
+  const size = useIsShortScreen() ? 184 : 280
 
   async function finishOnboarding() {
     await session.micPermission.requestPermission()
@@ -53,21 +50,18 @@ export function OnboardingScreen() {
       </Header>
       <ScrollContent>
         <Column gap="md" style={styles.panel}>
-          <LevelMeter
-            label={t('onboarding.step', {
+          <View
+            accessible
+            role="img"
+            aria-label={t('onboarding.step', {
               stepNumber: panelIndex + 1,
               stepCount: PANELS.length,
             })}
-            size={212}
-            levels={levels}
           >
-            <IconBadge
-              name={panel.icon}
-              size={140}
-              color="onFill"
-              backgroundColor="accentFill"
-            />
-          </LevelMeter>
+            <View aria-hidden style={[styles.illustration, { height: size }]}>
+              <panel.Illustration size={size} />
+            </View>
+          </View>
           <Typography role="heading" variant="display" isCentered>
             {t(`onboarding.${panel.key}.title`)}
           </Typography>
@@ -106,6 +100,7 @@ export function OnboardingScreen() {
 
 const useStyles = createStylesHook((palette) => ({
   panel: { flexGrow: 1, justifyContent: 'center' },
+  illustration: { alignItems: 'center', justifyContent: 'center' },
   message: { minHeight: 68, paddingHorizontal: spacing.sm },
   footer: { justifyContent: 'center', minHeight: 36 },
   dot: {

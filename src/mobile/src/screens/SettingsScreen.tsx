@@ -9,8 +9,8 @@ import { LabelledSlider } from '@/components/Slider'
 import { useFeatures } from '@/features/FeaturesContext'
 import { MAX_GUIDE_VOCAL_LEVEL } from '@/features/settings/settingsFormat'
 import type { ScreenProps } from '@/navigation/routes'
+import { SettingSwitch } from './common/SettingSwitch'
 import { PurchaseSection } from './settings/PurchaseSection'
-import { SettingSwitch } from './settings/SettingSwitch'
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation()

@@ -1,75 +1,82 @@
-import type { EffectDefinition } from '@belter/dsp'
+import type { EffectId } from '@belter/dsp'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { EffectPortrait } from '@/components/EffectPortrait'
 import { Slider } from '@/components/Slider'
 import { useCardStyles } from '@/components/theme'
-import { MIN_TOUCH_SIZE, spacing } from '@/components/tokens'
+import { spacing } from '@/components/tokens'
 import { TouchTarget } from '@/components/TouchTarget'
-import { Typography } from '@/components/Typography'
+import { LimitedTextScale, Typography } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
-import { useIsPro } from '../common/useIsPro'
+import { useEffectOption } from '../common/useEffectOption'
 
-export function EffectTile({
-  effect: { id, tier },
+export const EffectTile = memo(function EffectTile({
+  effectId,
 }: {
-  effect: EffectDefinition
+  effectId: EffectId
 }) {
   const { t } = useTranslation()
   const cardStyles = useCardStyles()
   const { effects } = useFeatures()
-  const isLocked = !useIsPro() && tier === 'pro'
-  const isSelected = useStore(
+  const { name, isSelected, isLocked, radioProps } = useEffectOption(effectId)
+  const intensity = useStore(
     effects.store,
-    (state) => state.activeEffectId === id
+    (state) => state.intensities[effectId]
   )
-  const intensity = useStore(effects.store, (state) => state.intensities[id])
-  const name = t(`effects.names.${id}`)
+  const selectEffect = () => effects.selectEffect(effectId)
 
   return (
-    <View
-      style={[cardStyles.card, styles.tile, isSelected && cardStyles.selected]}
-    >
+    <View style={[cardStyles.card, isSelected && cardStyles.selected]}>
       <TouchTarget
-        role="radio"
-        aria-checked={isSelected}
-        aria-label={isLocked ? t('common.lockedLabel', { name }) : name}
-        onPress={() => effects.selectEffect(id)}
+        {...radioProps}
+        onPress={selectEffect}
         style={styles.selector}
       >
-        <EffectPortrait effectId={id} size={48} isLocked={isLocked} />
+        <EffectPortrait
+          effectId={effectId}
+          size={48}
+          isSelected={isSelected}
+          isLocked={isLocked}
+        />
         <Typography variant="labelSmall" numberOfLines={1}>
           {name}
         </Typography>
       </TouchTarget>
       <View style={styles.slider}>
+        <LimitedTextScale aria-hidden style={styles.value}>
+          <Typography
+            variant="footnote"
+            color={isSelected ? 'accent' : 'onSurfaceVariant'}
+            isCentered
+          >
+            {intensity}
+          </Typography>
+        </LimitedTextScale>
         <Slider
           label={t('effects.intensity', { name })}
           value={intensity}
           color={isSelected ? 'accent' : 'outlineStrong'}
+          thumbSize={14}
           onValueChange={(value) =>
-            !isLocked && effects.setIntensity(id, value)
+            !isLocked && effects.setIntensity(effectId, value)
           }
-          onSlidingComplete={() => effects.selectEffect(id)}
+          onSlidingComplete={selectEffect}
         />
       </View>
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
-  tile: { paddingBottom: MIN_TOUCH_SIZE - spacing.xs },
   selector: {
     alignItems: 'center',
+    gap: spacing.xs,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.xs,
   },
-  // Out of the flow, because the slider's measured width would keep the tile from shrinking.
-  slider: {
-    position: 'absolute',
-    bottom: 0,
-    left: spacing.sm,
-    right: spacing.sm,
-  },
+  // The slider's touch area is taller than its track. The value and the tile's edge overlap it.
+  slider: { marginHorizontal: spacing.sm, marginBottom: -spacing.sm },
+  value: { marginBottom: -14 },
 })

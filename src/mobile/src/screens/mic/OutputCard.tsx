@@ -5,20 +5,21 @@ import { ListRow } from '@/components/ListRow'
 import { Typography } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
 import { isWirelessRoute } from '@/features/session/routeRules'
-import { ROUTE_ICONS } from '../common/routeIcons'
+import { ROUTE_ICONS } from '../common/statusIcons'
 
 export function OutputCard() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { routing } = useFeatures().session
-  const { currentRoute, roundTripLatencyMs } = useStore(routing.store)
+  const { session, speaker } = useFeatures()
+  const { currentRoute } = useStore(session.routing.store)
+  const mode = useStore(session.store, (state) => state.mode)
+  const delayMs = useStore(speaker.store, (state) => state.delayMs)
 
   function getNote() {
+    if (mode === 'repeat') return t('output.repeatNote')
     if (currentRoute.type === 'builtin') return t('output.builtinNote')
     if (!isWirelessRoute(currentRoute)) return t('output.lowDelay')
-    return roundTripLatencyMs
-      ? t('output.knownDelay', { latencyMs: Math.round(roundTripLatencyMs) })
-      : t('output.someDelay')
+    return delayMs ? t('output.knownDelay', { delayMs }) : t('output.someDelay')
   }
 
   const note = getNote()

@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { IconBadge, LockBadge, type IconName } from '@/components/Icon'
-import { Row } from '@/components/Layout'
 import { createStylesHook } from '@/components/theme'
 import { spacing, type ColorName } from '@/components/tokens'
 import { TouchTarget, type TouchTargetProps } from '@/components/TouchTarget'
-import { Typography } from '@/components/Typography'
+import { LimitedTextScale, Typography } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
+import { useIsMicDenied } from '../common/useIsMicDenied'
 import { useIsPro } from '../common/useIsPro'
+import { useIsShortScreen } from '../common/useIsShortScreen'
+import { useRecordingLabel } from '../common/useRecordingLabel'
 
 interface ActionProps extends TouchTargetProps {
   icon: IconName
@@ -23,22 +25,27 @@ function Action({
   label,
   activeColor,
   isPaywalled,
+  style,
   ...props
 }: ActionProps) {
   const styles = useStyles()
   return (
-    <TouchTarget aria-label={label} {...props} style={styles.action}>
+    <TouchTarget aria-label={label} {...props} style={[styles.action, style]}>
       <View>
         <IconBadge
           name={icon}
-          size={52}
+          size={useIsShortScreen() ? 44 : 52}
           color={activeColor ? 'onFill' : 'onSurface'}
           backgroundColor={activeColor || 'surface'}
           style={styles.badge}
         />
         {isPaywalled && <LockBadge inset={-spacing.xs} />}
       </View>
-      <Typography variant="caption" isCentered>
+      <Typography
+        variant="caption"
+        color={activeColor ? 'onSurface' : undefined}
+        numberOfLines={1}
+      >
         {label}
       </Typography>
     </TouchTarget>
@@ -47,19 +54,22 @@ function Action({
 
 function RecordAction() {
   const { t } = useTranslation()
-  const { recordings, session } = useFeatures()
-  const { recorder } = recordings
+  const styles = useStyles()
+  const { recorder } = useFeatures().recordings
   const { state } = useStore(recorder.store)
-  const isDenied = useStore(session.micPermission.store).status === 'denied'
+  const recordingLabel = useRecordingLabel()
+  const isDenied = useIsMicDenied()
   const isPro = useIsPro()
 
   if (state === 'recording') {
     return (
       <Action
         icon="square"
-        label={t('mic.stopRecording')}
+        label={recordingLabel ?? t('mic.stopRecording')}
+        aria-label={t('mic.stopRecording')}
         activeColor="liveFill"
         onPress={recorder.stopRecording}
+        style={styles.wideAction}
       />
     )
   }
@@ -72,6 +82,7 @@ function RecordAction() {
       isPaywalled={!isPro}
       disabled={state !== 'idle' || (isPro && isDenied)}
       onPress={recorder.startRecording}
+      style={styles.wideAction}
     />
   )
 }
@@ -82,7 +93,7 @@ export function SessionActions() {
   const { session } = useFeatures()
   const { state, isMuted } = useStore(session.store)
   return (
-    <Row style={styles.actions}>
+    <LimitedTextScale style={styles.actions}>
       <Action
         icon="mic-off"
         label={t(isMuted ? 'mic.unmute' : 'mic.mute')}
@@ -97,12 +108,17 @@ export function SessionActions() {
         disabled={state !== 'live'}
         onPress={() => session.setLocked(true)}
       />
-    </Row>
+    </LimitedTextScale>
   )
 }
 
 const useStyles = createStylesHook((palette) => ({
-  actions: { alignItems: 'flex-start', paddingTop: spacing.xs },
+  actions: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   action: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  wideAction: { minWidth: 144 },
   badge: { borderWidth: 1, borderColor: palette.outline },
 }))

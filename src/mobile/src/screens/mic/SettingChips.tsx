@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { Icon, type IconName } from '@/components/Icon'
-import { Row } from '@/components/Layout'
+import { Column, Row } from '@/components/Layout'
+import { LARGE_TEXT_SCALE, useTextScale } from '@/components/TextScale'
 import { useCardStyles } from '@/components/theme'
 import { spacing } from '@/components/tokens'
 import { TouchTarget } from '@/components/TouchTarget'
 import { Typography } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
+import { useIsShortScreen } from '../common/useIsShortScreen'
 
 interface ChipProps {
   icon: IconName
@@ -19,17 +21,27 @@ interface ChipProps {
 
 function Chip({ icon, label, value, onPress }: ChipProps) {
   const cardStyles = useCardStyles()
+  const isShortScreen = useIsShortScreen()
+  const isStacked = useTextScale() >= LARGE_TEXT_SCALE
   return (
     <TouchTarget
       aria-label={`${label}: ${value}`}
       onPress={onPress}
-      style={[cardStyles.card, styles.chip]}
+      style={[
+        cardStyles.card,
+        styles.chip,
+        !isShortScreen && styles.tall,
+        !isStacked && styles.equalWidth,
+      ]}
     >
       <Row gap="xs">
         <Icon name={icon} size={16} color="accent" />
         <Typography variant="caption">{label}</Typography>
       </Row>
-      <Typography variant="label" numberOfLines={1}>
+      <Typography
+        variant={isShortScreen ? 'labelSmall' : 'label'}
+        numberOfLines={1}
+      >
         {value}
       </Typography>
     </TouchTarget>
@@ -42,12 +54,17 @@ export function SettingChips() {
   const { effects, music, settings } = useFeatures()
   const effectId = useStore(effects.store, (state) => state.activeEffectId)
   const masterVolume = useStore(settings, (state) => state.masterVolume)
-  const musicKey = useStore(music.playback.store, ({ track, isPlaying }) => {
-    if (!track) return 'mic.musicOff'
-    return isPlaying ? 'mic.musicPlaying' : 'mic.musicPaused'
-  })
+  const musicKey = useStore(
+    music.playback.store,
+    ({ track, isPlaying, isLoading }) => {
+      if (!track) return 'mic.musicOff'
+      if (isLoading) return 'common.loading'
+      return isPlaying ? 'mic.musicPlaying' : 'mic.musicPaused'
+    }
+  )
+  const Container = useTextScale() >= LARGE_TEXT_SCALE ? Column : Row
   return (
-    <Row gap="sm" style={styles.chips}>
+    <Container gap="sm">
       <Chip
         icon="sparkles"
         label={t('mic.effect')}
@@ -66,18 +83,12 @@ export function SettingChips() {
         value={String(masterVolume)}
         onPress={() => navigation.navigate('Volume')}
       />
-    </Row>
+    </Container>
   )
 }
 
 const styles = StyleSheet.create({
-  chips: { flexWrap: 'wrap' },
-  chip: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: spacing.xs,
-    minWidth: '28%',
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.md,
-  },
+  chip: { alignItems: 'center', justifyContent: 'center', padding: spacing.xs },
+  tall: { minHeight: 56 },
+  equalWidth: { flex: 1 },
 })

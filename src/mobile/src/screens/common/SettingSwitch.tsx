@@ -6,7 +6,8 @@ import { useFeatures } from '@/features/FeaturesContext'
 export function SettingSwitch({
   settingKey,
 }: {
-  settingKey: 'keepAwake' | 'feedbackWarning' | 'analyticsOptOut'
+  settingKey:
+    'keepAwake' | 'feedbackWarning' | 'analyticsOptOut' | 'voiceCleanup'
 }) {
   const { t } = useTranslation()
   const { settings } = useFeatures()
