@@ -1,4 +1,8 @@
-import { decodeMeasurements, type DspParameters } from '@belter/dsp'
+import {
+  decodeMeasurements,
+  encodeParameters,
+  type DspParameters,
+} from '@belter/dsp'
 import { createNanoEvents } from 'nanoevents'
 import type {
   AudioEngine,
@@ -6,10 +10,12 @@ import type {
   EngineStatus,
   InputSharingMode,
 } from '@/services/AudioEngine'
+import type { Player } from '@/services/Player'
 
 const IDLE_STATUS = decodeMeasurements(() => 0)
 
-export function createFakeAudioEngine() {
+/** @param players A `failed` event, which a test emits, pauses them. */
+export function createFakeAudioEngine(players: Player[]) {
   const events = createNanoEvents<AudioEngineEvents>()
   const state = {
     parameters: {} as Partial<DspParameters>,
@@ -28,9 +34,16 @@ export function createFakeAudioEngine() {
     state.routeMuteGeneration++
   }
 
+  events.on('failed', () => {
+    state.isMicOpen = false
+    for (const player of players) void player.pause()
+  })
+
   const audioEngine = {
     events,
     setParameters(parameters) {
+      // Throws on an invalid value.
+      encodeParameters(parameters)
       state.parameters = { ...state.parameters, ...parameters }
     },
     async openMic() {
@@ -49,7 +62,7 @@ export function createFakeAudioEngine() {
       state.inputSharingMode = mode
     },
     getRouteMuteGeneration: () => state.routeMuteGeneration,
-    clearRouteMute(generation = state.routeMuteGeneration) {
+    clearRouteMute(generation) {
       if (generation === state.routeMuteGeneration) state.isRouteMuted = false
     },
     readMeter: () => IDLE_STATUS,

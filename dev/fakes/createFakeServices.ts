@@ -16,7 +16,11 @@ import { createFakeSystemControls } from './createFakeSystemControls'
 
 /** A whole device in memory, for tests that build the app with `createFeatures`. */
 export function createFakeServices(storedValues = new Map<string, string>()) {
-  const audioEngine = createFakeAudioEngine()
+  const files = createFakeFiles()
+  const audioEngine = createFakeAudioEngine([
+    files.musicPlayer,
+    files.recordingPlayer,
+  ])
   const micPermission = {
     status: 'granted' as PermissionStatus,
     answer: 'granted' as PermissionStatus,
@@ -25,7 +29,7 @@ export function createFakeServices(storedValues = new Map<string, string>()) {
 
   const services = {
     ...createFakeDevice(),
-    ...createFakeFiles(),
+    ...files,
     audioEngine,
     audioRouting: createFakeAudioRouting(audioEngine.setRouteMuted),
     billing: createFakeBilling(),

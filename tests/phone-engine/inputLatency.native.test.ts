@@ -16,6 +16,8 @@ setUpHarness()
 const FRAMES_PER_MS = 48
 const TOLERANCE_FRAMES = 5 * FRAMES_PER_MS
 const QUANTUM_FRAMES = 128
+/** One short read repeats at most this many frames. More inserted frames include silence. */
+const MAX_CONCEALED_FRAMES = QUANTUM_FRAMES + 32
 const STALL_FAULTS = ['output-stalled', 'input-late', 'input-lost']
 
 const createStallCommands = (fault: string, durationMs: number): Command[] => [
@@ -77,6 +79,86 @@ describe.each([96, 240, 256, 1024, 4096])(
     )
   }
 )
+
+describe('recurring stalls', () => {
+  /** Each measurement covers one stall and the interval after it. */
+  const createRecurringStalls = (
+    fault: string,
+    durationMs: number,
+    intervalsMs: number[]
+  ) =>
+    Array.from({ length: 20 }, (_, index): Command[] => [
+      ...createStallCommands(fault, durationMs),
+      ['measure-latency', intervalsMs[index % intervalsMs.length]],
+    ]).flat()
+
+  test.each(
+    [96, 240, 256, 960].flatMap((burstFrames) =>
+      [
+        [200],
+        [650],
+        [1000],
+        [3000],
+        [10_000],
+        [25_000],
+        [1500, 18_000, 4000, 700, 9000],
+      ].map((intervalsMs) => ({ burstFrames, intervalsMs }))
+    )
+  )(
+    'at most 3 of 20 drop out with $burstFrames-frame bursts and intervals of $intervalsMs ms, and latency then returns',
+    ({ burstFrames, intervalsMs }) => {
+      const [start, ...stalls] = measureLoopback(
+        [['set-burst-range', burstFrames, burstFrames]],
+        [
+          ...createRecurringStalls('input-late', 40, intervalsMs),
+          ['advance', Math.max(10_000, 3 * Math.max(...intervalsMs)) + 2000],
+          ['measure-latency', 1000],
+        ]
+      )
+      const reportedShift = stalls.reduce(
+        (sum, { insertedFrames, droppedFrames }) =>
+          sum + insertedFrames - droppedFrames,
+        0
+      )
+      const recovered = stalls.pop()!
+      const dropoutCount = stalls.filter(
+        ({ insertedFrames }) => insertedFrames > MAX_CONCEALED_FRAMES
+      ).length
+      printMilliseconds(
+        `${dropoutCount} dropouts, reserve`,
+        stalls.at(-1)!.maxFrames - start.maxFrames
+      )
+      expect(dropoutCount).toBeLessThanOrEqual(3)
+      expect(getLatencyChange(start, recovered)).toBeLessThanOrEqual(
+        TOLERANCE_FRAMES
+      )
+      expect(reportedShift).toBe(recovered.minFrames - start.minFrames)
+    }
+  )
+
+  test.each([
+    ['input-late', 40, 40_000],
+    ['input-late', 300, 3000],
+    ['input-lost', 40, 3000],
+    ['output-stalled', 40, 3000],
+  ])(
+    '%s for %i ms every %i ms keeps no reserve',
+    (fault, durationMs, intervalMs) => {
+      const measurements = measureLoopback(
+        [],
+        [
+          ...createRecurringStalls(fault, durationMs, [intervalMs]),
+          ...createStallCommands(fault, durationMs),
+          ['advance', 2000],
+          ['measure-latency', 1000],
+        ]
+      )
+      expect(
+        getLatencyChange(measurements[0], measurements.at(-1)!)
+      ).toBeLessThanOrEqual(TOLERANCE_FRAMES)
+    }
+  )
+})
 
 test.each([
   [200, 96],

@@ -147,6 +147,7 @@ test('a restart at another rate keeps the mic, the parameters and the song posit
     ['read-device'],
     ['advance', 2000],
     ['restart-streams', 44_100],
+    ['set-route-muted', 0],
     ['read-device'],
     ['advance', 2000],
   ])

@@ -1,20 +1,17 @@
-import { spawnSync } from 'node:child_process'
-import {
-  existsSync,
-  mkdirSync,
-  mkdtempSync,
-  readFileSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs'
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
-import { join, resolve } from 'node:path'
+import { join } from 'node:path'
 import { encodeParameters, type DspHostParameters } from '@belter/dsp'
 import { afterAll, beforeAll } from 'vitest'
 import { writeWav } from '../support/wav/wavFiles'
+import {
+  buildTargets,
+  getBuildDirectory,
+  getNativePrefix,
+} from './buildTargets'
+import { formatCommands, runProgram, type Command } from './runProgram'
 
-/** A command of harness/*Commands.cpp, followed by its arguments. */
-export type Command = [name: string, ...values: (string | number)[]]
+export type { Command }
 export type Stereo = [left: Float32Array, right: Float32Array]
 
 /** `frame` and `timeMs` are the simulated time. The other fields depend on `type`. */
@@ -23,57 +20,14 @@ export type HarnessEvent = { type: string; message?: string } & Record<
   number
 >
 
-export const BUILD_DIRECTORY = join(import.meta.dirname, 'build')
-
 let scratchDirectory: string
 let scratchFileCount = 0
-
-/** The environment with the FFmpeg release that react-native-audio-api ships, and with folly. */
-function getNativePrefix(): string {
-  const prefix = process.env.LINUX_ENGINE_PREFIX
-  if (prefix && existsSync(join(prefix, 'lib/libavcodec.so.62')))
-    return resolve(prefix)
-  throw new Error(
-    `LINUX_ENGINE_PREFIX must be a directory with FFmpeg 8.0 (see docs/phone-audio.md), got ${prefix}`
-  )
-}
-
-function runProgram(command: string, commandArguments: string[], input = '') {
-  const { status, signal, stdout, stderr, error } = spawnSync(
-    command,
-    commandArguments,
-    {
-      input,
-      encoding: 'utf8',
-      maxBuffer: Infinity,
-    }
-  )
-  const isExpectedKill = signal === 'SIGKILL' && input.includes('kill-process')
-  if (status === 0 || isExpectedKill) return stdout
-  throw new Error(
-    `${command} ended with ${error ?? signal ?? status}\n${stdout?.slice(-8000)}${stderr}`
-  )
-}
-
-/** Test files run in parallel and share the build directory, hence the lock. */
-export function buildTargets(...targets: string[]) {
-  mkdirSync(BUILD_DIRECTORY, { recursive: true })
-  const runCmake = (...cmakeArguments: string[]) =>
-    runProgram('flock', [BUILD_DIRECTORY, 'cmake', ...cmakeArguments])
-  runCmake(
-    '-GNinja',
-    `-S${import.meta.dirname}`,
-    `-B${BUILD_DIRECTORY}`,
-    `-DNATIVE_PREFIX=${getNativePrefix()}`
-  )
-  runCmake('--build', BUILD_DIRECTORY, '--target', ...targets)
-}
 
 /** Builds the harness and provides a scratch directory for the calling test file. */
 export function setUpHarness() {
   beforeAll(() => {
     scratchDirectory = mkdtempSync(join(tmpdir(), 'belter-engine-'))
-    buildTargets('harness', 'trapping-harness')
+    buildTargets(['harness', 'trapping-harness'])
   })
   afterAll(() => rmSync(scratchDirectory, { recursive: true }))
 }
@@ -138,13 +92,10 @@ export function runHarness(
   commands: Command[],
   { executable = 'harness', expectsRejection = false } = {}
 ) {
-  const script = commands.map(
-    (command) => command.map((value) => JSON.stringify(value)).join(' ') + '\n'
-  )
   const events = runProgram(
-    join(BUILD_DIRECTORY, executable),
+    join(getBuildDirectory(), executable),
     [],
-    script.join('')
+    formatCommands(commands)
   )
     .split('\n')
     .filter(Boolean)

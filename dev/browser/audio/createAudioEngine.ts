@@ -101,7 +101,7 @@ export function createAudioEngine(device: AudioDevice) {
     restartStreams: () => runExclusive(restartStreams),
     setInputSharingMode: async () => {},
     getRouteMuteGeneration: () => device.routeMuteGeneration,
-    clearRouteMute(generation = device.routeMuteGeneration) {
+    clearRouteMute(generation) {
       if (generation === device.routeMuteGeneration) device.setRouteMuted(false)
     },
     readMeter: () =>

@@ -44,7 +44,7 @@ export function createFilePlayer(
   let currentTrack: Track | null = null
 
   function getTrack() {
-    if (!currentTrack) throw new Error('The player has no loaded source')
+    if (!currentTrack) throw new Error('the player has no file loaded')
     return currentTrack
   }
 
@@ -118,6 +118,7 @@ export function createFilePlayer(
     if (!paused) await play()
   }
 
+  device.events.on('failed', () => void runExclusive(pause))
   device.events.on('graphReplaced', () => {
     runExclusive(reloadTrack).catch((error) => events.emit('failed', error))
   })

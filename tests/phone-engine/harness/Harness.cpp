@@ -8,32 +8,39 @@ Harness harness;
 
 namespace {
 
-void writeJsonValue(const auto& value) {
-  std::cout << std::boolalpha << std::setprecision(12) << value;
+void writeJsonValue(std::ostream& stream, const auto& value) {
+  stream << std::boolalpha << std::dec << std::setprecision(12) << value;
 }
 
-void writeJsonValue(const std::string& text) {
-  std::ostringstream escaped;
+void writeJsonValue(std::ostream& stream, const std::string& text) {
+  stream << '"';
   for (const unsigned char character : text) {
     if (character < ' ' || character == '"' || character == '\\') {
-      escaped << "\\u" << std::hex << std::setfill('0') << std::setw(4) << int{character};
+      stream << "\\u" << std::hex << std::setfill('0') << std::setw(4) << int{character};
     } else {
-      escaped << character;
+      stream << character;
     }
   }
-  std::cout << '"' << escaped.str() << '"';
+  stream << '"';
 }
 
 }  // namespace
 
+void writeLine(const std::string& line) {
+  static std::mutex mutex;
+  const std::lock_guard lock(mutex);
+  std::cout << line << std::endl;
+}
+
 void Harness::emitEvent(const std::string& type, Fields fields) const {
   fields.insert({{"type", type}, {"frame", outputFrameCount}, {"timeMs", timeMs}});
+  std::ostringstream line;
   char separator = '{';
   for (const auto& [name, value] : fields) {
-    std::cout << std::exchange(separator, ',') << std::quoted(name) << ':';
-    std::visit([](const auto& content) { writeJsonValue(content); }, value);
+    line << std::exchange(separator, ',') << std::quoted(name) << ':';
+    std::visit([&](const auto& content) { writeJsonValue(line, content); }, value);
   }
-  std::cout << '}' << std::endl;
+  writeLine(line.str() + '}');
 }
 
 void Harness::advanceTime(double durationMs, const std::function<void()>& handleTick) {
@@ -58,20 +65,20 @@ const audioapi::DSPAudioBuffer& Harness::advanceQuantum() {
   return output;
 }
 
-int main() {
-  addDeviceCommands();
-  addEngineCommands();
-  addCodecCommands();
-  addQueueCommands();
+void Harness::runCommands() {
+  std::ios::sync_with_stdio(false);
+  // Otherwise each read flushes `std::cout`, without the lock of `writeLine`.
+  std::cin.tie(nullptr);
   for (std::string line; std::getline(std::cin, line);) {
     std::istringstream stream(line);
     stream.exceptions(std::ios::failbit);
     Arguments arguments{stream};
-    const auto& runCommand = harness.commands.at(arguments.readString());
+    const auto& runCommand = commands.at(arguments.readString());
+    const std::lock_guard lock(device.mutex);
     try {
       runCommand(arguments);
     } catch (const std::exception& error) {
-      harness.emitEvent("rejection", {{"message", error.what()}});
+      emitEvent("rejection", {{"message", error.what()}});
     }
   }
 }

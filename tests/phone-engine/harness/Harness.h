@@ -31,6 +31,8 @@ struct Arguments {
 struct Harness {
   using Fields = std::map<std::string, std::variant<double, int64_t, bool, std::string>>;
 
+  /** Returns at the end of standard input. */
+  void runCommands();
   void emitEvent(const std::string& type, Fields fields = {}) const;
   /** Runs the device for at least `durationMs`, and calls `handleTick` every 100 ms if given. */
   void advanceTime(double durationMs, const std::function<void()>& handleTick = nullptr);
@@ -46,7 +48,11 @@ struct Harness {
 
 extern Harness harness;
 
+/** Writes to standard output from any thread. */
+void writeLine(const std::string& line);
+
 void addDeviceCommands();
+void addLoopbackCommands();
 void addEngineCommands();
 void addCodecCommands();
 void addQueueCommands();

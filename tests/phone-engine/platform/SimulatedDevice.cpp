@@ -1,32 +1,43 @@
 #include "SimulatedDevice.h"
 
-#include <cstdlib>
-
-static thread_local int64_t allocationCount = 0;
-
-// The default `operator delete` calls `free`.
-__attribute__((noinline)) void* operator new(size_t size) {
-  allocationCount++;
-  if (void* memory = std::malloc(size)) return memory;
-  throw std::bad_alloc();
-}
-
 SimulatedDevice device;
 
 bool SimulatedDevice::startOutput(RenderCallback render, int sampleRate) {
+  const std::lock_guard lock(mutex);
   if (fault == "output-refused") return false;
   render_ = std::move(render);
   sampleRate_ = sampleRate;
+  isOutputOpen_ = true;
   return true;
 }
 
-bool SimulatedDevice::startInput(InputCallback receiveInput) {
-  if (fault == "input-refused") return false;
+void SimulatedDevice::stopOutput() {
+  const std::lock_guard lock(mutex);
+  render_ = nullptr;
+  isOutputOpen_ = false;
+}
+
+bool SimulatedDevice::startInput(
+    InputCallback receiveInput, const audioapi::DeviceRecorderOptions& options) {
+  const std::lock_guard lock(mutex);
+  if (fault == "input-refused") {
+    // On iOS one engine runs both streams, and the library stops it to attach the input.
+    stopOutput();
+    return false;
+  }
   receiveInput_ = std::move(receiveInput);
+  inputOptions = options;
   inputClock_ = 0;
   deliveredFrameCount_ = 0;
   chooseBurstSize();
+  isInputOpen_ = true;
   return true;
+}
+
+void SimulatedDevice::stopInput() {
+  const std::lock_guard lock(mutex);
+  receiveInput_ = nullptr;
+  isInputOpen_ = false;
 }
 
 const audioapi::DSPAudioBuffer& SimulatedDevice::advanceQuantum() {

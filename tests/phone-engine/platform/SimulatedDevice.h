@@ -1,15 +1,23 @@
 #pragma once
 
+#include <audioapi/core/DeviceStreams.h>
 #include <audioapi/utils/AudioBuffer.hpp>
 
 #include <atomic>
 #include <functional>
+#include <mutex>
 #include <random>
 #include <span>
 #include <string>
 #include <vector>
 
-/** An input and an output with separate clocks, advanced by the caller and not by real time. */
+/** The calling thread's heap allocations, in an executable whose `operator new` counts them. */
+inline thread_local int64_t allocationCount = 0;
+
+/**
+ * An input and an output with separate clocks, advanced by the caller and not by real time. Any
+ * thread may start, stop and query a stream; everything else needs `mutex`.
+ */
 class SimulatedDevice {
  public:
   using RenderCallback = std::function<void(std::shared_ptr<audioapi::DSPAudioBuffer>, int)>;
@@ -20,12 +28,12 @@ class SimulatedDevice {
   static constexpr int64_t INDEX_PERIOD = 1 << 20;
 
   bool startOutput(RenderCallback render, int sampleRate);
-  void stopOutput() { render_ = nullptr; }
-  bool isOutputOpen() const { return render_ != nullptr; }
+  void stopOutput();
+  bool isOutputOpen() const { return isOutputOpen_; }
 
-  bool startInput(InputCallback receiveInput);
-  void stopInput() { receiveInput_ = nullptr; }
-  bool isInputOpen() const { return receiveInput_ != nullptr; }
+  bool startInput(InputCallback receiveInput, const audioapi::DeviceRecorderOptions& options);
+  void stopInput();
+  bool isInputOpen() const { return isInputOpen_; }
 
   /** Delivers the input that is due and returns the next quantum of output. */
   const audioapi::DSPAudioBuffer& advanceQuantum();
@@ -36,6 +44,9 @@ class SimulatedDevice {
   /** Heap allocations inside the input and render callbacks. */
   int64_t getCallbackAllocationCount() const { return callbackAllocationCount_; }
 
+  std::recursive_mutex mutex;
+  /** Those of the last `startInput`. */
+  audioapi::DeviceRecorderOptions inputOptions;
   /** Repeated as needed. */
   std::vector<float> micSamples;
   int minBurstFrames = QUANTUM_FRAMES;
@@ -50,6 +61,8 @@ class SimulatedDevice {
 
   RenderCallback render_;
   InputCallback receiveInput_;
+  std::atomic<bool> isOutputOpen_ = false;
+  std::atomic<bool> isInputOpen_ = false;
   int sampleRate_ = 48000;
   const std::shared_ptr<audioapi::DSPAudioBuffer> output_ =
       std::make_shared<audioapi::DSPAudioBuffer>(QUANTUM_FRAMES, 2, 48000);

@@ -12,18 +12,19 @@ class SimulatedRecorder : public AudioRecorder {
  public:
   using Status = Result<NoneType, std::string>;
 
-  SimulatedRecorder() : AudioRecorder(nullptr) {}
+  explicit SimulatedRecorder(const DeviceRecorderOptions& options)
+      : AudioRecorder(nullptr), options_(options) {}
 
   void connect(const std::shared_ptr<RecorderAdapterNode>& node) override { adapterNode_ = node; }
 
   Status start(const std::string&) override {
     // The size that both platforms pass at 48 kHz.
-    adapterNode_->init(16384, 1, static_cast<float>(device.getSampleRate()));
-    const bool hasStarted = device.startInput([this](std::span<const float> samples) {
+    adapterNode_->init(16384, 1, static_cast<float>(options_.sampleRate));
+    const auto receiveInput = [this](std::span<const float> samples) {
       adapterNode_->buff_[0]->write(samples.data(), samples.size());
-    });
-    if (!hasStarted) return Status::Err("Failed to start native recorder; route={Party speaker}");
-    return Status::Ok(None);
+    };
+    if (device.startInput(receiveInput, options_)) return Status::Ok(None);
+    return Status::Err("Failed to start native recorder; route={Party speaker}");
   }
 
   StopResult stop() override {
@@ -42,12 +43,14 @@ class SimulatedRecorder : public AudioRecorder {
   [[noreturn]] static void throwUnsupported() {
     throw std::logic_error("SimulatedRecorder supports only connect, start and stop");
   }
+
+  const DeviceRecorderOptions options_;
 };
 
 }  // namespace
 
-std::shared_ptr<AudioRecorder> createDeviceRecorder(const DeviceRecorderOptions&) {
-  return std::make_shared<SimulatedRecorder>();
+std::shared_ptr<AudioRecorder> createDeviceRecorder(const DeviceRecorderOptions& options) {
+  return std::make_shared<SimulatedRecorder>(options);
 }
 
 }  // namespace audioapi

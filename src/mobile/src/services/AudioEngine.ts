@@ -54,7 +54,7 @@ export interface AudioEngine {
   /** Changes each time the route mute is set, when a route is lost or a stream restarts. */
   getRouteMuteGeneration(): number
   /** Unmutes the output, unless the mute has been set again since `generation`. */
-  clearRouteMute(generation?: number): void
+  clearRouteMute(generation: number): void
   /** Synchronous and cheap: called 30 times per second. */
   readMeter(): MeterReading
   events: EventSource<AudioEngineEvents>

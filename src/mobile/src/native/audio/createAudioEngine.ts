@@ -32,7 +32,7 @@ export function createAudioEngine(streams: DeviceStreams): AudioEngine {
     restartStreams: streams.restartStreams,
     setInputSharingMode: (mode) => streams.setInputShared(mode === 'shared'),
     getRouteMuteGeneration: () => NativeAudioEngine.getRouteMuteGeneration(),
-    clearRouteMute: (generation = NativeAudioEngine.getRouteMuteGeneration()) =>
+    clearRouteMute: (generation) =>
       NativeAudioEngine.clearRouteMute(generation),
     readMeter: readStatus,
     events,

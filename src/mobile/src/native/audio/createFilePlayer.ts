@@ -48,12 +48,14 @@ export function createFilePlayer(
 
   return {
     load: async (source, { gain = 1 } = {}) => ({
-      durationMs: await applyChange(
-        'file',
-        NativeAudioEngine.loadPlayer(
-          playerIndex,
-          resolveStoragePath(source),
-          gain
+      durationMs: Math.round(
+        await applyChange(
+          'file',
+          NativeAudioEngine.loadPlayer(
+            playerIndex,
+            resolveStoragePath(source),
+            gain
+          )
         )
       ),
     }),

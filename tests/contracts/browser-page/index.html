@@ -1,0 +1,3 @@
+<!doctype html>
+<title>Audio services</title>
+<script type="module" src="./main.ts"></script>
