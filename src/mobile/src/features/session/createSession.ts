@@ -50,14 +50,17 @@ export async function createSession(
   function applyState() {
     const { micGain, musicVolume, masterVolume, keepAwake } =
       settings.getState()
+    // Before live the route is unverified, and after it the voice is still fading out.
+    const isMuted = !isLive() || isVoiceMuted(store.getState())
+    // The audio thread can run between two parameters, so a mute is set first and an unmute last.
+    if (isMuted) audioEngine.setParameters({ isMuted })
     audioEngine.setParameters({
       micGain,
       musicVolume,
       masterVolume,
-      // Before live the route is unverified, and after it the voice is still fading out.
-      isMuted: !isLive() || isVoiceMuted(store.getState()),
-      micUsage: getMicUsage(store.getState()),
       roundTripLatencyMs: routing.store.getState().roundTripLatencyMs ?? 0,
+      micUsage: getMicUsage(store.getState()),
+      isMuted,
     })
     core.wakeLock.setHeld('session', keepAwake && isLive())
   }
@@ -165,7 +168,10 @@ export async function createSession(
     toggleSession: () =>
       isMicRequested(store.getState()) ? stopSession() : startSession(),
     setMode: (mode: MicMode) => dispatchEvent({ type: 'modeChanged', mode }),
-    /** Opens the mic if it is closed, which ends an interrupted session. Resolves to whether `task` is running. */
+    /**
+     * Opens the mic if it is closed, which ends an interrupted session. Resolves to whether `task`
+     * is running.
+     */
     async startTask(task: MicTask): Promise<boolean> {
       const session = await requestMic({ type: 'taskStarted', task })
       return session.state === 'live' && session.task === task
