@@ -3,8 +3,10 @@ import {
   MeasurementId,
   MIC_FADE_MS,
   ParameterId,
+  PhraseStateId,
 } from '../../src/abi'
 import { convertMicGainToGain } from '../../src/gainTaper'
+import { VoiceCleanup } from '../cleanup/VoiceCleanup'
 import { CONTROL_BLOCK_FRAMES, GAIN_RAMP_MS } from '../constants'
 import { FeedbackControl } from '../feedback/FeedbackControl'
 import { PhraseBuffer } from '../phrase/PhraseBuffer'
@@ -17,26 +19,26 @@ import { SpectrumAnalyzer } from '../spectral/SpectrumAnalyzer'
 import { EffectHost } from './EffectHost'
 import { LevelMeter } from './LevelMeter'
 import { MicInput } from './MicInput'
-import { SpeechLevelEstimator } from './SpeechLevelEstimator'
 import { StereoBuffer } from './StereoBuffer'
 
 /** The fade starts at a control-block boundary and passes the limiter, within `MIC_FADE_MS`. */
 const FADE_MARGIN_MS: f32 = 4
 
 /**
- * mic → feedback control → meter → effect → mic gain, mute and fade.
+ * mic → feedback control → cleanup → phrase buffer → effect → mic gain, mute and fade.
+ * The meter reads the voice before cleanup's leveller.
  * While the mic is closed the channel does no work, and it reopens with no earlier tail.
  */
 export class VoiceChannel {
   /** The latest chunk. */
   readonly output: StereoBuffer = new StereoBuffer(CONTROL_BLOCK_FRAMES)
   private readonly effectHost: EffectHost
-  private readonly speechLevel: SpeechLevelEstimator
   private readonly micGain: Ramp
   private readonly muteGain: Ramp
   private readonly samples: StaticArray<f32> = createControlBlock()
   private readonly micInput: MicInput
   private readonly feedbackControl: FeedbackControl
+  private readonly cleanup: VoiceCleanup
   private readonly analyzer: SpectrumAnalyzer
   private readonly spectralGains: StaticArray<f32>
   private readonly spectralFilter: MinimumPhaseFilter
@@ -54,12 +56,12 @@ export class VoiceChannel {
     private readonly phraseBuffer: PhraseBuffer = new PhraseBuffer(sampleRate)
   ) {
     this.effectHost = new EffectHost(sampleRate)
-    this.speechLevel = new SpeechLevelEstimator(sampleRate)
     this.micGain = new Ramp(sampleRate, GAIN_RAMP_MS, 1)
     this.muteGain = new Ramp(sampleRate, GAIN_RAMP_MS, 1)
     this.micInput = new MicInput(sampleRate)
     this.feedbackControl = new FeedbackControl(sampleRate)
     const grid = new SpectralGrid(sampleRate)
+    this.cleanup = new VoiceCleanup(grid)
     this.analyzer = new SpectrumAnalyzer(grid)
     this.spectralGains = grid.createBinArray()
     this.spectralFilter = new MinimumPhaseFilter(grid)
@@ -69,7 +71,9 @@ export class VoiceChannel {
 
   /** From the mixer's output, through the room, to this channel's output. */
   get roundTripMs(): f32 {
-    return this.reportedLatencyMs + this.effectHost.delayMs
+    return (
+      this.reportedLatencyMs + this.cleanup.delayMs + this.effectHost.delayMs
+    )
   }
 
   setParameter(id: i32, value: f32): void {
@@ -92,6 +96,9 @@ export class VoiceChannel {
         break
       case ParameterId.IsMicOpen:
         this.isMicOpen = value != 0
+        break
+      case ParameterId.IsVoiceCleanupEnabled:
+        this.cleanup.setEnabled(value != 0)
         break
       case ParameterId.IsFeedbackControlEnabled:
         this.isFeedbackControlEnabled = value != 0
@@ -141,6 +148,7 @@ export class VoiceChannel {
     const shouldRunFeedbackControl = shouldRun && this.isFeedbackControlEnabled
     if (shouldRun && !this.isRunning) {
       this.micInput.reset()
+      this.cleanup.reset()
       this.analyzer.reset()
       this.spectralFilter.reset()
       this.meter.reset()
@@ -159,8 +167,11 @@ export class VoiceChannel {
     this.feedbackControl.setForwardGain(this.micGain.value * masterGain)
     if (this.analyzer.updatePowers()) this.updateSpectralFilter()
     this.meter.updateControl(this.micGain.value)
-    this.speechLevel.updateControl()
-    this.effectHost.updateControl(this.speechLevel)
+    this.cleanup.updateControl(
+      i32(this.phraseBuffer.getMeasurement(MeasurementId.PhraseState)) ==
+        PhraseStateId.Playing
+    )
+    this.effectHost.updateControl(this.cleanup.outputLevel)
   }
 
   processChunk(
@@ -178,10 +189,12 @@ export class VoiceChannel {
       if (this.isFeedbackControlRunning)
         this.feedbackControl.processMicBlock(samples, frameCount)
       this.analyzer.pushBlock(samples, frameCount)
+      this.cleanup.processInput(samples, frameCount)
       this.spectralFilter.processBlock(samples, frameCount)
       this.meter.analyzeBlock(samples, frameCount)
+      this.cleanup.applyGain(samples, frameCount)
       this.phraseBuffer.processBlock(samples, frameCount)
-      this.speechLevel.analyzeBlock(samples, frameCount)
+      this.cleanup.outputLevel.analyzeBlock(samples, frameCount)
       this.effectHost.processBlock(samples, output, frameCount)
     }
     for (let index = 0; index < frameCount; index++) {
@@ -196,6 +209,7 @@ export class VoiceChannel {
 
   private updateSpectralFilter(): void {
     const gains = this.spectralGains.fill(1)
+    this.cleanup.multiplySpectralGains(this.analyzer.powers, gains)
     this.spectralFilter.startHop(gains)
   }
 
