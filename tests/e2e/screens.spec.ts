@@ -31,15 +31,20 @@ function getMicControlBoxes() {
   const elements = [...document.querySelectorAll('#phone [aria-label]')].filter(
     (element) => labels.test(element.ariaLabel)
   )
-  elements[1].scrollIntoView({ block: 'nearest' })
+  elements[1].scrollIntoView({ block: 'end' })
   return elements.map((element) => element.getBoundingClientRect().toJSON())
 }
 
 /** Only the colours differ in the dark scheme. */
 async function findAxeViolations(page, colorScheme) {
-  const axe = new AxeBuilder({ page }).include('#phone').setLegacyMode()
-  if (colorScheme === 'dark') axe.withRules('color-contrast')
-  const { violations } = await axe.analyze()
+  const { violations } = await page.evaluate(
+    (options) => window.axe.run('#phone', options),
+    {
+      resultTypes: ['violations'],
+      reporter: 'no-passes',
+      ...(colorScheme === 'dark' && { runOnly: ['color-contrast'] }),
+    }
+  )
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`)
@@ -56,6 +61,12 @@ for (const { size, textScale, schemes, hasAxeScan } of LAYOUTS) {
     let micControlBoxes
     await page.goto('/')
     await app.selectPanelOption('Screen', size)
+    // Injects `window.axe` once. The builder would inject it again for each scan.
+    if (hasAxeScan)
+      await new AxeBuilder({ page })
+        .withRules('document-title')
+        .setLegacyMode()
+        .analyze()
     // A browser has no system text size. Icons, which are hidden text, do not scale on phones.
     await page.addStyleTag({
       content: `#phone [dir=auto]:not([aria-hidden]) { zoom: ${textScale} }

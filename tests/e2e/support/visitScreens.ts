@@ -106,6 +106,22 @@ export async function visitScreens(
   await app.tapPanelButton('Fail the next start')
   await visitScreen('mic-error', 'Stop', 'Go live')
 
+  await app.goLive()
+  await page.evaluate(async (name) => {
+    const { audioRouting } = window.services
+    const state = await audioRouting.getState()
+    const currentRoute = { ...state.currentRoute, name }
+    audioRouting.events.emit('changed', { ...state, currentRoute })
+  }, LONG_NAME)
+  await visitScreen('mic-long-route')
+  await visitScreen('output-long-route', /^Output: /)
+  await app.tapButtons('Close')
+  await app.tapPanelButton('Disconnect')
+  await expect(
+    app.getText('Lost the connection to Party speaker')
+  ).toBeVisible()
+  await visitScreen('mic-route-lost')
+
   await app.tapButtons('Recordings', /^Recording .*\(2\)/, 'Rename')
   await app.submitName(LONG_NAME)
   await visitScreen('recordings')

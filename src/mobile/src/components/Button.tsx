@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { Icon, type IconName } from './Icon'
 import { usePalette } from './theme'
 import { radius, spacing, type ColorName } from './tokens'
@@ -39,10 +39,15 @@ export function Button({
       style={[
         styles.button,
         isCompact ? styles.compact : styles.regular,
-        { backgroundColor: palette[backgroundColor] },
         style,
       ]}
     >
+      <View
+        style={[
+          isCompact ? styles.compactShape : styles.regularShape,
+          { backgroundColor: palette[backgroundColor] },
+        ]}
+      />
       {isBusy && <ActivityIndicator aria-hidden color={palette[color]} />}
       {icon && !isBusy && <Icon name={icon} size={18} color={color} />}
       <Typography
@@ -81,7 +86,15 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
-    borderRadius: radius.card,
   },
-  compact: { paddingHorizontal: spacing.lg, borderRadius: radius.full },
+  regularShape: { position: 'absolute', inset: 0, borderRadius: radius.card },
+  compact: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  compactShape: {
+    position: 'absolute',
+    top: 3,
+    bottom: 3,
+    left: 0,
+    right: 0,
+    borderRadius: radius.sheet,
+  },
 })

@@ -104,7 +104,7 @@ export function LevelMeter({
           viewBox={`-50 -50 100 ${100 * METER_HEIGHT_RATIO}`}
         >
           <G strokeWidth={2.3} strokeLinecap="round" fill="none">
-            <Path d={zonePath} stroke={normalColor} strokeWidth={1.3} />
+            <Path d={zonePath} stroke={normalColor} strokeWidth={1} />
             <Path d={TICK_PATHS.join('')} stroke={palette.outline} />
             <LitTicks
               levels={levels}

@@ -8,9 +8,12 @@ import { Typography } from './Typography'
 export function Notice({
   message,
   isWarning,
+  isNarrow,
 }: {
   message: string
   isWarning?: boolean
+  /** Omits the icon, to leave the width to the text. */
+  isNarrow?: boolean
 }) {
   const palette = usePalette()
   const color = isWarning ? 'warning' : 'accent'
@@ -22,12 +25,14 @@ export function Notice({
       aria-live="polite"
       style={[styles.notice, { backgroundColor }]}
     >
-      <Icon
-        name={isWarning ? 'triangle-alert' : 'info'}
-        size={18}
-        color={color}
-      />
-      <Typography variant="labelSmall" color={color}>
+      {!isNarrow && (
+        <Icon
+          name={isWarning ? 'triangle-alert' : 'info'}
+          size={18}
+          color={color}
+        />
+      )}
+      <Typography variant="labelSmall" color={color} isCentered={isNarrow}>
         {message}
       </Typography>
     </Row>

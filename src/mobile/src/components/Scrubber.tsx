@@ -8,7 +8,7 @@ import { spacing } from './tokens'
 import { Typography } from './Typography'
 
 interface ScrubberProps {
-  /** Takes the position's label, which moves to that of the duration. */
+  /** With a title the labels are title and position, otherwise position and duration. */
   title?: string
   positionMs: number
   durationMs: number

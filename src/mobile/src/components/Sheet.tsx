@@ -49,7 +49,7 @@ export function Sheet({
 
 const useStyles = createStylesHook((palette) => ({
   sheet: {
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     borderTopWidth: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

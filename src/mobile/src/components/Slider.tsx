@@ -98,7 +98,13 @@ export function Slider({
   })
 
   const webProps = { onKeyDown: ({ key }: { key: string }) => stepValue(key) }
-  const webThumbProps = { thumbStyle: { width: thumbSize, height: thumbSize } }
+  const webThumbProps = {
+    thumbStyle: {
+      width: thumbSize,
+      height: thumbSize,
+      borderRadius: thumbSize,
+    },
+  }
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
       <View

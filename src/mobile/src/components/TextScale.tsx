@@ -3,13 +3,17 @@ import { StyleSheet, View } from 'react-native'
 import { textStyles } from './tokens'
 import { Typography } from './Typography'
 
-/** From this scale on, layouts stack what is otherwise side by side. */
-export const LARGE_TEXT_SCALE = 1.25
+const LARGE_TEXT_SCALE = 1.25
 
 const TextScaleContext = createContext(1)
 
 export function useTextScale(): number {
   return use(TextScaleContext)
+}
+
+/** With large text, layouts stack what is otherwise side by side. */
+export function useIsLargeText(): boolean {
+  return useTextScale() >= LARGE_TEXT_SCALE
 }
 
 /** Measures a hidden line of text, because `fontScale` ignores the app's limit and is nonlinear on Android. */

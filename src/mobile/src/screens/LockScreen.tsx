@@ -23,7 +23,7 @@ export function LockScreen() {
           {t('lock.title')}
         </Typography>
       </Row>
-      <ScrollContent tabIndex={0}>
+      <ScrollContent tabIndex={0} contentContainerStyle={styles.content}>
         <SessionPanel />
         <SessionSummary />
       </ScrollContent>
@@ -34,4 +34,5 @@ export function LockScreen() {
 
 const styles = StyleSheet.create({
   header: { justifyContent: 'center', padding: spacing.lg },
+  content: { paddingHorizontal: spacing.xl },
 })

@@ -4,6 +4,7 @@ import { Button, IconButton } from '@/components/Button'
 import { Header } from '@/components/Header'
 import { Screen, ScrollContent } from '@/components/Screen'
 import { SegmentedControl } from '@/components/SegmentedControl'
+import { useIsLargeText } from '@/components/TextScale'
 import { spacing } from '@/components/tokens'
 import { useFeatures } from '@/features/FeaturesContext'
 import type { ScreenProps } from '@/navigation/routes'
@@ -25,6 +26,8 @@ export function MicScreen({ navigation }: ScreenProps<'Mic'>) {
   const mode = useStore(session.store, (state) => state.mode)
   const isPro = useIsPro()
   const gap = useIsShortScreen() ? spacing.xs : spacing.sm
+  // Large text would push the mic button and its status out of view.
+  const isPanelFirst = useIsLargeText()
   const recordingsButtonProps = {
     icon: 'audio-lines',
     label: t('recordings.title'),
@@ -54,6 +57,7 @@ export function MicScreen({ navigation }: ScreenProps<'Mic'>) {
         />
       </Header>
       <ScrollContent contentContainerStyle={{ gap, paddingBottom: 0 }}>
+        {isPanelFirst && <SessionPanel />}
         <OutputCard />
         <SegmentedControl
           label={t('mic.mode')}
@@ -64,7 +68,7 @@ export function MicScreen({ navigation }: ScreenProps<'Mic'>) {
           value={mode}
           onChange={session.setMode}
         />
-        <SessionPanel />
+        {!isPanelFirst && <SessionPanel />}
         <QuickControls />
         <SettingChips />
       </ScrollContent>

@@ -87,13 +87,14 @@ export function OnboardingScreen() {
             ))
           )}
         </Row>
-        <Button
-          label={t(isLastPanel ? 'onboarding.finish' : 'onboarding.next')}
-          onPress={
-            isLastPanel ? finishOnboarding : () => setPanelIndex(panelIndex + 1)
-          }
-        />
       </ScrollContent>
+      <Button
+        label={t(isLastPanel ? 'onboarding.finish' : 'onboarding.next')}
+        onPress={
+          isLastPanel ? finishOnboarding : () => setPanelIndex(panelIndex + 1)
+        }
+        style={styles.nextButton}
+      />
     </Screen>
   )
 }
@@ -103,6 +104,7 @@ const useStyles = createStylesHook((palette) => ({
   illustration: { alignItems: 'center', justifyContent: 'center' },
   message: { minHeight: 68, paddingHorizontal: spacing.sm },
   footer: { justifyContent: 'center', minHeight: 36 },
+  nextButton: { margin: spacing.lg, marginTop: spacing.sm },
   dot: {
     width: spacing.sm,
     height: spacing.sm,

@@ -26,7 +26,9 @@ function CurrentRouteCard({ route }: { route: OutputRoute }) {
           backgroundColor="accentFill"
         />
         <Column isFlexible>
-          <Typography variant="label">{route.name}</Typography>
+          <Typography variant="label" numberOfLines={3}>
+            {route.name}
+          </Typography>
           <Typography variant="caption">
             {t('output.inUse', { type: t(`output.types.${route.type}`) })}
           </Typography>

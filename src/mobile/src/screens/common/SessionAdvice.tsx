@@ -4,7 +4,6 @@ import { useStore } from 'zustand'
 import { IconLabel } from '@/components/IconLabel'
 import { Row } from '@/components/Layout'
 import { Notice } from '@/components/Notice'
-import { spacing } from '@/components/tokens'
 import { Typography } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
 import { isVoiceBlocked, isVoiceMuted } from '@/features/session/reduceSession'
@@ -41,12 +40,12 @@ function useCaption(): string | null {
 }
 
 /** What follows the session's title: a warning, or else the meter's advice and the next step. */
-export function SessionAdvice() {
+export function SessionAdvice({ isNarrow }: { isNarrow: boolean }) {
   const { t } = useTranslation()
   const { levelAdvice, feedbackMargin } = useStore(useFeatures().meter.store)
   const warning = useWarning()
   const caption = useCaption()
-  if (warning) return <Notice isWarning message={warning} />
+  if (warning) return <Notice isWarning isNarrow={isNarrow} message={warning} />
   return (
     <>
       {caption && (
@@ -73,4 +72,4 @@ export function SessionAdvice() {
 }
 
 // The level's line stays in pauses, so that the line below it does not move.
-const styles = StyleSheet.create({ advice: { minHeight: spacing.xl } })
+const styles = StyleSheet.create({ advice: { minHeight: 20 } })

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { METER_HEIGHT_RATIO } from '@/components/LevelMeter'
-import { LARGE_TEXT_SCALE, useTextScale } from '@/components/TextScale'
+import { useIsLargeText, useTextScale } from '@/components/TextScale'
 import { Toast } from '@/components/Toast'
 import { spacing } from '@/components/tokens'
 import { LimitedTextScale } from '@/components/Typography'
@@ -14,6 +14,8 @@ import { useToastContent } from './Toasts'
 const STATUS_HEIGHT = 84
 const MIN_METER_HEIGHT = 128
 const MAX_METER_SIZE = 340
+/** The meter's part of the height above the status. The rest is margin. */
+const FILL_RATIO = 0.92
 
 function SessionStatus({ isNarrow }: { isNarrow: boolean }) {
   const toastContent = useToastContent()
@@ -31,7 +33,7 @@ function SessionStatus({ isNarrow }: { isNarrow: boolean }) {
           <Toast {...toastContent} maxLineCount={isNarrow ? 4 : 2} />
         </View>
       ) : (
-        <SessionAdvice />
+        <SessionAdvice isNarrow={isNarrow} />
       )}
     </ScrollView>
   )
@@ -43,15 +45,14 @@ function SessionStatus({ isNarrow }: { isNarrow: boolean }) {
  */
 export function SessionPanel() {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 })
-  const textScale = useTextScale()
-  const statusHeight = STATUS_HEIGHT * textScale
+  const statusHeight = STATUS_HEIGHT * useTextScale()
   const stackedHeight = MIN_METER_HEIGHT + statusHeight
-  const isLargeText = textScale >= LARGE_TEXT_SCALE
+  const isLargeText = useIsLargeText()
   const isSideBySide = !isLargeText && height < stackedHeight
   const meterSize = isSideBySide
     ? MIN_METER_HEIGHT / METER_HEIGHT_RATIO
     : Math.min(
-        (height - statusHeight) / METER_HEIGHT_RATIO,
+        (FILL_RATIO * (height - statusHeight)) / METER_HEIGHT_RATIO,
         width,
         MAX_METER_SIZE
       )

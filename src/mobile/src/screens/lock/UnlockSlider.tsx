@@ -11,7 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets'
 import { IconBadge } from '@/components/Icon'
 import { createStylesHook } from '@/components/theme'
 import { radius, spacing } from '@/components/tokens'
-import { Typography } from '@/components/Typography'
+import { LimitedTextScale, Typography } from '@/components/Typography'
 
 const THUMB_SIZE = 56
 const TRACK_PADDING = spacing.xs
@@ -57,9 +57,11 @@ export function UnlockSlider({ onUnlock }: { onUnlock(): void }) {
       style={styles.track}
     >
       <Animated.View style={[styles.label, labelStyle]}>
-        <Typography numberOfLines={1} adjustsFontSizeToFit isCentered>
-          {t('lock.slide')}
-        </Typography>
+        <LimitedTextScale>
+          <Typography numberOfLines={1} isCentered>
+            {t('lock.slide')}
+          </Typography>
+        </LimitedTextScale>
       </Animated.View>
       <GestureDetector gesture={panGesture}>
         <Animated.View testID="unlock-thumb" style={[styles.thumb, thumbStyle]}>
@@ -78,8 +80,8 @@ export function UnlockSlider({ onUnlock }: { onUnlock(): void }) {
 const useStyles = createStylesHook((palette) => ({
   track: {
     // Keeps the thumb clear of Android's back gesture area.
-    margin: spacing.xl,
-    marginTop: 0,
+    marginHorizontal: spacing.xl,
+    marginBottom: spacing.lg,
     padding: TRACK_PADDING,
     borderRadius: radius.full,
     backgroundColor: palette.surface,

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { Icon, type IconName } from '@/components/Icon'
 import { Column, Row } from '@/components/Layout'
-import { LARGE_TEXT_SCALE, useTextScale } from '@/components/TextScale'
+import { useIsLargeText } from '@/components/TextScale'
 import { useCardStyles } from '@/components/theme'
 import { spacing } from '@/components/tokens'
 import { TouchTarget } from '@/components/TouchTarget'
@@ -22,7 +22,7 @@ interface ChipProps {
 function Chip({ icon, label, value, onPress }: ChipProps) {
   const cardStyles = useCardStyles()
   const isShortScreen = useIsShortScreen()
-  const isStacked = useTextScale() >= LARGE_TEXT_SCALE
+  const isStacked = useIsLargeText()
   return (
     <TouchTarget
       aria-label={`${label}: ${value}`}
@@ -62,7 +62,7 @@ export function SettingChips() {
       return isPlaying ? 'mic.musicPlaying' : 'mic.musicPaused'
     }
   )
-  const Container = useTextScale() >= LARGE_TEXT_SCALE ? Column : Row
+  const Container = useIsLargeText() ? Column : Row
   return (
     <Container gap="sm">
       <Chip
