@@ -5,11 +5,13 @@ import {
 } from '../../src/abi'
 import { convertVolumeToGain } from '../../src/gainTaper'
 import { GAIN_RAMP_MS } from '../constants'
+import { PhraseBuffer } from '../phrase/PhraseBuffer'
 import { ControlClock } from '../primitives/ControlClock'
 import { clampValue } from '../primitives/math'
 import { Ramp } from '../primitives/Ramp'
 import { CrossfadingDelay } from './CrossfadingDelay'
 import { Limiter } from './Limiter'
+import { MicUsageController } from './MicUsageController'
 import { MAX_INPUT_MAGNITUDE, sanitizeSample } from './sanitizeSample'
 import { StereoBuffer } from './StereoBuffer'
 import { VoiceChannel } from './VoiceChannel'
@@ -28,6 +30,7 @@ export class Mixer {
   readonly output: StereoBuffer = new StereoBuffer(MAX_BLOCK_FRAMES)
   readonly recording: StereoBuffer = new StereoBuffer(MAX_BLOCK_FRAMES)
   private readonly voiceChannel: VoiceChannel
+  private readonly micUsage: MicUsageController
   private readonly clock: ControlClock = new ControlClock()
   private readonly musicGain: Ramp
   private readonly masterGain: Ramp
@@ -39,7 +42,14 @@ export class Mixer {
 
   constructor(sampleRate: f32) {
     const maxDelayMs = f32(MAX_ROUND_TRIP_LATENCY_MS)
-    this.voiceChannel = new VoiceChannel(sampleRate)
+    const phraseBuffer = new PhraseBuffer(sampleRate)
+    const voiceChannel = new VoiceChannel(sampleRate, phraseBuffer)
+    this.voiceChannel = voiceChannel
+    this.micUsage = new MicUsageController(
+      sampleRate,
+      voiceChannel,
+      phraseBuffer
+    )
     this.musicGain = new Ramp(sampleRate, GAIN_RAMP_MS, 1)
     this.masterGain = new Ramp(sampleRate, GAIN_RAMP_MS, 1)
     this.leftMusicDelay = new CrossfadingDelay(sampleRate, maxDelayMs)
@@ -58,12 +68,12 @@ export class Mixer {
         this.masterGain.setTarget(f32(convertVolumeToGain(position)))
         break
       default:
-        this.voiceChannel.setParameter(id, value)
+        this.micUsage.setParameter(id, value)
     }
   }
 
   getMeasurement(id: i32): f32 {
-    return this.voiceChannel.getMeasurement(id)
+    return this.micUsage.getMeasurement(id)
   }
 
   reportMicDiscontinuity(frameCount: i32): void {
@@ -76,7 +86,9 @@ export class Mixer {
       const chunkFrames = min(frameCount - offset, this.clock.remainingFrames)
       if (this.clock.advanceFrames(chunkFrames)) this.updateControl()
       this.voiceChannel.processChunk(this.micInput, offset, chunkFrames)
+      this.micUsage.processChunk(this.micInput, offset, chunkFrames)
       this.mixChunk(offset, chunkFrames)
+      this.micUsage.analyzeOutput(this.output, offset, chunkFrames)
       this.voiceChannel.pushFeedbackReference(this.output, offset, chunkFrames)
       offset += chunkFrames
     }
@@ -85,7 +97,7 @@ export class Mixer {
   /** A new instance must not ramp down from its default gains to the host's settings. */
   private applyInitialParameters(): void {
     this.hasStarted = true
-    this.voiceChannel.applyInitialParameters()
+    this.micUsage.applyUsage()
     this.alignRecordedMusic()
     this.musicGain.jumpToTarget()
     this.masterGain.jumpToTarget()
@@ -94,6 +106,7 @@ export class Mixer {
   }
 
   private updateControl(): void {
+    this.micUsage.updateControl(this.masterGain.value)
     this.voiceChannel.updateControl(this.masterGain.value)
     this.alignRecordedMusic()
   }
@@ -109,6 +122,7 @@ export class Mixer {
 
   private mixChunk(offset: i32, frameCount: i32): void {
     const voice = this.voiceChannel.output
+    const recordedVoiceGain: f32 = this.micUsage.isVoiceRecorded ? 1 : 0
     for (let index = 0; index < frameCount; index++) {
       const blockIndex = offset + index
       const musicGain = this.musicGain.advanceValue()
@@ -128,8 +142,10 @@ export class Mixer {
         blockIndex
       )
       this.recordingLimiter.processFrame(
-        leftVoice + this.leftMusicDelay.processSample(leftMusic),
-        rightVoice + this.rightMusicDelay.processSample(rightMusic),
+        recordedVoiceGain * leftVoice +
+          this.leftMusicDelay.processSample(leftMusic),
+        recordedVoiceGain * rightVoice +
+          this.rightMusicDelay.processSample(rightMusic),
         this.recording,
         blockIndex
       )

@@ -2,6 +2,7 @@ import {
   EFFECT_IDS,
   MAX_BLOCK_FRAMES,
   MAX_SAMPLE_RATE,
+  MIC_USAGES,
   MIN_SAMPLE_RATE,
   PARAMETER_COUNT,
   type DspHostParameters,
@@ -69,6 +70,10 @@ const step: fc.Arbitrary<Step> = fc.record({
       roundTripLatencyMs: fc.nat(3000),
       isMicOpen: rarelyFalse,
       isFeedbackControlEnabled: rarelyFalse,
+      micUsage: fc.oneof(
+        fc.constant('live' as const),
+        fc.constantFrom(...MIC_USAGES)
+      ),
     },
     { requiredKeys: [] }
   ),
@@ -190,6 +195,7 @@ test('after any scenario, the voice passes again', async () => {
   const lastStep: Step = {
     parameters: {
       isMicOpen: true,
+      micUsage: 'live',
       isMuted: false,
       micGain: 70,
       musicVolume: 0,
@@ -213,3 +219,34 @@ test('after any scenario, the voice passes again', async () => {
   })
   fc.assert(property, { seed: SEED, numRuns: 12 })
 })
+
+test.each(['repeat', 'speaker-test'] as const)(
+  'a whole %s stays in bounds and does not depend on the block size',
+  async (micUsage) => {
+    const options = { sampleRate: 16000, durationSeconds: 2.1 }
+    function runMixer(module, mic, blockSize) {
+      const mixer = new OfflineMixer(module, options.sampleRate)
+      mixer.setParameters({
+        micUsage,
+        isMicOpen: true,
+        isFeedbackControlEnabled: false,
+      })
+      const { output } = mixer.processSignal(mic, { blockFrames: blockSize })
+      return { output: output[0], status: mixer.getStatus() }
+    }
+    const releaseModule = await loadDspModule()
+    const mic = createNoise({ ...options, rmsDb: -70 })
+    mic.set(createSpeech({ ...options, durationSeconds: 0.3 }), 2000)
+    const { output } = runMixer(releaseModule, mic, 128)
+    const echoedMic = mic.map(
+      (sample, index) => sample + (output[index - 800] ?? 0)
+    )
+    const expected = runMixer(releaseModule, echoedMic, 128)
+    const actual = runMixer(checkedModule, echoedMic, 441)
+    expect(computePeak(expected.output)).toBeGreaterThan(0.05)
+    expect(actual.status).toEqual(expected.status)
+    expect(
+      actual.output.every((sample, index) => sample === expected.output[index])
+    ).toBe(true)
+  }
+)
