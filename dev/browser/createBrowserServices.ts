@@ -8,6 +8,7 @@ import { createFakeSystemControls } from '../fakes/createFakeSystemControls'
 import { createBrowserInferenceRuntime } from './separation/createBrowserInferenceRuntime'
 import { createBrowserAudioServices } from './audio/createBrowserAudioServices'
 import { createBrowserFileServices } from './files/createBrowserFileServices'
+import { createSimulatedRoom } from './room/createSimulatedRoom'
 
 const FAKE_STORE_KEY = 'fake-store'
 
@@ -54,7 +55,12 @@ export function createBrowserServices() {
     },
   } satisfies Services
 
-  return { ...services, audioControls, fileControls: files.controls }
+  return {
+    ...services,
+    audioControls,
+    roomStore: createSimulatedRoom(audioControls),
+    fileControls: files.controls,
+  }
 }
 
 export type BrowserServices = ReturnType<typeof createBrowserServices>

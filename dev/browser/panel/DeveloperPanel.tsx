@@ -5,6 +5,7 @@ import { STORE_OUTCOMES } from '../../fakes/createFakeBilling'
 import { MicGroup, RoutingGroup } from './AudioGroups'
 import { Checkbox, Group, Select, type PanelProps } from './controls'
 import { PhoneSizeSelect } from './PhoneFrame'
+import { RoomGroup } from './RoomGroup'
 import { SystemSurfaces } from './SystemSurfaces'
 
 function StoreGroup({ services: { billing } }: PanelProps) {
@@ -104,6 +105,7 @@ export function DeveloperPanel(props: PanelProps) {
     <>
       <MicGroup {...props} />
       <RoutingGroup {...props} />
+      <RoomGroup {...props} />
       <SystemSurfaces {...props} />
       <StoreGroup {...props} />
       <StreamingGroup {...props} />

@@ -16,6 +16,7 @@ import { isSubscription } from '@/features/billing/entitlement'
 import { useFeatures } from '@/features/FeaturesContext'
 import { LEGAL_DOCUMENTS, type ScreenProps } from '@/navigation/routes'
 import { ProductPicker } from './upgrade/ProductPicker'
+import { VoicePreview } from './upgrade/VoicePreview'
 
 const BENEFITS = [
   { key: 'voices', icon: 'sparkles' },
@@ -64,6 +65,7 @@ export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>) {
         />
       </Header>
       <ScrollContent>
+        {productId === null && <VoicePreview />}
         {isSubscription(productId) && (
           <Notice message={t('billing.lifetimeNote')} />
         )}
