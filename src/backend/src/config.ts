@@ -21,6 +21,11 @@ export interface ServerConfig {
   /** Addresses and CIDR ranges whose `X-Forwarded-For` header is trusted. */
   trustedProxies?: string[]
   rateLimitPerMinute?: number
+  eventRetentionDays?: number
+  /** For receiving a whole request. */
+  requestTimeoutMs?: number
+  /** For a store's verdict on a receipt. */
+  receiptTimeoutMs?: number
   appStore?: AppStoreConfig
   googlePlay?: GooglePlayConfig
 }
@@ -56,6 +61,7 @@ const environmentSchema = z
       .pipe(z.array(proxyAddressSchema))
       .optional(),
     RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().optional(),
+    EVENT_RETENTION_DAYS: z.coerce.number().int().min(1).max(36_500).optional(),
     APPLE_APP_ID: z.coerce.number().int().positive().optional(),
     APPLE_ROOT_CERTIFICATE_FILE: createFileSchema(
       (bytes) => new X509Certificate(bytes).raw
@@ -99,6 +105,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): ServerConfig {
     logLevel: variables.LOG_LEVEL,
     trustedProxies: variables.TRUSTED_PROXIES,
     rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
+    eventRetentionDays: variables.EVENT_RETENTION_DAYS,
     appStore:
       rootCertificate && appAppleId
         ? { rootCertificate, appAppleId, enableOnlineChecks: true }

@@ -7,6 +7,8 @@ import { describeError, HttpError } from './errors'
 // Their sum is below the app's 10 s request timeout, so the app receives the 503.
 const CONNECTION_TIMEOUT_MS = 4000
 const QUERY_TIMEOUT_MS = 5000
+// PostgreSQL cancels first. A query that only the client abandons keeps its server connection.
+const STATEMENT_TIMEOUT_MS = 4000
 
 export interface Database {
   /** Runs one auto-committed statement. Any failure rejects with a 503 `HttpError`. */
@@ -60,6 +62,7 @@ export function createDatabase(
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
   })
   // Without a listener, the loss of an idle connection terminates the process.
   pool.on('error', (error) =>

@@ -60,7 +60,7 @@ test('no client address is logged, whatever the response', async () => {
   expect(output.replace(url, '')).not.toMatch(/192\.0\.2\.77|127\.0\.0\.1/)
 })
 
-test('SIGTERM lets a request in progress finish', async () => {
+test('SIGTERM to npm, even twice, stops the server after the request in progress', async () => {
   const backend = spawnBackend({ DATABASE_URL: database.url })
   onTestFinished(() => void backend.terminate())
   const url = await backend.waitForUrl()
@@ -90,7 +90,8 @@ test('SIGTERM lets a request in progress finish', async () => {
       POLL_OPTIONS
     )
     .toBe(false)
-  await lockClient.query('COMMIT')
+  void backend.terminate()
+  await lockClient.query('SELECT pg_sleep(0.2); COMMIT')
 
   expect(await response).toEqual({ status: 200, body: { insertedCount: 1 } })
   expect((await exit).exitCode).toBe(0)

@@ -1,3 +1,6 @@
+import { connect } from 'node:net'
+import { text } from 'node:stream/consumers'
+import pg from 'pg'
 import { describe, expect, onTestFinished, test } from 'vitest'
 import { createTestDatabase } from '../../../tests/support/backend/createTestDatabase'
 import {
@@ -23,6 +26,7 @@ async function startTestServer(config: Partial<ServerConfig> = {}) {
 
   return {
     url,
+    database,
     proxy,
     getHealthStatus: async () => (await fetch(`${url}/health`)).status,
     getStoredIds: async () =>
@@ -48,6 +52,62 @@ test('instances that start together share one database', async () => {
   }
   expect(insertedCounts).toEqual([1, 0])
 })
+
+test('a table lock gives 503 and leaves no query waiting in PostgreSQL', async () => {
+  const { url, database } = await startTestServer()
+  const lockClient = new pg.Client(database.url)
+  await lockClient.connect()
+  onTestFinished(() => lockClient.end())
+  await lockClient.query('BEGIN; LOCK TABLE events')
+
+  expect((await postEvents(url, [createEvent()])).status).toBe(503)
+  const findWaitingLocks = () =>
+    database.queryRows(
+      `SELECT 1 FROM pg_locks WHERE relation = 'events'::regclass AND NOT granted`
+    )
+  await expect.poll(findWaitingLocks, { timeout: 10_000 }).toEqual([])
+})
+
+test(
+  'a stalled request body ends at the request timeout',
+  { timeout: 20_000 },
+  async () => {
+    const { url } = await startTestServer({ requestTimeoutMs: 200 })
+    const socket = connect(Number(new URL(url).port), '127.0.0.1')
+    socket.write(
+      'POST /v1/events HTTP/1.1\r\nHost: localhost\r\nContent-Type: application/json\r\nContent-Length: 100\r\n\r\n{'
+    )
+    expect(await text(socket)).toMatch(/^HTTP\/1.1 408/)
+  }
+)
+
+test.each([
+  [undefined, [29, 31, 364]],
+  [30, [29]],
+])(
+  'eventRetentionDays=%s keeps the events of ages %j',
+  async (eventRetentionDays, expectedAges) => {
+    const { database } = await startTestServer()
+    await database.queryRows(`
+    INSERT INTO events (id, type, occurred_at, received_at, platform, app_version, duration_ms)
+    SELECT gen_random_uuid(), 'session-ended', now(), now() - age * interval '1 day', 'ios', '1.0.0', age
+    FROM unnest(ARRAY[29, 31, 364] || array_fill(366, ARRAY[10001])) AS age`)
+    const { close } = await startServer({
+      databaseUrl: database.url,
+      port: 0,
+      eventRetentionDays,
+    })
+    onTestFinished(close)
+
+    const readAges = async () =>
+      (
+        await database.queryRows(
+          'SELECT DISTINCT duration_ms FROM events ORDER BY 1'
+        )
+      ).map((row) => row.duration_ms)
+    await expect.poll(readAges, { timeout: 20_000 }).toEqual(expectedAges)
+  }
+)
 
 describe('database connection loss', () => {
   test('the health check follows the connection', async () => {
@@ -126,6 +186,18 @@ describe('rate limit', () => {
       trustedProxies: ['127.0.0.0/8'],
       headers: ['2001:db8::1', '2001:db8:1::1', '2001:db8::2'],
       expected: [200, 200, 429],
+    },
+    {
+      name: 'ignores the ports that proxies add',
+      trustedProxies: ['127.0.0.0/8'],
+      headers: [
+        '192.0.2.1:50001, 127.0.0.2:40000',
+        '[2001:db8::1]:50002, 127.0.0.2:40000',
+        '192.0.2.1:50003',
+        '[2001:db8::1]:50004',
+        '2001:db8::1:50005',
+      ],
+      expected: [200, 200, 429, 429, 429],
     },
     {
       name: 'ignores X-Forwarded-For from an untrusted peer',

@@ -5,10 +5,12 @@ import type { ServerConfig } from './config'
 import { createDatabase, migrateDatabase } from './database'
 import { handleError } from './errors'
 import { registerEventRoutes } from './events/registerEventRoutes'
+import { scheduleEventDeletion } from './events/scheduleEventDeletion'
 import { registerReceiptRoutes } from './receipts/registerReceiptRoutes'
 import { registerRateLimit } from './registerRateLimit'
 
 const REQUEST_TIMEOUT_MS = 15_000
+const TIMEOUT_CHECK_INTERVAL_MS = 500
 
 export interface RunningServer {
   url: string
@@ -20,9 +22,15 @@ export interface RunningServer {
 export async function startServer(
   config: ServerConfig
 ): Promise<RunningServer> {
+  const requestTimeout = config.requestTimeoutMs ?? REQUEST_TIMEOUT_MS
   const app = Fastify({
     bodyLimit: MAX_REQUEST_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    requestTimeout,
+    http: {
+      // Node applies the larger of its two timeouts to the body, and by default checks every 30 s.
+      headersTimeout: requestTimeout,
+      connectionsCheckingInterval: TIMEOUT_CHECK_INTERVAL_MS,
+    },
     trustProxy: config.trustedProxies,
     logger: {
       level: config.logLevel ?? 'warn',
@@ -49,6 +57,7 @@ export async function startServer(
   })
   registerEventRoutes(app, database)
   registerReceiptRoutes(app, config)
+  scheduleEventDeletion(app, database, config.eventRetentionDays)
 
   const url = await app.listen({
     host: config.host ?? '127.0.0.1',

@@ -40,16 +40,23 @@ function issueCertificate(
 }
 
 /** A new root, intermediate and leaf, structured like the chain that signs StoreKit transactions. */
-export function createTestCertificateChain() {
+export function createTestCertificateChain(ocspUrl?: string) {
+  const ocspExtensions = ocspUrl
+    ? [{ extname: 'authorityInfoAccess', array: [{ ocsp: ocspUrl }] }]
+    : []
   const root = issueCertificate('Test root', [CA_EXTENSION])
   const intermediate = issueCertificate(
     'Test intermediate',
-    [CA_EXTENSION, { extname: INTERMEDIATE_OID, extn: DER_NULL }],
+    [
+      CA_EXTENSION,
+      { extname: INTERMEDIATE_OID, extn: DER_NULL },
+      ...ocspExtensions,
+    ],
     root
   )
   const leaf = issueCertificate(
     'Test receipt signing',
-    [{ extname: RECEIPT_SIGNING_OID, extn: DER_NULL }],
+    [{ extname: RECEIPT_SIGNING_OID, extn: DER_NULL }, ...ocspExtensions],
     intermediate
   )
   const header = {

@@ -2,14 +2,18 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { fileURLToPath } from 'node:url'
 
-/** Runs the backend's entry point in a child process, on a free port, with only `environment`. */
+/** Runs `npm run start:backend` on a free port, with only `environment`. */
 export function spawnBackend(environment: NodeJS.ProcessEnv) {
   // pg completes a URL without credentials from these variables.
-  const { USER, HOME, PGUSER, PGPASSWORD } = process.env
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
-    cwd: fileURLToPath(new URL('../../../src/backend', import.meta.url)),
-    env: { USER, HOME, PGUSER, PGPASSWORD, PORT: '0', ...environment },
-  })
+  const { PATH, USER, HOME, PGUSER, PGPASSWORD } = process.env
+  const child = spawn(
+    'npm',
+    ['run', '--silent', '--no-update-notifier', 'start:backend'],
+    {
+      cwd: fileURLToPath(new URL('../../..', import.meta.url)),
+      env: { PATH, USER, HOME, PGUSER, PGPASSWORD, PORT: '0', ...environment },
+    }
+  )
   let output = ''
   for (const stream of [child.stdout, child.stderr]) {
     stream.on('data', (chunk) => (output += chunk))
@@ -26,7 +30,7 @@ export function spawnBackend(environment: NodeJS.ProcessEnv) {
       }
       throw new Error(`backend exited before it listened: ${output}`)
     },
-    /** Sends SIGTERM and waits for the exit. */
+    /** Sends SIGTERM to npm and waits for the exit. */
     terminate() {
       child.kill()
       return exit

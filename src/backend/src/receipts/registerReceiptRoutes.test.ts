@@ -10,6 +10,7 @@ import {
   createServiceAccount,
   startPlayApiMock,
 } from '../../../../tests/support/backend/startPlayApiMock'
+import { startDownloadServer } from '../../../../tests/support/testFixtures'
 import type { ServerConfig } from '../config'
 import { startServer } from '../startServer'
 
@@ -68,6 +69,22 @@ test.each(['ios', 'android'])(
     )
   }
 )
+
+test('an OCSP responder that never answers gives 503 at the deadline', async () => {
+  const { rootCertificate, signTransaction } = createTestCertificateChain(
+    await startDownloadServer(() => {})
+  )
+  const { url, close } = await startServer({
+    ...baseConfig,
+    receiptTimeoutMs: 500,
+    appStore: { rootCertificate, appAppleId: 1, enableOnlineChecks: true },
+  })
+  onTestFinished(close)
+
+  expect(
+    await postReceipt('ios', 'lifetime', signTransaction({}), url)
+  ).toEqual(createErrorResponse(503, /no verdict within 500 ms/))
+})
 
 test.each([
   ['empty', ''],

@@ -6,11 +6,15 @@ import {
 } from '@belter/api-schema'
 import type { FastifyInstance } from 'fastify'
 import type { ZodTypeProvider } from 'fastify-type-provider-zod'
+import pTimeout from 'p-timeout'
 import type { ServerConfig } from '../config'
 import { HttpError } from '../errors'
 import { createAppStoreVerifier } from './createAppStoreVerifier'
 import { createGooglePlayVerifier } from './createGooglePlayVerifier'
 import type { VerifiedPurchase } from './ReceiptVerifier'
+
+/** Below the app's 10 s request timeout, so that the app receives the 503. */
+const RECEIPT_TIMEOUT_MS = 8500
 
 function getEntitlement(
   productId: ReceiptRequest['productId'],
@@ -32,7 +36,7 @@ function getEntitlement(
 
 export function registerReceiptRoutes(
   app: FastifyInstance,
-  { appStore, googlePlay }: ServerConfig
+  { appStore, googlePlay, receiptTimeoutMs = RECEIPT_TIMEOUT_MS }: ServerConfig
 ) {
   const verifiers = {
     ios: appStore && createAppStoreVerifier(appStore),
@@ -52,7 +56,13 @@ export function registerReceiptRoutes(
             `receipt verification is not configured for platform ${body.platform}`
           )
         }
-        const purchase = await verifyReceipt(body)
+        const purchase = await pTimeout(verifyReceipt(body), {
+          milliseconds: receiptTimeoutMs,
+          message: new HttpError(
+            503,
+            `the store gave no verdict within ${receiptTimeoutMs} ms`
+          ),
+        })
         return getEntitlement(body.productId, purchase, new Date())
       }
     )
