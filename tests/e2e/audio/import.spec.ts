@@ -12,6 +12,8 @@ import { expect, test } from './test'
 
 /** As in fixtures/generate.sh. */
 const TONE_RMS_DB = convertGainToDb(0.25 * Math.SQRT1_2)
+/** Of each channel of a stereo tone at −16 LUFS, the loudness at which songs play. */
+const PLAYED_RMS_DB = -18.3
 const MONO = [440]
 const STEREO = [440, 660]
 
@@ -109,7 +111,7 @@ test('every format, rate and kind of file name imports and plays', async ({
       ] as const) {
         const spectrum = computePowerSpectrum(samples, sampleRate, 2048)
         expect(
-          Math.abs(measureToneDb(spectrum, frequencyHz) - TONE_RMS_DB)
+          Math.abs(measureToneDb(spectrum, frequencyHz) - PLAYED_RMS_DB)
         ).toBeLessThan(1.5)
       }
       await audio.waitForSilence()
@@ -136,10 +138,11 @@ test('a bad file is named with its cause, leaves nothing and stops no other file
         "isn't an audio file",
         Buffer.from('La la la\n'.repeat(100)),
       ],
-      ['truncated.m4a', "isn't an audio file", m4a.subarray(0, 2000)],
+      ['karaoke.zip', 'is a ZIP archive', Buffer.from('PK\x03\x04')],
+      ['truncated.m4a', 'is damaged or incomplete', m4a.subarray(0, 2000)],
       [
         'lossless.m4a',
-        "is in a format Belter can't play",
+        "is in a format Belter can't play (MP4/ALAC)",
         readFixture('unsupported-alac.m4a'),
       ],
     ] as const
@@ -152,7 +155,7 @@ test('a bad file is named with its cause, leaves nothing and stops no other file
     files.toSpliced(3, 0, { name: 'good.m4a', buffer: m4a })
   )
 
-  await expect(app.getText("6 files weren't imported")).toBeVisible()
+  await expect(app.getText("7 files weren't imported")).toBeVisible()
   for (const { file, cause } of badFiles) {
     await expect(app.getText(`“${file.name}” ${cause}.`)).toBeVisible()
   }

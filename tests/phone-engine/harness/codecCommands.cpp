@@ -14,14 +14,12 @@ void addCodecCommands() {
 
   commands["probe"] = [](Arguments& arguments) {
     try {
-      const auto [extension, durationMs, title, artist] =
+      const auto [extension, durationMs] =
           PcmDecoder(arguments.readString(), CODEC_SAMPLE_RATE).getInfo();
       harness.emitEvent(
           "probe", {{"status", "ok"},
                     {"extension", extension},
-                    {"durationMs", durationMs},
-                    {"title", title},
-                    {"artist", artist}});
+                    {"durationMs", durationMs}});
     } catch (const UnplayableFileError& error) {
       harness.emitEvent("probe", {{"status", error.status}});
     }

@@ -1,19 +1,37 @@
 import { expose, proxy, transfer } from 'comlink'
+import { createFileImporter } from '@/native/import/createFileImporter'
 import type { PcmReader, PcmWriter } from '@/services/AudioCodec'
 import { DiskQuota } from '../../files/DiskQuota'
+import { createImportPlatform } from './createImportPlatform'
 import { createRecordingSession } from './createRecordingSession'
 import { interleaveStereo } from './interleaveStereo'
+import { measureLoudness } from './measureLoudness'
 import { openAacWriter } from './openAacWriter'
 import { openPcmReader } from './openPcmReader'
-import { probeFile } from './probeFile'
 import { truncatePartialFragment } from './truncatePartialFragment'
+
+const createImporter = (quotaState: DiskQuota['state']) =>
+  createFileImporter(createImportPlatform(new DiskQuota(quotaState)))
 
 const codecApi = {
   /** Resolves on the calling thread once this module has loaded. */
   confirmLoaded() {},
 
-  probeFile,
   truncatePartialFragment,
+
+  probeFile: (quotaState: DiskQuota['state'], path: string) =>
+    createImporter(quotaState).probeFile(path),
+
+  prepareFile: (
+    quotaState: DiskQuota['state'],
+    path: string,
+    maxDurationMs: number
+  ) => createImporter(quotaState).prepareFile(path, maxDurationMs),
+
+  async measureLoudness(path: string) {
+    const reader = await openPcmReader(path)
+    return measureLoudness(reader).finally(reader.close)
+  },
 
   async openReader(path: string) {
     const reader = await openPcmReader(path)

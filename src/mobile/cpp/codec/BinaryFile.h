@@ -35,21 +35,10 @@ class BinaryFile {
   uint64_t size_ = 0;
 };
 
-/** Like `substr`, but empty and not an error past the end. */
-inline std::string_view sliceBytes(std::string_view bytes, uint64_t offset, uint64_t byteCount) {
-  if (offset >= bytes.size()) return {};
-  return bytes.substr(offset, std::min<uint64_t>(byteCount, bytes.size()));
-}
-
 inline uint64_t parseBigEndian(std::string_view bytes, uint64_t offset, int byteCount) {
   uint64_t value = 0;
-  for (const uint8_t byte : sliceBytes(bytes, offset, byteCount)) value = value << 8 | byte;
+  for (const uint8_t byte : bytes.substr(offset, byteCount)) value = value << 8 | byte;
   return value;
-}
-
-inline uint64_t parseLittleEndian(std::string_view bytes, uint64_t offset, int byteCount) {
-  const std::string_view field = sliceBytes(bytes, offset, byteCount);
-  return parseBigEndian(std::string(field.rbegin(), field.rend()), 0, byteCount);
 }
 
 }  // namespace belter

@@ -6,8 +6,7 @@ namespace belter {
 
 namespace {
 
-/** Detection reads past the ID3 tag, whose cover art can take megabytes. */
-constexpr unsigned MAX_PROBE_BYTES = 16 << 20;
+constexpr unsigned MAX_PROBE_BYTES = 4 << 20;
 
 std::string describeError(int code) {
   char description[AV_ERROR_MAX_STRING_SIZE] = {};
@@ -29,14 +28,15 @@ int checkResult(int result, const char* operation) {
   return result;
 }
 
-DemuxerPointer openDemuxer(const std::string& path) {
+DemuxerPointer openDemuxer(const std::string& path, unsigned probeOffset) {
   const std::string url = "file:" + path;
 
   // avformat_open_input would let the extension influence the detection.
   AVIOContext* file = nullptr;
   checkResult(avio_open(&file, url.c_str(), AVIO_FLAG_READ), "avio_open");
   const AVInputFormat* format = nullptr;
-  const int probeResult = av_probe_input_buffer(file, &format, "", nullptr, 0, MAX_PROBE_BYTES);
+  const int probeResult =
+      av_probe_input_buffer(file, &format, "", nullptr, probeOffset, probeOffset + MAX_PROBE_BYTES);
   avio_closep(&file);
   checkResult(probeResult, "av_probe_input_buffer");
 

@@ -37,7 +37,7 @@ struct FfmpegError : std::runtime_error {
 /** Returns `result`, or throws `FfmpegError` if it is negative. */
 int checkResult(int result, const char* operation);
 
-/** Opens an MP4, MP3 or ADTS file, detected by its content alone. */
-DemuxerPointer openDemuxer(const std::string& path);
+/** Opens an MP4, MP3 or ADTS file, detected by its content from `probeOffset` on. */
+DemuxerPointer openDemuxer(const std::string& path, unsigned probeOffset = 0);
 
 }  // namespace belter

@@ -1,7 +1,12 @@
+extern "C" {
+#include <libavutil/intreadwrite.h>
+}
+
 #include <algorithm>
 #include <cmath>
 #include <span>
 #include <string_view>
+#include <tuple>
 
 #include "codec/PcmSource.h"
 
@@ -16,20 +21,27 @@ constexpr double SEEK_PREROLL_MS = 300;
 constexpr uint32_t PROTECTED_CODEC_TAGS[] = {
     MKTAG('d', 'r', 'm', 's'), MKTAG('a', 'a', 'v', 'd'), MKTAG('e', 'n', 'c', 'a')};
 
+/** The default audio track ranks highest, unless only another one has a decoder. */
+auto rankStream(const AVStream* stream) {
+  return std::tuple(
+      stream->codecpar->codec_type == AVMEDIA_TYPE_AUDIO,
+      avcodec_find_decoder(stream->codecpar->codec_id) != nullptr,
+      (stream->disposition & AV_DISPOSITION_DEFAULT) != 0);
+}
+
 class FfmpegSource : public PcmSource {
  public:
-  explicit FfmpegSource(const std::string& path) : demuxer_(openDemuxer(path)) {
+  explicit FfmpegSource(DemuxerPointer demuxer) : demuxer_(std::move(demuxer)) {
     checkResult(avformat_find_stream_info(demuxer_.get(), nullptr), "avformat_find_stream_info");
     selectAudioStream();
     openDecoder();
     isMp4_ = std::string_view(demuxer_->iformat->name).starts_with("mov");
     startTimestamp_ =
         stream_->start_time == AV_NOPTS_VALUE ? 0 : std::max<int64_t>(stream_->start_time, 0);
+    const bool isIndexed = isMp4_ && stream_->duration > 0;
     info_ = {
         .extension = isMp4_ ? "m4a" : demuxer_->iformat->name,
-        .durationMs = measureDuration() * getMsPerTimestamp(),
-        .title = readTag("title"),
-        .artist = readTag("artist"),
+        .durationMs = (isIndexed ? getIndexedDuration() : scanDuration()) * getMsPerTimestamp(),
     };
   }
 
@@ -58,14 +70,14 @@ class FfmpegSource : public PcmSource {
   double getMsPerTimestamp() const { return 1000 * av_q2d(stream_->time_base); }
 
   void selectAudioStream() {
-    for (AVStream* stream : std::span(demuxer_->streams, demuxer_->nb_streams)) {
-      if (!stream_ && stream->codecpar->codec_type == AVMEDIA_TYPE_AUDIO) {
-        stream_ = stream;
-      } else {
-        stream->discard = AVDISCARD_ALL;
-      }
+    const std::span streams(demuxer_->streams, demuxer_->nb_streams);
+    if (!streams.empty()) stream_ = std::ranges::max(streams, {}, rankStream);
+    if (!stream_ || stream_->codecpar->codec_type != AVMEDIA_TYPE_AUDIO) {
+      throw UnplayableFileError(UnplayableFileError::NOT_AUDIO);
     }
-    if (!stream_) throw UnplayableFileError(UnplayableFileError::NOT_AUDIO);
+    for (AVStream* stream : streams) {
+      if (stream != stream_) stream->discard = AVDISCARD_ALL;
+    }
     if (std::ranges::count(PROTECTED_CODEC_TAGS, stream_->codecpar->codec_tag) > 0) {
       throw UnplayableFileError(UnplayableFileError::PROTECTED);
     }
@@ -84,20 +96,34 @@ class FfmpegSource : public PcmSource {
     }
   }
 
-  std::string readTag(const char* name) const {
-    const AVDictionaryEntry* entry = av_dict_get(demuxer_->metadata, name, nullptr, 0);
-    return entry ? entry->value : "";
+  /** The index of a truncated file also lists the packets that are missing. */
+  int64_t getIndexedDuration() const {
+    const int64_t fileSize = avio_size(demuxer_->pb);
+    int64_t duration = stream_->duration;
+    for (int index = avformat_index_get_entries_count(stream_) - 1; index >= 0; index--) {
+      const AVIndexEntry* entry = avformat_index_get_entry(stream_, index);
+      if (entry->pos + entry->size <= fileSize) break;
+      duration = entry->timestamp - startTimestamp_;
+    }
+    return duration;
   }
 
-  /** Without a Xing header, FFmpeg extrapolates the first frames' bit rate, which VBR defeats. */
-  int64_t measureDuration() {
-    const bool isEstimate = demuxer_->duration_estimation_method == AVFMT_DURATION_FROM_BITRATE;
-    if (!isEstimate && stream_->duration > 0) return stream_->duration;
+  /** A Xing header is wrong for a truncated file, and FFmpeg's estimate is wrong for VBR. */
+  int64_t scanDuration() {
     int64_t duration = 0;
-    while (readPacket()) duration += packet_->duration;
-    if (duration == 0) throw UnplayableFileError(UnplayableFileError::NOT_AUDIO);
+    while (readPacket()) duration += packet_->duration - getTrimmedDuration();
+    if (duration <= 0) throw UnplayableFileError(UnplayableFileError::NOT_AUDIO);
     seek(0);
     return duration;
+  }
+
+  /** Returns the encoder's priming and padding that the decoder removes from the current packet. */
+  int64_t getTrimmedDuration() const {
+    const uint8_t* counts =
+        av_packet_get_side_data(packet_.get(), AV_PKT_DATA_SKIP_SAMPLES, nullptr);
+    if (!counts || decoder_->sample_rate <= 0) return 0;
+    return av_rescale_q(
+        AV_RL32(counts) + AV_RL32(counts + 4), {1, decoder_->sample_rate}, stream_->time_base);
   }
 
   bool readPacket() {
@@ -165,9 +191,9 @@ class FfmpegSource : public PcmSource {
 
 }  // namespace
 
-std::unique_ptr<PcmSource> openFfmpegSource(const std::string& path) {
+std::unique_ptr<PcmSource> openFfmpegSource(const std::string& path, unsigned probeOffset) {
   try {
-    return std::make_unique<FfmpegSource>(path);
+    return std::make_unique<FfmpegSource>(openDemuxer(path, probeOffset));
   } catch (const FfmpegError& error) {
     // EINVAL is a recognised format, such as an image, that `openDemuxer` does not allow.
     if (error.code == AVERROR_INVALIDDATA || error.code == AVERROR_EOF ||

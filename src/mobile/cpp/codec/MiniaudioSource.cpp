@@ -10,17 +10,22 @@ namespace belter {
 namespace {
 
 constexpr size_t CHUNK_FRAMES = 4096;
+/** A file that lacks no more than this of its declared duration counts as complete. */
+constexpr double END_TOLERANCE_MS = 20;
 
 class MiniaudioSource : public PcmSource {
  public:
-  MiniaudioSource(const std::string& path, AudioFileInfo info) : info_(std::move(info)) {
-    // A rate of 0 keeps the file's own: miniaudio's resampler is linear and aliases audibly.
-    if (decoder_.openFile(0, path).is_err()) {
-      throw UnplayableFileError(UnplayableFileError::UNSUPPORTED_CODEC);
-    }
+  MiniaudioSource(const std::string& path, const char* extension) {
+    openDecoder(path);
     samples_.resize(CHUNK_FRAMES * decoder_.outputChannels());
-    if (info_.durationMs == 0) info_.durationMs = 1000.0 * decoder_.getDurationInSeconds();
-    if (info_.durationMs == 0) measureDuration();
+    info_ = {.extension = extension, .durationMs = 1000.0 * decoder_.getDurationInSeconds()};
+    isLengthStored_ = info_.durationMs > 0;
+    if (!isLengthStored_ || isTruncated()) {
+      openDecoder(path);
+      info_.durationMs = 1000.0 * skipFrames(UINT64_MAX) / decoder_.outputSampleRate();
+    }
+    // Rewinds, also after a failed seek.
+    openDecoder(path);
   }
 
   const AudioFileInfo& getInfo() const override { return info_; }
@@ -42,12 +47,16 @@ class MiniaudioSource : public PcmSource {
   }
 
  private:
-  /** A FLAC encoder that writes to a pipe cannot store the length, which seeking also needs. */
-  void measureDuration() {
-    isLengthStored_ = false;
-    info_.durationMs = 1000.0 * skipFrames(UINT64_MAX) / decoder_.outputSampleRate();
-    if (!(info_.durationMs > 0)) throw UnplayableFileError(UnplayableFileError::NOT_AUDIO);
-    seek(0);
+  void openDecoder(const std::string& path) {
+    // A rate of 0 keeps the file's own: miniaudio's resampler is linear and aliases audibly.
+    if (decoder_.openFile(0, path).is_err()) {
+      throw UnplayableFileError(UnplayableFileError::UNSUPPORTED_CODEC);
+    }
+  }
+
+  bool isTruncated() {
+    const double positionSeconds = (info_.durationMs - END_TOLERANCE_MS) / 1000;
+    return decoder_.seekToTime(positionSeconds).is_err() || skipFrames(1) == 0;
   }
 
   /** Returns the number of frames skipped. */
@@ -60,7 +69,8 @@ class MiniaudioSource : public PcmSource {
     return frameCount - remaining;
   }
 
-  bool isLengthStored_ = true;
+  /** A FLAC encoder that writes to a pipe cannot store the length, which seeking needs. */
+  bool isLengthStored_;
   AudioFileInfo info_;
   audioapi::miniaudio_decoder::MiniAudioDecoder decoder_;
   std::vector<float> samples_;
@@ -68,8 +78,8 @@ class MiniaudioSource : public PcmSource {
 
 }  // namespace
 
-std::unique_ptr<PcmSource> openMiniaudioSource(const std::string& path, AudioFileInfo info) {
-  return std::make_unique<MiniaudioSource>(path, std::move(info));
+std::unique_ptr<PcmSource> openMiniaudioSource(const std::string& path, const char* extension) {
+  return std::make_unique<MiniaudioSource>(path, extension);
 }
 
 }  // namespace belter

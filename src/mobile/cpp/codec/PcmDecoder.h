@@ -10,9 +10,8 @@ class PcmDecoder {
   /** @throws UnplayableFileError unless the start of the file decodes. */
   PcmDecoder(const std::string& path, int sampleRate);
 
-  /** The title and the artist are valid UTF-8. */
-  AudioFileInfo getInfo() const;
-  double getDurationMs() const { return source_->getInfo().durationMs; }
+  const AudioFileInfo& getInfo() const { return source_->getInfo(); }
+  double getDurationMs() const { return getInfo().durationMs; }
 
   /** Returns fewer than `frameCount` frames only at the end of the file. */
   std::vector<StereoFrame> readFrames(size_t frameCount);

@@ -11,10 +11,8 @@ namespace belter {
 
 struct AudioFileInfo {
   std::string extension;
+  /** Of the audio that is present, which in a truncated file is less than its header declares. */
   double durationMs = 0;
-  /** As stored in the file, so not always valid UTF-8. Empty if absent. */
-  std::string title;
-  std::string artist;
 };
 
 /** The file was read, but its content cannot be played. */
@@ -45,9 +43,9 @@ class PcmSource {
 std::unique_ptr<PcmSource> openPcmSource(const std::string& path);
 
 /** MP4, MP3 and ADTS. The bundled FFmpeg has no demuxer for the other formats. */
-std::unique_ptr<PcmSource> openFfmpegSource(const std::string& path);
+std::unique_ptr<PcmSource> openFfmpegSource(const std::string& path, unsigned probeOffset);
 
-/** WAV, AIFF, FLAC and Ogg. @param info A `durationMs` of 0 is taken from the decoder. */
-std::unique_ptr<PcmSource> openMiniaudioSource(const std::string& path, AudioFileInfo info);
+/** WAV, AIFF, FLAC and Ogg. */
+std::unique_ptr<PcmSource> openMiniaudioSource(const std::string& path, const char* extension);
 
 }  // namespace belter

@@ -1,29 +1,9 @@
 #include "modules/AudioCodecModule.h"
 
-namespace facebook::react {
+#include <fstream>
 
-belter::PlanarPcm Bridging<belter::PlanarPcm>::fromJs(
-    jsi::Runtime& runtime, const jsi::Object& value) {
-  if (!value.isArrayBuffer(runtime)) throw jsi::JSError(runtime, "pcm must be an ArrayBuffer");
-  const jsi::ArrayBuffer buffer = value.getArrayBuffer(runtime);
-  const auto* samples = reinterpret_cast<const float*>(buffer.data(runtime));
-  return {std::make_shared<std::vector<float>>(
-      samples, samples + buffer.size(runtime) / sizeof(float))};
-}
-
-jsi::Object Bridging<belter::PlanarPcm>::toJs(jsi::Runtime& runtime, const belter::PlanarPcm& pcm) {
-  // Memory that the runtime allocates counts towards its next garbage collection.
-  const auto byteCount = static_cast<double>(pcm.samples->size() * sizeof(float));
-  jsi::Object buffer = runtime.global()
-                           .getPropertyAsFunction(runtime, "ArrayBuffer")
-                           .callAsConstructor(runtime, byteCount)
-                           .asObject(runtime);
-  std::ranges::copy(
-      *pcm.samples, reinterpret_cast<float*>(buffer.getArrayBuffer(runtime).data(runtime)));
-  return buffer;
-}
-
-}  // namespace facebook::react
+#include "codec/BinaryFile.h"
+#include "codec/LoudnessMeter.h"
 
 namespace belter {
 
@@ -44,10 +24,44 @@ AsyncPromise<FileProbe> AudioCodecModule::probeFile(jsi::Runtime& runtime, std::
   return runOnQueue<FileProbe>(queue_, runtime, jsInvoker_, [=]() -> FileProbe {
     try {
       const AudioFileInfo info = PcmDecoder(path, CODEC_SAMPLE_RATE).getInfo();
-      return {"ok", info.extension, info.durationMs, info.title, info.artist};
+      return {"ok", info.extension, info.durationMs};
     } catch (const UnplayableFileError& error) {
-      return {error.status, "", 0, "", ""};
+      return {error.status, "", 0};
     }
+  });
+}
+
+AsyncPromise<FileLoudness> AudioCodecModule::measureLoudness(
+    jsi::Runtime& runtime, std::string path) {
+  return runOnQueue<FileLoudness>(loudnessQueue_, runtime, jsInvoker_, [=, this] {
+    PcmDecoder decoder(path, CODEC_SAMPLE_RATE);
+    LoudnessMeter meter;
+    while (!isDestroyed_) {
+      const std::vector<StereoFrame> frames = decoder.readFrames(LoudnessMeter::STEP_FRAMES);
+      if (frames.empty()) return FileLoudness{meter.computeIntegratedLufs(), meter.getPeak()};
+      meter.addStep(frames);
+    }
+    throw std::runtime_error("the module was destroyed during the measurement");
+  });
+}
+
+AsyncPromise<Bytes> AudioCodecModule::readBytes(
+    jsi::Runtime& runtime, std::string path, double offset, int byteCount) {
+  return runOnQueue<Bytes>(queue_, runtime, jsInvoker_, [=] {
+    const std::string bytes = BinaryFile(path).readBytes(offset, byteCount);
+    return Bytes{std::make_shared<std::vector<char>>(bytes.begin(), bytes.end())};
+  });
+}
+
+AsyncPromise<> AudioCodecModule::writeBytes(
+    jsi::Runtime& runtime, std::string path, double offset, Bytes bytes) {
+  return runOnQueue(queue_, runtime, jsInvoker_, [=] {
+    // No single mode both creates a missing file and seeks in an existing one.
+    std::ofstream(path, std::ios::app).close();
+    std::fstream file(path, std::ios::binary | std::ios::in | std::ios::out);
+    file.seekp(static_cast<std::streamoff>(offset));
+    file.write(bytes.elements->data(), bytes.elements->size()).flush();
+    if (!file) throw std::system_error(errno, std::generic_category(), "writing the file failed");
   });
 }
 
@@ -85,7 +99,7 @@ AsyncPromise<int> AudioCodecModule::openWriter(jsi::Runtime& runtime, std::strin
 
 AsyncPromise<> AudioCodecModule::writeFrames(jsi::Runtime& runtime, int handle, PlanarPcm pcm) {
   return runOnQueue(queue_, runtime, jsInvoker_, [=, this] {
-    const std::vector<float>& samples = *pcm.samples;
+    const std::vector<float>& samples = *pcm.elements;
     std::vector<StereoFrame> frames(samples.size() / 2);
     for (size_t index = 0; index < frames.size(); index++) {
       frames[index] = {samples[index], samples[frames.size() + index]};

@@ -9,15 +9,13 @@ export interface AudioFileInfo {
   artist: string | null
 }
 
-export type ProbeResult =
-  | { status: 'ok'; info: AudioFileInfo }
-  | { status: 'protected' | 'not-audio' | 'unsupported-codec' }
-
 export type ImportRefusal =
   | { status: 'protected' | 'not-audio' | 'damaged' }
   | { status: 'unsupported-codec' | 'archive'; formatName: string }
 
-export type ImportResult = { status: 'ok'; info: AudioFileInfo } | ImportRefusal
+export type ProbeResult = { status: 'ok'; info: AudioFileInfo } | ImportRefusal
+
+export type ImportResult = ProbeResult | { status: 'too-long' }
 
 export interface Loudness {
   /** Gated, as in ITU-R BS.1770. Null for silence, and for less than 400 ms. */
@@ -44,12 +42,12 @@ export interface PcmWriter {
 export interface AudioCodec {
   probeFile(path: string): Promise<ProbeResult>
   /**
-   * Makes a file playable for import, and reads its tags. If the player lacks its container, the
-   * audio track replaces the file, by way of `${path}.remux`.
+   * Like `probeFile`, but first replaces a video, or a container that the player lacks, with its
+   * audio track, by way of `${path}.remux`. It copies no track longer than `maxDurationMs`.
    */
-  prepareFile?(path: string): Promise<ImportResult>
+  prepareFile(path: string, maxDurationMs: number): Promise<ImportResult>
   /** Measures the file as `openReader` decodes it, without delaying the other methods. */
-  measureLoudness?(path: string): Promise<Loudness>
+  measureLoudness(path: string): Promise<Loudness>
   /** Decodes to stereo at `CODEC_SAMPLE_RATE`, off the JavaScript thread. */
   openReader(path: string): Promise<PcmReader>
   /** Encodes stereo at `CODEC_SAMPLE_RATE` as AAC in an .m4a file, off the JavaScript thread. */

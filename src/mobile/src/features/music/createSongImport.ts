@@ -62,7 +62,7 @@ export function createSongImport(
         await fileSystem.getFileSize(stagingPath)
       )
       if (sizeFailure) return sizeFailure
-      const result = await audioCodec.probeFile(stagingPath)
+      const result = await audioCodec.prepareFile(stagingPath, MAX_DURATION_MS)
       if (result.status !== 'ok') {
         const { status, ...details } = result
         return { cause: status, ...details }

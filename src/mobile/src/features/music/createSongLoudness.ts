@@ -47,7 +47,7 @@ export function createSongLoudness(
 
   async function measureSong({ id, filePath }: Song) {
     try {
-      const loudness = await audioCodec.measureLoudness!(filePath)
+      const loudness = await audioCodec.measureLoudness(filePath)
       const records = await loadRecords()
       if (library.findSong(id)) {
         void records.writeOptionalChange({ put: [{ id, ...loudness }] })

@@ -1,3 +1,7 @@
+// Hermes has no WritableStream, through which mediabunny writes.
+import 'web-streams-polyfill/polyfill'
+import { fileServices } from '@/native/fileServices'
+import { createFileImporter } from '@/native/import/createFileImporter'
 import NativeAudioCodec from '@/native/specs/NativeAudioCodec'
 import { resolveStoragePath } from '@/native/storagePath'
 import type { AudioCodec, StereoPcm } from '@/services/AudioCodec'
@@ -20,22 +24,31 @@ function joinChannels([left, right]: StereoPcm): ArrayBuffer {
   return samples.buffer
 }
 
+const fileImporter = createFileImporter({
+  ...fileServices.fileSystem,
+  probeDecoder: (path) => NativeAudioCodec.probeFile(resolveStoragePath(path)),
+  async readBytes(path, offset, byteCount) {
+    const buffer = await NativeAudioCodec.readBytes(
+      resolveStoragePath(path),
+      offset,
+      byteCount
+    )
+    return new Uint8Array(buffer as ArrayBuffer)
+  },
+  writeBytes: (path, offset, bytes) =>
+    NativeAudioCodec.writeBytes(
+      resolveStoragePath(path),
+      offset,
+      bytes.slice().buffer
+    ),
+})
+
 export function createAudioCodec(): AudioCodec {
   return {
-    async probeFile(path) {
-      const { status, extension, durationMs, title, artist } =
-        await NativeAudioCodec.probeFile(resolveStoragePath(path))
-      if (status !== 'ok') return { status }
-      return {
-        status,
-        info: {
-          extension,
-          durationMs: Math.round(durationMs),
-          title: title || null,
-          artist: artist || null,
-        },
-      }
-    },
+    ...fileImporter,
+
+    measureLoudness: (path) =>
+      NativeAudioCodec.measureLoudness(resolveStoragePath(path)),
 
     async openReader(path) {
       const handle = await NativeAudioCodec.openReader(resolveStoragePath(path))

@@ -1,21 +1,38 @@
 import type { CodegenTypes, TurboModule } from 'react-native'
 import { TurboModuleRegistry } from 'react-native'
 
-/** The fields after `status` are meaningful only if it is "ok". An absent tag is empty. */
+/** The fields after `status` are meaningful only if it is "ok". */
 export type FileProbe = {
   status: 'ok' | 'protected' | 'not-audio' | 'unsupported-codec'
   extension: string
   durationMs: number
-  title: string
-  artist: string
+}
+
+export type FileLoudness = {
+  integratedLufs: number | null
+  peak: number
 }
 
 /**
- * Implemented in C++ by cpp/modules/AudioCodecModule. Paths are absolute. PCM is an ArrayBuffer,
- * for which codegen has no type, of float32 samples: the left channel and then the right.
+ * Implemented in C++ by cpp/modules/AudioCodecModule. Paths are absolute. Each UnsafeObject is an
+ * ArrayBuffer, for which codegen has no type. PCM is float32: the left channel and then the right.
  */
 export interface Spec extends TurboModule {
   probeFile(path: string): Promise<FileProbe>
+  measureLoudness(path: string): Promise<FileLoudness>
+
+  /** Resolves to fewer than `byteCount` bytes at the end of the file. */
+  readBytes(
+    path: string,
+    offset: number,
+    byteCount: CodegenTypes.Int32
+  ): Promise<CodegenTypes.UnsafeObject>
+  /** Creates the file if it is missing. */
+  writeBytes(
+    path: string,
+    offset: number,
+    bytes: CodegenTypes.UnsafeObject
+  ): Promise<void>
 
   /** Resolves to a handle. */
   openReader(path: string): Promise<number>

@@ -1,0 +1,37 @@
+// Imports files on the simulated phone, and prints one JSON line for each.
+import { resolvePathArgument } from '../../dev/offline/pathArguments'
+import { buildPhoneHost, startPhoneHost } from './startPhoneHost'
+
+async function probeFiles(paths: string[]) {
+  if (paths.length === 0)
+    throw new Error('usage: npm run probe-audio -- FILE...')
+  buildPhoneHost()
+  const phone = await startPhoneHost()
+  try {
+    const { createFeatures } = await phone.launchApp()
+    const { library, songImport } = (await createFeatures()).music
+    for (const path of paths) {
+      await songImport.dismissFailures()
+      phone.platformState.pickedPaths = [path]
+      await songImport.importSongs()
+      const [failure] = (await songImport.store.getState()).failures
+      const [song] = (await library.store.getState()).songs
+      const status = song ? 'ok' : (failure?.cause ?? 'unreadable')
+      const { title = null, artist = null, durationMs = null } = song ?? {}
+      const formatName = failure?.formatName
+      console.log(
+        JSON.stringify({ status, title, artist, durationMs, formatName })
+      )
+      if (song) await library.deleteSongs([song])
+    }
+  } finally {
+    await phone.stop()
+  }
+}
+
+await probeFiles(process.argv.slice(2).map(resolvePathArgument)).catch(
+  (error: Error) => {
+    console.error(error.message)
+    process.exitCode = 1
+  }
+)
