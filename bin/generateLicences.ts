@@ -16,6 +16,7 @@ const OTHER_COMPONENTS = [
   ['miniaudio', 'MIT-0', 'https://miniaud.io'],
   ['Oboe', 'Apache-2.0', 'https://github.com/google/oboe'],
   ['Ogg, Vorbis and Opus', 'BSD-3-Clause', 'https://xiph.org'],
+  ['OpenSSL', 'Apache-2.0', 'https://github.com/openssl/openssl'],
   ['Spleeter', 'MIT', 'https://github.com/deezer/spleeter'],
 ]
 

@@ -3,8 +3,23 @@ import { createServer } from 'vite'
 import { readConfig } from '../src/backend/src/config'
 import { describeError } from '../src/backend/src/errors'
 import { startServer } from '../src/backend/src/startServer'
+import { DownloadError } from '../src/mobile/separation-model/verifiedFile'
+import { loadSeparationModel } from './fakes/separation/readModel'
 import { startAnalyticsStandIn } from './fakes/startAnalyticsStandIn'
 import { createViteConfig } from './browser/createViteConfig'
+
+function exitWithError(error: unknown): never {
+  console.error(describeError(error))
+  process.exit(1)
+}
+
+function loadAvailableModel() {
+  return loadSeparationModel('spleeter').catch((error) => {
+    if (!(error instanceof DownloadError)) exitWithError(error)
+    console.warn(`Vocal removal uses the generated model: ${error.message}`)
+    return loadSeparationModel('generated')
+  })
+}
 
 try {
   const { values } = parseArgs({
@@ -18,7 +33,7 @@ try {
     createViteConfig({
       port: Number(values.port),
       backendUrl: backend.url,
-      useGeneratedModel: false,
+      separationModel: loadAvailableModel(),
     })
   )
   await server.listen()
@@ -29,6 +44,5 @@ try {
       : `Analytics stand-in (DATABASE_URL is not set): ${backend.url}/v1/events`
   )
 } catch (error) {
-  console.error(describeError(error))
-  process.exit(1)
+  exitWithError(error)
 }

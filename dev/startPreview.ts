@@ -1,4 +1,5 @@
 import { build, preview } from 'vite'
+import { loadSeparationModel } from './fakes/separation/readModel'
 import { startAnalyticsStandIn } from './fakes/startAnalyticsStandIn'
 import { createViteConfig } from './browser/createViteConfig'
 
@@ -9,7 +10,7 @@ export async function startPreview(port: number) {
     ...createViteConfig({
       port,
       backendUrl: backend.url,
-      useGeneratedModel: true,
+      separationModel: loadSeparationModel('generated'),
     }),
     logLevel: 'error' as const,
   })

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url'
 import type { InlineConfig } from 'vite'
 import { rnw } from 'vite-plugin-rnw'
+import type { SeparationModel } from '../fakes/separation/readModel'
 import { serveSeparationModel } from './separation/serveSeparationModel'
 import { compileWorklets } from './compileWorklets'
 
@@ -11,13 +12,13 @@ interface ViteOptions {
   port: number
   /** Target of the `/v1` proxy. */
   backendUrl: string
-  useGeneratedModel: boolean
+  separationModel: Promise<SeparationModel>
 }
 
 export function createViteConfig({
   port,
   backendUrl,
-  useGeneratedModel,
+  separationModel,
 }: ViteOptions): InlineConfig {
   const serverOptions = {
     port,
@@ -40,13 +41,15 @@ export function createViteConfig({
         name: 'define-global',
         config: () => ({ define: { global: 'globalThis' } }),
       },
-      serveSeparationModel({ useGeneratedModel }),
+      serveSeparationModel(separationModel),
     ],
     resolve: { alias: { '@': resolvePath('../../src/mobile/src') } },
     optimizeDeps: {
       // Vite does not scan workers, and reloads the page when it discovers a dependency later.
       include: [
         'mediabunny',
+        'music-metadata',
+        'strtok3',
         '@mediabunny/aac-encoder',
         '@alexanderolsen/libsamplerate-js',
       ],

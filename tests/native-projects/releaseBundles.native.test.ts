@@ -1,5 +1,7 @@
-import { execFile } from 'node:child_process'
+import { execFile, spawn } from 'node:child_process'
+import { once } from 'node:events'
 import { mkdtemp, readFile, rm } from 'node:fs/promises'
+import { createServer } from 'node:net'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { promisify } from 'node:util'
@@ -14,6 +16,7 @@ import {
 
 const RELEASE_ENVIRONMENT = {
   BELTER_BACKEND_URL: 'https://backend.invalid',
+  BELTER_PRIVACY_CONTACT: 'privacy@belter.invalid',
   BELTER_SENTRY_DSN: 'https://key@sentry.invalid/1',
 }
 const HERMES_BYTECODE_MAGIC = 'c61fbc03c103191f'
@@ -91,12 +94,62 @@ test.each(['ios', 'android'])(
   }
 )
 
-test('the development entry point bundles, and is detected by its modules from dev/', async () => {
-  const { modulePaths } = await buildBundle(
-    'android',
-    '../../dev/phone/index.js'
+test('a release bundle refuses the development entry point', async () => {
+  await expect(
+    buildBundle('android', '../../dev/phone/index.js')
+  ).rejects.toThrow('unset ENTRY_FILE')
+})
+
+/** Returns the URL of a Metro server that stops when the current test ends. */
+async function startMetro() {
+  const portProbe = createServer().listen(0, '127.0.0.1')
+  await once(portProbe, 'listening')
+  const { port } = portProbe.address()
+  await once(portProbe.close(), 'close')
+  const metro = spawn(
+    process.execPath,
+    [
+      resolvePackagePath('react-native/cli.js'),
+      'start',
+      '--host=127.0.0.1',
+      `--port=${port}`,
+      '--no-interactive',
+    ],
+    {
+      cwd: MOBILE_DIRECTORY,
+      env: { ...process.env, NODE_ENV: 'development' },
+      stdio: 'ignore',
+    }
   )
-  expect(modulePaths.filter(isDevelopmentModule)).toContain(
-    'dev/phone/index.js'
-  )
+  onTestFinished(() => void metro.kill())
+  const url = `http://127.0.0.1:${port}`
+  await expect
+    .poll(() => fetch(`${url}/status`), { timeout: 120_000, interval: 500 })
+    .toHaveProperty('ok', true)
+  return url
+}
+
+test('the debug bundles contain the modules that are imported lazily', async () => {
+  const url = await startMetro()
+  for (const [platform, entry] of [
+    ['ios', 'index'],
+    ['android', '[metro-watchFolders]/1/dev/phone/index'],
+  ]) {
+    // As a debug build requests it. The multipart response starts at once, with progress reports.
+    const response = await fetch(
+      `${url}/${entry}.bundle?platform=${platform}&dev=true&lazy=true&minify=false`,
+      {
+        headers: { accept: 'multipart/mixed' },
+      }
+    )
+    const bundle = await response.text()
+    for (const modulePath of [
+      'onnxruntime-react-native/lib/binding.ts',
+      'music-metadata/lib/mp4/AtomToken.js',
+    ]) {
+      expect(bundle.includes(modulePath), `${platform}: ${modulePath}`).toBe(
+        true
+      )
+    }
+  }
 })

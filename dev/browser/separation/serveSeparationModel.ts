@@ -1,38 +1,25 @@
-import type { Connect, Logger, Plugin } from 'vite'
+import type { Connect, Plugin } from 'vite'
 import { STEMS } from '../../../src/mobile/src/services/InferenceRuntime'
 import {
   getModelRoute,
   MODEL_KIND_ROUTE,
-  type ModelKind,
 } from '../../fakes/separation/modelRoutes'
-import { readModel } from '../../fakes/separation/readModel'
+import type { SeparationModel } from '../../fakes/separation/readModel'
 
-/**
- * Serves the separation model from the dev and preview servers. Start-up does not wait for the
- * download. Requests for the model do, so that a job never gets stems of different kinds.
- */
-export function serveSeparationModel(options: {
-  useGeneratedModel: boolean
-}): Plugin {
-  function addMiddleware(server: {
-    middlewares: Connect.Server
-    config: { logger: Logger }
-  }) {
-    const responseBodies = options.useGeneratedModel
-      ? loadResponseBodies('generated')
-      : loadResponseBodies('spleeter').catch((error: Error) => {
-          server.config.logger.warn(
-            `Vocal removal uses the generated model: ${error.message}`
-          )
-          return loadResponseBodies('generated')
-        })
-
-    for (const route of [MODEL_KIND_ROUTE, ...STEMS.map(getModelRoute)]) {
-      server.middlewares.use(route, (_request, response, next) => {
+/** Serves `model` from the dev and preview servers. Requests for it wait, and start-up does not. */
+export function serveSeparationModel(model: Promise<SeparationModel>): Plugin {
+  function addMiddleware({ middlewares }: { middlewares: Connect.Server }) {
+    const addRoute = (
+      route: string,
+      selectBody: (model: SeparationModel) => string | Uint8Array
+    ) =>
+      middlewares.use(route, (_request, response, next) => {
         response.setHeader('Cache-Control', 'no-store')
-        responseBodies.then((bodies) => response.end(bodies.get(route)), next)
+        model.then(selectBody).then((body) => response.end(body), next)
       })
-    }
+    addRoute(MODEL_KIND_ROUTE, ({ kind }) => kind)
+    for (const stem of STEMS)
+      addRoute(getModelRoute(stem), (files) => files[stem])
   }
 
   return {
@@ -44,14 +31,4 @@ export function serveSeparationModel(options: {
     configureServer: addMiddleware,
     configurePreviewServer: addMiddleware,
   }
-}
-
-async function loadResponseBodies(kind: ModelKind) {
-  const bodies = new Map<string, string | Uint8Array>([
-    [MODEL_KIND_ROUTE, kind],
-  ])
-  for (const stem of STEMS) {
-    bodies.set(getModelRoute(stem), await readModel(kind, stem))
-  }
-  return bodies
 }

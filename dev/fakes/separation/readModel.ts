@@ -23,3 +23,15 @@ export async function readModel(
     ? readFile(join(directory, file.name))
     : readPinnedModelFile(file)
 }
+
+export type SeparationModel = { kind: ModelKind } & Record<Stem, Uint8Array>
+
+export async function loadSeparationModel(
+  kind: ModelKind
+): Promise<SeparationModel> {
+  return {
+    kind,
+    vocals: await readModel(kind, 'vocals'),
+    accompaniment: await readModel(kind, 'accompaniment'),
+  }
+}

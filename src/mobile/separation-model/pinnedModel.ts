@@ -46,10 +46,8 @@ export function readPinnedModelFile(file: PinnedFile): Promise<Buffer> {
       REPOSITORY_DIRECTORY,
       SEPARATION_MODEL_CACHE || DEFAULT_CACHE_DIRECTORY
     )
-  ).catch((cause: Error) => {
-    throw new Error(
-      `${cause.message}; set SEPARATION_MODEL_DIRECTORY to use a local copy`,
-      { cause }
-    )
+  ).catch((error: Error) => {
+    error.message += '; set SEPARATION_MODEL_DIRECTORY to use a local copy'
+    throw error
   })
 }

@@ -8,6 +8,9 @@ export interface PinnedFile {
   sha256: string
 }
 
+/** The file was not received, as opposed to received with other content. */
+export class DownloadError extends Error {}
+
 export async function readVerifiedFile(
   file: PinnedFile,
   directory: string
@@ -33,15 +36,23 @@ export async function downloadVerifiedFile(
       // fetch reports every network error as "fetch failed" and gives the reason in `cause`.
       const reason =
         (error.cause as Error | undefined)?.message || error.message
-      throw new Error(`download of ${url} failed: ${reason}`, { cause: error })
+      throw new DownloadError(`download of ${url} failed: ${reason}`, {
+        cause: error,
+      })
     }
   )
+  if (content.length > file.sizeBytes) {
+    throw new Error(
+      `${url}: response exceeds the expected ${file.sizeBytes} bytes`
+    )
+  }
   verifyContent(file, content, url)
   await mkdir(cacheDirectory, { recursive: true })
   await writeFile(join(cacheDirectory, file.name), content)
   return content
 }
 
+/** Stops reading once the response exceeds `sizeBytes`. */
 async function fetchContent(url: string, sizeBytes: number): Promise<Buffer> {
   const response = await fetch(url)
   if (!response.ok || !response.body) {
@@ -51,11 +62,9 @@ async function fetchContent(url: string, sizeBytes: number): Promise<Buffer> {
   const chunks: Uint8Array[] = []
   let receivedBytes = 0
   for await (const chunk of response.body) {
-    receivedBytes += chunk.length
-    if (receivedBytes > sizeBytes) {
-      throw new Error(`response exceeds the expected ${sizeBytes} bytes`)
-    }
     chunks.push(chunk)
+    receivedBytes += chunk.length
+    if (receivedBytes > sizeBytes) break
   }
   return Buffer.concat(chunks)
 }

@@ -10,7 +10,11 @@ import { createPlatformServices } from './platform/createPlatformServices'
 
 /** Babel replaces these variables with their values at bundle time. */
 declare const process: {
-  env: { BELTER_BACKEND_URL?: string; BELTER_SENTRY_DSN?: string }
+  env: {
+    BELTER_BACKEND_URL?: string
+    BELTER_PRIVACY_CONTACT?: string
+    BELTER_SENTRY_DSN?: string
+  }
 }
 
 export function createNativeServices(): Services {
@@ -25,6 +29,7 @@ export function createNativeServices(): Services {
       platform: Platform.OS === 'ios' ? 'ios' : 'android',
       appVersion: version,
       backendUrl: process.env.BELTER_BACKEND_URL?.replace(/\/$/, '') || null,
+      privacyContact: process.env.BELTER_PRIVACY_CONTACT,
     },
   }
 }

@@ -4,4 +4,6 @@ export interface AppConfig {
   appVersion: string
   /** Base URL of the backend; null disables analytics and receipt verification. */
   backendUrl: string | null
+  /** The publisher's email address or URL. Without it, the privacy text has no contact section. */
+  privacyContact?: string
 }
