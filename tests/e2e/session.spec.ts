@@ -1,4 +1,4 @@
-import { computeRmsDb } from '../support/signals'
+import { computePeak, computeRmsDb } from '../support/signals'
 import { createSongFiles } from './support/createSongFiles'
 import { expect, test } from './support/test'
 
@@ -101,6 +101,59 @@ test('each system surface starts the mic, and stops it also under the lock', asy
     }
     await app.slideToUnlock()
   }
+})
+
+test('the system surfaces show a mute, and end a session during a call', async ({
+  app,
+}) => {
+  await app.launch()
+  await app.goLive()
+  const toggle = app.panel
+    .getByRole('group', { name: 'Watch' })
+    .getByRole('switch')
+  await app.tapButtons('Mute')
+  await expect(toggle).toHaveText('Mic: muted')
+  await app.tapPanelButton('Begin call')
+  await expect(toggle).toHaveText('Mic: interrupted')
+  await expect(toggle).toBeChecked()
+  await toggle.click()
+  await app.tapPanelButton('End call')
+  await expect(app.getText('Tap to go live')).toBeVisible()
+  expect(await app.isMicOpen()).toBe(false)
+})
+
+test('a picked phone speaker is silent until the user confirms it', async ({
+  app,
+  page,
+}) => {
+  await app.launch()
+  await app.tapPanelButton('synthetic-voice')
+  await app.goLive()
+  const blocked = await page.evaluate(() => {
+    window.services.audioRouting.selectRoute('builtin')
+    return window.services.audioControls.captureOutput(1000)
+  })
+  expect(computePeak(blocked.left)).toBe(0)
+  await app.tapButtons('Go live anyway')
+  const confirmed = await page.evaluate(() =>
+    window.services.audioControls.captureOutput(1200)
+  )
+  expect(computeRmsDb(confirmed.left)).toBeGreaterThan(-45)
+})
+
+test("the mic is live on an Android screen cast, over another app's music", async ({
+  app,
+}) => {
+  await app.launch()
+  await app.selectPanelOption('Android cast settings', 'available')
+  await app.tapButtons(/^Output: /, 'Cast to a TV')
+  await app.tapPanelButton('Living room TV')
+  await app.tapButtons('Close')
+  await expect(app.getButton(/^Output: Living room TV/)).toBeVisible()
+  const otherApp = app.panel.getByLabel('Another app plays music')
+  await otherApp.check()
+  await app.goLive()
+  await expect(otherApp).toBeChecked()
 })
 
 test('the mic button keeps its position in every state and with music', async ({
