@@ -6,6 +6,7 @@ import {
   computeLoudnessDb,
   computeMedian,
   computePeak,
+  computeQuantile,
   convertGainToDb,
   measureBandDb,
   measureThd,
@@ -41,15 +42,21 @@ function expectBandLimits(
   )
 }
 
+function analyzeShiftedVowels(capture: OutputCapture) {
+  const vowels = analyzeVowels(capture)
+  expect(
+    vowels.outputF0s.length / vowels.micF0s.length,
+    'voiced fraction'
+  ).toBeGreaterThan(0.7)
+  return vowels
+}
+
 function expectPitchShift(
   capture: OutputCapture,
   semitones: number,
   formantRatio: number
 ) {
-  const { shiftsCents, micF0s, measureEnvelopeRatio } = analyzeVowels(capture)
-  expect(shiftsCents.length / micF0s.length, 'voiced fraction').toBeGreaterThan(
-    0.7
-  )
+  const { shiftsCents, measureEnvelopeRatio } = analyzeShiftedVowels(capture)
   expect(
     Math.abs(computeMedian(shiftsCents) - 100 * semitones),
     'pitch error in cents'
@@ -58,6 +65,23 @@ function expectPitchShift(
     Math.abs(measureEnvelopeRatio() / formantRatio - 1),
     'formant ratio error'
   ).toBeLessThan(0.05)
+}
+
+type Range = [minimum: number, maximum: number]
+
+function expectInRange(value: number, [minimum, maximum]: Range, name: string) {
+  expect(value, name).toBeGreaterThan(minimum)
+  expect(value, name).toBeLessThan(maximum)
+}
+
+function expectAdaptiveShift(
+  capture: OutputCapture,
+  pitchRangeHz: Range,
+  formantRatioRange: Range
+) {
+  const { outputF0s, measureEnvelopeRatio } = analyzeShiftedVowels(capture)
+  expectInRange(computeMedian(outputF0s), pitchRangeHz, 'median pitch')
+  expectInRange(measureEnvelopeRatio(), formantRatioRange, 'formant ratio')
 }
 
 function measureMonotoneFraction(f0s: number[]): number {
@@ -86,15 +110,9 @@ export const EFFECT_SIGNATURES: Record<
     expectPitchShift(capture, 12 * intensity, 2 ** intensity)
   },
 
-  Deep(capture) {
-    const intensity = DEFAULT_INTENSITIES.deep / 100
-    expectPitchShift(capture, -12 * intensity, 1 - 0.25 * intensity)
-  },
+  Deep: (capture) => expectAdaptiveShift(capture, [68, 135], [0.78, 0.92]),
 
-  Girl(capture) {
-    const intensity = DEFAULT_INTENSITIES.girl / 100
-    expectPitchShift(capture, 12 * intensity, 1 + 0.24 * intensity)
-  },
+  Girl: (capture) => expectAdaptiveShift(capture, [200, 320], [1.1, 1.26]),
 
   Megaphone(capture) {
     expectBandLimits(capture, [150, 9000], 15)
@@ -153,6 +171,16 @@ export const EFFECT_SIGNATURES: Record<
     expect(burstOnsets, 'squelch bursts in the pause').toHaveLength(1)
     expect(pauseDb.at(-1), 'level after the burst').toBeLessThan(-60)
   },
+}
+
+export function expectInKey(capture: OutputCapture, octaveCount: number) {
+  const errorsCents = analyzeShiftedVowels(capture).shiftsCents.map((cents) =>
+    Math.abs(cents - 1200 * octaveCount)
+  )
+  expect(
+    computeQuantile(errorsCents, 0.9),
+    'cents from the octave'
+  ).toBeLessThan(60)
 }
 
 export function expectSafeLevel({ mic, left, sampleRate }: OutputCapture) {

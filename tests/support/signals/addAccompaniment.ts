@@ -1,4 +1,10 @@
-import { computeRmsDb, mixSignals, scaleToRmsDb } from './index'
+import {
+  computeRmsDb,
+  createSilence,
+  mixSignals,
+  scaleToRmsDb,
+  type SignalOptions,
+} from './index'
 
 const BEAT_SECONDS = 0.5
 const DECAY_SECONDS = 0.4
@@ -11,13 +17,12 @@ const CHORDS = [
   [41, 60, 65, 69],
 ]
 
-/** Mixes struck chords into `samples`, `relativeDb` above their RMS. */
-export function addAccompaniment(
-  samples: Float32Array,
-  sampleRate: number,
-  relativeDb: number
+/** Struck chords over a bass. */
+export function createAccompaniment(
+  options: SignalOptions & { rmsDb: number }
 ) {
-  const accompaniment = samples.map((_, index) => {
+  const { sampleRate, rmsDb } = options
+  const samples = createSilence(options).map((_, index) => {
     const beatIndex = Math.floor(index / sampleRate / BEAT_SECONDS)
     const seconds = index / sampleRate - beatIndex * BEAT_SECONDS
     let sum = 0
@@ -28,8 +33,21 @@ export function addAccompaniment(
     }
     return sum * Math.exp(-seconds / DECAY_SECONDS)
   })
+  return scaleToRmsDb(samples, rmsDb)
+}
+
+/** Mixes the accompaniment into `samples`, `relativeDb` above their RMS. */
+export function addAccompaniment(
+  samples: Float32Array,
+  sampleRate: number,
+  relativeDb: number
+) {
   return mixSignals(
     samples,
-    scaleToRmsDb(accompaniment, computeRmsDb(samples) + relativeDb)
+    createAccompaniment({
+      sampleRate,
+      durationSeconds: samples.length / sampleRate,
+      rmsDb: computeRmsDb(samples) + relativeDb,
+    })
   )
 }

@@ -1,4 +1,5 @@
 import { GrainShifter } from '../pitch/GrainShifter'
+import { PitchContext } from '../pitch/modes/PitchContext'
 import { PitchCorrector } from '../pitch/PitchCorrector'
 import { interpolateExponential } from '../primitives/math'
 import { Effect } from './Effect'
@@ -14,12 +15,17 @@ export class AutoTune extends Effect {
   private readonly corrector: PitchCorrector
   private readonly shifter: GrainShifter
 
-  constructor(sampleRate: f32) {
+  constructor(sampleRate: f32, context: PitchContext) {
     super()
     this.delayMs = DELAY_MS
     const corrector = new PitchCorrector(sampleRate)
     this.corrector = corrector
-    this.shifter = new GrainShifter(sampleRate, DELAY_MS, corrector)
+    this.shifter = new GrainShifter(
+      sampleRate,
+      context.analyzer,
+      DELAY_MS,
+      corrector
+    )
     this.isLevelDependent = false
   }
 

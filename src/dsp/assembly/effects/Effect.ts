@@ -22,6 +22,9 @@ export abstract class Effect {
   /** A stereo effect writes (left − right) / 2 here, and (left + right) / 2 to `samples`. */
   sideSamples: StaticArray<f32> | null = null
 
+  /** Takes the place of this effect in the `in-key` pitch mode. */
+  inKeyVariant: Effect | null = null
+
   /**
    * Clears all signal state. Called on the audio thread at a control-block boundary, after
    * `setIntensity` and before the effect becomes audible.

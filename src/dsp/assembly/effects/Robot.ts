@@ -1,3 +1,5 @@
+import { CarrierSelector } from '../pitch/modes/CarrierSelector'
+import { PitchContext } from '../pitch/modes/PitchContext'
 import { MAX_LEVEL_LAG_MS, Vocoder } from '../pitch/Vocoder'
 import { Biquad } from '../primitives/Biquad'
 import { CombResonator } from '../primitives/CombResonator'
@@ -11,16 +13,19 @@ const RESONATOR_ROUND_TRIP_MS: f32 = 1000 / (4 * CARRIER_HZ)
 const RESONATOR_DAMPING_HZ: f32 = 7000
 const MAX_RESONATOR_FEEDBACK: f32 = 0.45
 
-/** A monotone machine: a vocoder on a fixed carrier, a metallic resonance and a presence peak. */
+/** A machine: a vocoder on a monotone or stepped carrier, a metallic resonance and a presence peak. */
 export class Robot extends Effect {
+  private readonly carrierSelector: CarrierSelector
   private readonly vocoder: Vocoder
   private readonly resonator: CombResonator
   private readonly presenceFilter: Biquad
 
-  constructor(sampleRate: f32) {
+  constructor(sampleRate: f32, context: PitchContext) {
     super()
     this.delayMs = MAX_LEVEL_LAG_MS
-    this.vocoder = new Vocoder(sampleRate, CARRIER_HZ)
+    const carrierSelector = new CarrierSelector(sampleRate, context, CARRIER_HZ)
+    this.carrierSelector = carrierSelector
+    this.vocoder = new Vocoder(sampleRate, context.analyzer, carrierSelector)
     this.resonator = new CombResonator(
       sampleRate,
       RESONATOR_ROUND_TRIP_MS,
@@ -37,7 +42,9 @@ export class Robot extends Effect {
   }
 
   setIntensity(intensity: f32): void {
-    this.vocoder.monotoneDepth = applySmoothstep(intensity / MONOTONE_INTENSITY)
+    this.carrierSelector.monotoneDepth = applySmoothstep(
+      intensity / MONOTONE_INTENSITY
+    )
     this.resonator.feedback = MAX_RESONATOR_FEEDBACK * intensity
     this.presenceFilter.setPeak(2400, 0.7, 4 * intensity)
   }

@@ -1,3 +1,4 @@
+import { PitchContext } from '../pitch/modes/PitchContext'
 import { AutoTune } from './AutoTune'
 import { BabyVoice } from './BabyVoice'
 import { Chipmunk } from './Chipmunk'
@@ -16,18 +17,21 @@ import { Telephone } from './Telephone'
 import { Underwater } from './Underwater'
 
 /** In the order of `EFFECTS` in src/effectCatalog.ts. */
-export function createEffects(sampleRate: f32): Effect[] {
+export function createEffects(
+  sampleRate: f32,
+  context: PitchContext
+): Effect[] {
   return [
     new Echo(sampleRate),
     new Reverb(sampleRate),
-    new Monster(sampleRate),
+    new Monster(sampleRate, context),
     new Underwater(sampleRate),
-    new BabyVoice(sampleRate),
-    new AutoTune(sampleRate),
-    new Robot(sampleRate),
-    new Chipmunk(sampleRate),
-    new Deep(sampleRate),
-    new Girl(sampleRate),
+    new BabyVoice(sampleRate, context),
+    new AutoTune(sampleRate, context),
+    new Robot(sampleRate, context),
+    new Chipmunk(sampleRate, context),
+    new Deep(sampleRate, context),
+    new Girl(sampleRate, context),
     new Megaphone(sampleRate),
     new Telephone(sampleRate),
     new OldRadio(sampleRate),

@@ -1,7 +1,8 @@
-import { ParameterId } from '../../src/abi'
+import { ParameterId, PitchModeId } from '../../src/abi'
 import { SpeechLevel } from '../cleanup/SpeechLevel'
 import { NOMINAL_SPEECH_RMS } from '../constants'
 import { createEffects } from '../effects/createEffects'
+import { PitchContext } from '../pitch/modes/PitchContext'
 import { getControlRate } from '../primitives/ControlClock'
 import { clampValue, convertMsToFrames } from '../primitives/math'
 import { SlidingMinimum } from '../primitives/SlidingMinimum'
@@ -19,7 +20,9 @@ const MAX_EFFECT_DELAY_MS: f32 = 8
 
 /** Runs the selected effect at the nominal speech level, and crossfades when the selection changes. */
 export class EffectHost {
+  private readonly pitchContext: PitchContext
   private readonly slots: EffectSlot[]
+  private readonly inKeySlots: EffectSlot[]
   private readonly minimumRestoringGain: SlidingMinimum
   private activeSlot: EffectSlot | null = null
   private outgoingSlot: EffectSlot | null = null
@@ -27,12 +30,21 @@ export class EffectHost {
   private intensity: f32 = 0
 
   constructor(sampleRate: f32) {
-    const effects = createEffects(sampleRate)
+    const pitchContext = new PitchContext(sampleRate)
+    const effects = createEffects(sampleRate, pitchContext)
     const slots = [new EffectSlot(sampleRate, null)]
+    const inKeySlots = [slots[BYPASS_NUMBER]]
     for (let index = 0; index < effects.length; index++) {
-      slots.push(new EffectSlot(sampleRate, effects[index]))
+      const slot = new EffectSlot(sampleRate, effects[index])
+      const variant = effects[index].inKeyVariant
+      slots.push(slot)
+      inKeySlots.push(
+        variant != null ? new EffectSlot(sampleRate, variant) : slot
+      )
     }
+    this.pitchContext = pitchContext
     this.slots = slots
+    this.inKeySlots = inKeySlots
     this.minimumRestoringGain = new SlidingMinimum(
       convertMsToFrames(MAX_EFFECT_DELAY_MS, getControlRate(sampleRate))
     )
@@ -56,9 +68,11 @@ export class EffectHost {
       this.effectNumber =
         i32(position) < this.slots.length ? i32(position) : BYPASS_NUMBER
     else if (id == ParameterId.EffectIntensity) this.intensity = position / 100
+    else this.pitchContext.setParameter(id, value)
   }
 
   updateControl(speechLevel: SpeechLevel): void {
+    this.pitchContext.updateControl()
     this.updateSelection()
     const restoringGain = this.minimumRestoringGain.pushValue(
       speechLevel.speechRms / NOMINAL_SPEECH_RMS
@@ -75,6 +89,7 @@ export class EffectHost {
     output: StereoBuffer,
     frameCount: i32
   ): void {
+    this.pitchContext.analyzer.analyzeBlock(drySamples, frameCount)
     this.activeSlot!.mixBlock(drySamples, output, frameCount)
     const outgoingSlot = this.outgoingSlot
     if (outgoingSlot != null)
@@ -86,8 +101,10 @@ export class EffectHost {
     const activeSlot = this.activeSlot
     if (activeSlot != null && activeSlot.isFading) return
     this.outgoingSlot = null
+    const slots =
+      this.pitchContext.mode == PitchModeId.InKey ? this.inKeySlots : this.slots
     const selectedSlot =
-      this.slots[this.intensity > 0 ? this.effectNumber : BYPASS_NUMBER]
+      slots[this.intensity > 0 ? this.effectNumber : BYPASS_NUMBER]
     if (selectedSlot == activeSlot) {
       selectedSlot.targetIntensity = this.intensity
       return

@@ -64,8 +64,10 @@ class PathSet {
  */
 export class PitchTracker {
   /** At the input's sample rate. Keeps the last voiced value while `isVoiced` is false. */
-  periodFrames: f32 = 0
+  periodFrames: f32
   isVoiced: bool = false
+  /** Correlation coefficient at the period. */
+  periodicity: f32 = 0
   private readonly decimationFactor: i32
   private readonly minLag: i32
   private readonly maxLag: i32
@@ -81,10 +83,11 @@ export class PitchTracker {
   private meanOctave: f32 = 0
   private meanConfidence: f32 = 0
 
-  constructor(private readonly sampleRate: f32) {
+  constructor(sampleRate: f32) {
     const decimationFactor = Mathf.round(sampleRate / ANALYSIS_RATE_HZ)
     const analysisRate = sampleRate / decimationFactor
     const maxLag = i32(analysisRate / MIN_PITCH_HZ)
+    this.periodFrames = sampleRate / INITIAL_PITCH_HZ
     this.decimationFactor = i32(decimationFactor)
     this.minLag = i32(analysisRate / MAX_PITCH_HZ)
     this.maxLag = maxLag
@@ -101,32 +104,14 @@ export class PitchTracker {
     return this.correlation.getPower(0)
   }
 
-  reset(): void {
-    this.highpassFilter.reset()
-    this.lowpassFilter.reset()
-    this.correlation.reset()
-    this.peakPower.reset()
-    this.periodFrames = this.sampleRate / INITIAL_PITCH_HZ
-    this.isVoiced = false
-    this.paths.count = 0
-    this.decimationCount = 0
-    this.decimationSum = 0
-    this.previousPower = 0
-    this.meanOctave = 0
-    this.meanConfidence = 0
-  }
-
-  /** Returns true when the estimate has been updated. */
   @inline
-  pushSample(sample: f32): bool {
+  pushSample(sample: f32): void {
     this.decimationSum += sample
-    return (
-      ++this.decimationCount == this.decimationFactor &&
+    if (++this.decimationCount == this.decimationFactor)
       this.pushDecimatedSample()
-    )
   }
 
-  private pushDecimatedSample(): bool {
+  private pushDecimatedSample(): void {
     const sample = this.lowpassFilter.processSample(
       this.highpassFilter.processSample(
         this.decimationSum / f32(this.decimationFactor)
@@ -134,9 +119,7 @@ export class PitchTracker {
     )
     this.decimationCount = 0
     this.decimationSum = 0
-    if (!this.correlation.pushSample(sample)) return false
-    this.selectCandidate()
-    return true
+    if (this.correlation.pushSample(sample)) this.selectCandidate()
   }
 
   private selectCandidate(): void {
@@ -204,6 +187,7 @@ export class PitchTracker {
 
   private updateEstimate(lag: f32, peak: f32, power: f32): void {
     const relativePower = power / this.peakPower.processSample(power)
+    this.periodicity = peak
     this.isVoiced =
       peak > (this.isVoiced ? VOICING_OFF_CORRELATION : VOICING_ON_CORRELATION)
     if (this.isVoiced) this.periodFrames = lag * f32(this.decimationFactor)

@@ -1,4 +1,12 @@
-/** Samples between updates. `accumulateHop` is unrolled for this value. */
+import {
+  addProduct,
+  LANE_COUNT,
+  loadVector,
+  roundUpToLanes,
+  storeVector,
+} from '../primitives/vector'
+
+/** Samples between updates. */
 export const HOP_SIZE: i32 = 8
 
 // The window's time constant is BASE_WINDOW_SECONDS + WINDOW_PERIODS × lag.
@@ -27,27 +35,19 @@ export class RunningCorrelation {
   private pendingCount: i32 = 0
 
   constructor(sampleRate: f32, maxLag: i32) {
-    this.coefficients = new StaticArray<f32>(maxLag + 1)
-    this.samples = new StaticArray<f32>(maxLag + HOP_SIZE + 1)
-    this.hopEnergies = new StaticArray<f32>(maxLag + 1)
-    this.decays = new StaticArray<f32>(maxLag + 1)
-    this.products = new StaticArray<f32>(maxLag + 1)
-    this.energies = new StaticArray<f32>(maxLag + 1)
-    this.laggedEnergies = new StaticArray<f32>(maxLag + 1)
-    for (let lag = 0; lag <= maxLag; lag++) {
+    const lagCount = roundUpToLanes(maxLag + 1)
+    this.coefficients = new StaticArray<f32>(lagCount)
+    this.samples = new StaticArray<f32>(lagCount + HOP_SIZE)
+    this.hopEnergies = new StaticArray<f32>(lagCount).fill(ENERGY_FLOOR)
+    this.decays = new StaticArray<f32>(lagCount)
+    this.products = new StaticArray<f32>(lagCount)
+    this.energies = new StaticArray<f32>(lagCount)
+    this.laggedEnergies = new StaticArray<f32>(lagCount)
+    for (let lag = 0; lag < lagCount; lag++) {
       const timeConstant =
         BASE_WINDOW_SECONDS * sampleRate + WINDOW_PERIODS * f32(lag)
       this.decays[lag] = Mathf.exp(-f32(HOP_SIZE) / timeConstant)
     }
-  }
-
-  reset(): void {
-    this.samples.fill(0)
-    this.hopEnergies.fill(ENERGY_FLOOR)
-    this.products.fill(0)
-    this.energies.fill(0)
-    this.laggedEnergies.fill(0)
-    this.pendingCount = 0
   }
 
   /** Returns true when `sample` completes a hop and `coefficients` has been updated. */
@@ -77,7 +77,7 @@ export class RunningCorrelation {
     return this.energies[lag] / this.laggedEnergies[lag]
   }
 
-  /** The lagged samples slide through locals, so each lag costs one bounds-checked sample load. */
+  /** Each lane is one lag. */
   private accumulateHop(): void {
     const samples = this.samples
     const hopEnergies = this.hopEnergies
@@ -86,44 +86,38 @@ export class RunningCorrelation {
     const energies = this.energies
     const laggedEnergies = this.laggedEnergies
     const coefficients = this.coefficients
-    const x0 = samples[0],
-      x1 = samples[1],
-      x2 = samples[2],
-      x3 = samples[3]
-    const x4 = samples[4],
-      x5 = samples[5],
-      x6 = samples[6],
-      x7 = samples[7]
-    let y0 = x0,
-      y1 = x1,
-      y2 = x2,
-      y3 = x3,
-      y4 = x4,
-      y5 = x5,
-      y6 = x6,
-      y7 = x7
-    const hopEnergy = hopEnergies[0]
-    for (let lag = 0, count = coefficients.length; lag < count; lag++) {
-      const decay = decays[lag]
-      const product =
-        decay * products[lag] +
-        (x0 * y0 + x1 * y1 + x2 * y2 + x3 * y3) +
-        (x4 * y4 + x5 * y5 + x6 * y6 + x7 * y7) +
-        PRODUCT_FLOOR
-      const laggedEnergy = decay * laggedEnergies[lag] + hopEnergies[lag]
-      const energy = decay * energies[lag] + hopEnergy
-      products[lag] = product
-      energies[lag] = energy
-      laggedEnergies[lag] = laggedEnergy
-      coefficients[lag] = product / Mathf.sqrt(energy * laggedEnergy)
-      y0 = y1
-      y1 = y2
-      y2 = y3
-      y3 = y4
-      y4 = y5
-      y5 = y6
-      y6 = y7
-      y7 = samples[lag + HOP_SIZE]
+    const hopEnergy = f32x4.splat(hopEnergies[0])
+    for (
+      let lag = 0, count = coefficients.length;
+      lag < count;
+      lag += LANE_COUNT
+    ) {
+      const decay = loadVector(decays, lag)
+      let product = addProduct(
+        f32x4.splat(PRODUCT_FLOOR),
+        decay,
+        loadVector(products, lag)
+      )
+      for (let index = 0; index < HOP_SIZE; index++)
+        product = addProduct(
+          product,
+          f32x4.splat(samples[index]),
+          loadVector(samples, lag + index)
+        )
+      const energy = addProduct(hopEnergy, decay, loadVector(energies, lag))
+      const laggedEnergy = addProduct(
+        loadVector(hopEnergies, lag),
+        decay,
+        loadVector(laggedEnergies, lag)
+      )
+      storeVector(products, lag, product)
+      storeVector(energies, lag, energy)
+      storeVector(laggedEnergies, lag, laggedEnergy)
+      storeVector(
+        coefficients,
+        lag,
+        f32x4.div(product, f32x4.sqrt(f32x4.mul(energy, laggedEnergy)))
+      )
     }
   }
 }

@@ -2,11 +2,13 @@ import { BUTTERWORTH_Q } from '../primitives/Biquad'
 import { BiquadCascade } from '../primitives/BiquadCascade'
 import { createControlBlock } from '../primitives/ControlClock'
 import { EnvelopeFollower } from '../primitives/EnvelopeFollower'
-import { convertMsToFrames, interpolateExponential } from '../primitives/math'
+import { clampAround, convertMsToFrames } from '../primitives/math'
 import { MovingRms } from '../primitives/MovingRms'
 import { OnePole } from '../primitives/OnePole'
 import { HARMONIC_COUNT, HarmonicOscillator } from './HarmonicOscillator'
+import { CarrierSelector } from './modes/CarrierSelector'
 import { MIN_PITCH_HZ } from './PitchTracker'
+import { convertPitchToHz } from './semitones'
 import { SpectralEnvelope } from './SpectralEnvelope'
 import { VoiceAnalyzer } from './VoiceAnalyzer'
 
@@ -17,6 +19,9 @@ const MAX_HARMONIC_HZ: f32 = 7000
 /** In harmonic spacings of the input. The analysis window supplies the rest of the smoothing. */
 const BAND_WIDTH_HARMONICS: f32 = 0.5
 const HOP_MS: f32 = 3
+/** Per hop. The outgoing table plays at the new pitch, so a leap would displace its formants. */
+const MAX_STEP_SEMITONES: f32 = 2
+const MIN_AUDIBLE_VOICING: f32 = 0.5
 const MIN_LEVEL_WINDOW_MS: f32 = 4
 /** The long window of a low voice lags by more, and its level is extrapolated by the excess. */
 export const MAX_LEVEL_LAG_MS: f32 = 3.2
@@ -30,9 +35,6 @@ const VOICING_RELEASE_MS: f32 = 8
  * The level lags by about 3 ms, and the spectral envelope by about one period and 3 ms.
  */
 export class Vocoder {
-  /** 0 follows the input's pitch, and 1 holds `carrierHz`. */
-  monotoneDepth: f32 = 1
-  private readonly analyzer: VoiceAnalyzer
   private readonly lowpassFilter: BiquadCascade
   private readonly highpassFilter: BiquadCascade
   private readonly envelope: SpectralEnvelope
@@ -43,14 +45,15 @@ export class Vocoder {
   private readonly lowBand: StaticArray<f32> = createControlBlock()
   private readonly hopFrames: i32
   private remainingHopFrames: i32 = 0
+  private carrierPitch: f32 = 0
   private levelWindowFrames: i32 = 1
   private extrapolationGain: f32 = 0
 
   constructor(
     private readonly sampleRate: f32,
-    private readonly carrierHz: f32
+    private readonly analyzer: VoiceAnalyzer,
+    private readonly carrierSelector: CarrierSelector
   ) {
-    this.analyzer = new VoiceAnalyzer(sampleRate)
     this.lowpassFilter = new BiquadCascade(sampleRate, CROSSOVER_SECTION_COUNT)
     this.highpassFilter = new BiquadCascade(sampleRate, CROSSOVER_SECTION_COUNT)
     this.envelope = new SpectralEnvelope(sampleRate)
@@ -73,7 +76,6 @@ export class Vocoder {
   }
 
   reset(): void {
-    this.analyzer.reset()
     this.lowpassFilter.reset()
     this.highpassFilter.reset()
     this.envelope.reset()
@@ -92,9 +94,8 @@ export class Vocoder {
     this.highpassFilter.processBlock(samples, frameCount)
     for (let index = 0; index < frameCount; index++) {
       const low = lowBand[index]
-      this.analyzer.pushSample(low + samples[index])
       this.envelope.pushSample(low)
-      if (this.remainingHopFrames == 0) this.updateCarrier()
+      if (this.remainingHopFrames == 0) this.updateCarrier(index)
       const fadePosition: f32 =
         1 - f32(--this.remainingHopFrames) / f32(this.hopFrames)
       const synthetic =
@@ -113,14 +114,16 @@ export class Vocoder {
     return Mathf.max(0, level + this.extrapolationGain * change)
   }
 
-  private updateCarrier(): void {
+  private updateCarrier(frameIndex: i32): void {
+    this.analyzer.selectFrame(frameIndex)
     const periodFrames = this.analyzer.periodFrames
     const inputHz = this.sampleRate / periodFrames
-    const outputHz = interpolateExponential(
-      inputHz,
-      this.carrierHz,
-      this.monotoneDepth
-    )
+    const pitch = this.carrierSelector.selectPitch()
+    this.carrierPitch =
+      this.voicing.value > MIN_AUDIBLE_VOICING
+        ? clampAround(pitch, this.carrierPitch, MAX_STEP_SEMITONES)
+        : pitch
+    const outputHz = convertPitchToHz(this.carrierPitch)
     const bandWidthHz = Mathf.max(BAND_WIDTH_HARMONICS * inputHz, outputHz)
     this.envelope.updateSpectrum(periodFrames)
     for (let index = 0; index < HARMONIC_COUNT; index++) {

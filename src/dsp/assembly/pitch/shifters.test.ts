@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest'
 import { addAccompaniment } from '../../../../tests/support/signals/addAccompaniment'
-import { createOfflineMixer } from '../../../../dev/offline/createOfflineProcessor'
+import { measureClickRatio } from '../../../../tests/dsp-probes/measureClickRatio'
 import {
   applyEffect,
   sampleRate,
@@ -8,13 +8,10 @@ import {
 import { renderVoice } from '../../../../dev/offline/renderVoice'
 import {
   computeCents,
-  computePeak,
   computePowerSpectrum,
   computeQuantile,
-  concatenateSignals,
   createNoise,
   createSilence,
-  createSine,
   createSpeech,
   createVowel,
   estimateDelayMs,
@@ -154,28 +151,9 @@ describe.each([
   })
 
   it('makes no click while the intensity jumps between its extremes', async () => {
-    const mixer = await createOfflineMixer({ sampleRate, effectId })
-    const input = createSine({
-      sampleRate,
-      durationSeconds: 3,
-      frequencyHz: 90,
-    })
-    const segments = Array.from({ length: 30 }, (_, index) => {
-      mixer.setParameters({ effectIntensity: index % 2 === 0 ? 1 : 100 })
-      return mixer.processSignal(
-        sliceSeconds(input, sampleRate, index / 10, (index + 1) / 10)
-      ).output[0]
-    })
-    const output = sliceSeconds(
-      concatenateSignals(...segments),
-      sampleRate,
-      0.4
-    )
-    const secondDifference = output
-      .subarray(2)
-      .map((sample, index) => sample - 2 * output[index + 1] + output[index])
-    expect(computePeak(secondDifference)).toBeLessThan(
-      0.005 * computePeak(output)
-    )
+    const steps = Array.from({ length: 26 }, (_, index) => ({
+      effectIntensity: index % 2 === 0 ? 1 : 100,
+    }))
+    expect(await measureClickRatio(effectId, 90, steps)).toBeLessThan(0.005)
   })
 })

@@ -30,6 +30,10 @@ export function clampValue(value: f32, minimum: f32, maximum: f32): f32 {
   return value < minimum ? minimum : value > maximum ? maximum : value
 }
 
+export function clampAround(value: f32, center: f32, maxDistance: f32): f32 {
+  return clampValue(value, center - maxDistance, center + maxDistance)
+}
+
 export function interpolateLinear(start: f32, end: f32, fraction: f32): f32 {
   return start + (end - start) * fraction
 }
