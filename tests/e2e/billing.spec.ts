@@ -68,7 +68,7 @@ test('acceptance 12: restore purchase', async ({ app, page }) => {
   expect(data).toMatchObject({ isPro: true, productId: 'lifetime' })
 })
 
-test('a free user retries an unreachable store and subscribes', async ({
+test('a free user retries an unreachable store, subscribes and switches to Lifetime', async ({
   app,
 }) => {
   await app.selectPanelOption('Outcome', 'failure')
@@ -82,5 +82,30 @@ test('a free user retries an unreachable store and subscribes', async ({
   ).toBeVisible()
   await app.tapButtons(/^Buy for/, 'Settings')
   await expect(app.getText('Yearly plan is active')).toBeVisible()
-  await expect(app.getButton('Manage subscription')).toBeVisible()
+
+  await app.tapButtons('Switch to Lifetime', 'Buy for $29.99')
+  await expect(app.getText('Now cancel your subscription')).toBeVisible()
+  await app.tapButtons('Manage subscription')
+  await expect(app.getText('Lifetime plan is active')).toBeVisible()
+  await expect(app.getText('keeps renewing until you cancel')).toBeVisible()
+})
+
+test('a slow purchase shows as waiting, and no second one can start', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install()
+  await app.tapButtons('Upgrade')
+  await expect(app.getButton(/^Buy for/)).toBeVisible()
+  await app.selectPanelOption('Outcome', 'delay')
+  await app.tapButtons('Buy for $29.99')
+  await page.clock.fastForward(15_000)
+  await app.tapButtons('Close', 'Upgrade', 'Waiting for the store…')
+  await expect(
+    app.getText('still working on your Lifetime purchase')
+  ).toBeVisible()
+  await expect(app.phone.getByRole('radio', { name: 'Weekly' })).toBeDisabled()
+  await page.clock.fastForward(60_000)
+  await app.tapButtons('Settings')
+  await expect(app.getText('Lifetime plan is active')).toBeVisible()
 })
