@@ -1,4 +1,5 @@
 import { createNanoEvents } from 'nanoevents'
+import uuid from 'react-native-uuid'
 import { createStore } from 'zustand'
 import type {
   SystemCommand,
@@ -44,7 +45,7 @@ export function createFakeSystemControls(closeMic: () => void) {
         store.setState({ published: IDLE_STATE, level: 0 })
       }
       commands.push({
-        id: crypto.randomUUID(),
+        id: uuid.v4(),
         action,
         issuedAtMs: Date.now(),
         ...overrides,

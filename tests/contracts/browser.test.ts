@@ -1,24 +1,22 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { chromium, type Browser } from '@playwright/test'
+import { chromium, type Browser, type Page } from '@playwright/test'
 import { build, preview, type InlineConfig } from 'vite'
-import { beforeAll } from 'vitest'
+import { beforeAll, vi } from 'vitest'
 import { connectRpc } from '../support/connectRpc'
 import { CHROMIUM_LAUNCH_OPTIONS } from '../support/drivers/chromiumLaunchOptions'
 import { encodeWav } from '../support/wav'
 import type { createPageServices } from './browser-page/main'
 import type { TestDevice } from './createContractTest'
 import { describeContracts } from './describeContracts'
-import {
-  getSongWav,
-  measureGains,
-  MIC_SAMPLE_RATE,
-  MIC_SAMPLES,
-} from './testSignals'
+import { getSongWav } from './getSongWav'
+import { measureGains, MIC_SAMPLE_RATE, MIC_SAMPLES } from './testSignals'
 
 declare function receiveMessage(text: string): void
 
+const idlePages: Page[] = []
+const connections = new Map<Page, ReturnType<typeof connectRpc>>()
 let browser: Browser
 let pageUrl: string
 let outputDirectory: string
@@ -43,6 +41,10 @@ beforeAll(async () => {
     },
   }
   await build(config)
+  await writeFile(
+    join(outputDirectory, 'mic.wav'),
+    encodeWav([MIC_SAMPLES], MIC_SAMPLE_RATE)
+  )
   const server = await preview(config)
   pageUrl = server.resolvedUrls!.local[0]
   browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS)
@@ -60,19 +62,39 @@ async function serveFile(content: string | Uint8Array) {
   return pageUrl + fileName
 }
 
+/** Loads the services on empty storage. A new page costs far more than a reload. */
+async function acquirePage() {
+  let page = idlePages.pop()
+  if (!page) {
+    page = await browser.newPage()
+    await page.exposeBinding(
+      'sendMessage',
+      (source, text) => void connections.get(source.page)?.receiveText(text)
+    )
+  }
+  await page.goto(pageUrl)
+  // The previous document's workers release their files shortly after the reload.
+  await vi.waitFor(() => page.evaluate(clearStorage), { timeout: 30_000 })
+  return page
+}
+
+async function clearStorage() {
+  const root = await navigator.storage.getDirectory()
+  for await (const name of root.keys())
+    await root.removeEntry(name, { recursive: true })
+}
+
 async function openDevice(): Promise<TestDevice> {
-  const page = await browser.newPage()
+  const page = await acquirePage()
   const rpc = connectRpc((text) => {
     page
       .evaluate((message) => void receiveMessage(message), text)
       .catch(rpc.close)
   })
+  connections.set(page, rpc)
   page.on('pageerror', rpc.close)
-  await page.exposeFunction('sendMessage', rpc.receiveText)
-  await page.goto(pageUrl)
-  const { controls, fileControls, ...services } = await rpc.callEntryFunction<
-    typeof createPageServices
-  >(await serveFile(encodeWav([MIC_SAMPLES], MIC_SAMPLE_RATE)))
+  const { controls, ...services } =
+    await rpc.callEntryFunction<typeof createPageServices>()
   const writeContent = async (path: string, content: string | Uint8Array) =>
     services.fileSystem.copyPickedFile(
       { uri: await serveFile(content), name: path, sizeBytes: null },
@@ -84,15 +106,16 @@ async function openDevice(): Promise<TestDevice> {
     ...controls,
     writeSong: (path, durationMs) => writeContent(path, getSongWav(durationMs)),
     writeTextFile: writeContent,
-    waitForAudio: controls.captureOutput,
-    measureOutput: (durationMs) =>
-      controls.captureOutput(durationMs).then(measureGains),
+    writeBinaryFile: writeContent,
     async openRefusedMic() {
       await controls.failNextStart()
       await services.audioEngine.openMic()
     },
-    fillStorage: () => fileControls.setFreeBytes(0),
-    close: () => page.close(),
+    async close() {
+      page.off('pageerror', rpc.close)
+      connections.delete(page)
+      idlePages.push(page)
+    },
   }
 }
 

@@ -17,6 +17,8 @@ type ServiceName =
 export interface TestDevice extends Remote<Pick<Services, ServiceName>> {
   writeSong(path: string, durationMs: number): Promise<void>
   writeTextFile(path: string, text: string): Promise<void>
+  /** Absent from the fakes. */
+  writeBinaryFile?(path: string, bytes: Uint8Array): Promise<void>
   /** Waits on the device's clock. */
   waitForAudio(durationMs: number): Promise<unknown>
   /** The gains of the mic signal and of the song in the next `durationMs` of output. */

@@ -1,4 +1,4 @@
-import { describe } from 'vitest'
+import { describe, vi } from 'vitest'
 import { defineCodecContract } from './codecContract'
 import type { Implementation } from './createContractTest'
 import { defineEngineContract } from './engineContract'
@@ -7,10 +7,11 @@ import { defineRecorderContract } from './recorderContract'
 
 /** Tests run concurrently, because each has its own device and mostly waits for its clock. */
 export function describeContracts(implementation: Implementation) {
-  describe.concurrent('contract', () => {
-    describe('AudioEngine', () => defineEngineContract(implementation))
-    describe('Player', () => definePlayerContract(implementation))
-    describe('MixRecorder', () => defineRecorderContract(implementation))
-    describe('AudioCodec', () => defineCodecContract(implementation))
-  })
+  vi.setConfig({ maxConcurrency: 2 })
+  describe.concurrent('AudioEngine', () => defineEngineContract(implementation))
+  describe.concurrent('Player', () => definePlayerContract(implementation))
+  describe.concurrent('MixRecorder', () =>
+    defineRecorderContract(implementation)
+  )
+  describe.concurrent('AudioCodec', () => defineCodecContract(implementation))
 }

@@ -4,7 +4,8 @@ import { beforeAll } from 'vitest'
 import { buildPhoneHost, startPhoneHost } from '../phone-engine/startPhoneHost'
 import type { TestDevice } from './createContractTest'
 import { describeContracts } from './describeContracts'
-import { getSongWav, measureGains, MIC_SAMPLES } from './testSignals'
+import { getSongWav } from './getSongWav'
+import { measureGains, MIC_SAMPLES } from './testSignals'
 
 beforeAll(() => buildPhoneHost())
 
@@ -24,6 +25,7 @@ async function openDevice(): Promise<TestDevice> {
     ...services,
     writeSong: (path, durationMs) => writeContent(path, getSongWav(durationMs)),
     writeTextFile: writeContent,
+    writeBinaryFile: writeContent,
     waitForAudio: phone.waitForAudio,
     measureOutput: (durationMs) =>
       phone.captureOutput(durationMs).then(measureGains),

@@ -1,7 +1,7 @@
 import { join } from 'node:path'
 import { UNITY_MIC_GAIN } from '@belter/dsp'
 import { beforeAll, expect, test } from 'vitest'
-import { findExcerptOffset, separateMix } from '../support/drivers/analyzeMix'
+import { findExcerptOffset } from '../support/drivers/analyzeMix'
 import {
   computePeak,
   computeRmsDb,
@@ -10,20 +10,25 @@ import {
 import { BUILT_IN_MIC_ID } from './createNativeModules'
 import { buildPhoneHost } from './startPhoneHost'
 import { decodeWithFfmpeg, runFfmpegTool, setUpHarness } from './testHarness'
-import { launchFeatures, startTestPhone, VOICE, waitUntil } from './testPhone'
+import {
+  launchFeatures,
+  measureStems,
+  startTestPhone,
+  VOICE,
+  waitUntil,
+} from './testPhone'
 
 setUpHarness()
 beforeAll(() => buildPhoneHost())
 
-function measureStems(mix: Parameters<typeof separateMix>[0]) {
-  const { voice, music } = separateMix(mix)
-  return { voiceDb: computeRmsDb(voice), musicDb: computeRmsDb(music) }
-}
-
 test('phone acceptance 2: the voice is heard, the meter moves and the lock screen shows it', async () => {
   const phone = await startTestPhone()
   const app = await launchFeatures(phone)
-  await app.settings.updateState({ micGain: UNITY_MIC_GAIN, masterVolume: 100 })
+  await app.settings.updateState({
+    micGain: UNITY_MIC_GAIN,
+    masterVolume: 100,
+    voiceCleanup: false,
+  })
   expect(computePeak((await phone.captureOutput(200)).left)).toBe(0)
   expect(await app.session.readMeter()).toMatchObject({ level: 0 })
 

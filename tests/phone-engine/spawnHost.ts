@@ -9,6 +9,18 @@ import { formatCommands, type Command } from './runProgram'
 
 const MESSAGE_PREFIX = 'message '
 
+const formatSuppressionsOption = (fileName: string) =>
+  `suppressions='${join(import.meta.dirname, 'host', fileName)}'`
+
+const SANITIZER_ENVIRONMENTS = {
+  address: { LSAN_OPTIONS: formatSuppressionsOption('leakSanitizer.supp') },
+  thread: {
+    TSAN_OPTIONS: formatSuppressionsOption('threadSanitizer.supp'),
+    // The garbage collector suspends threads with a signal, which the sanitizer defers forever.
+    JSC_useGC: '0',
+  },
+}
+
 export interface DeviceState {
   /** The number of output frames so far. */
   frame: number
@@ -23,7 +35,10 @@ export interface DeviceState {
 /** Starts host/main.cpp, and speaks its line protocol. */
 export function spawnHost(sanitizer?: Sanitizer) {
   const child = spawn(join(getBuildDirectory(sanitizer), 'phone-host'), {
-    env: { ...process.env, TSAN_OPTIONS: 'halt_on_error=1' },
+    env: {
+      ...process.env,
+      ...(sanitizer && SANITIZER_ENVIRONMENTS[sanitizer]),
+    },
   })
   const resolversByEventType: Record<string, ((event: never) => void)[]> = {}
   let rpc: ReturnType<typeof connectRpc> | undefined

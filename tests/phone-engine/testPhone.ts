@@ -1,18 +1,25 @@
 import { join } from 'node:path'
 import { expect, onTestFinished, vi } from 'vitest'
-import { createNoise, createSpeech } from '../support/signals'
+import { separateMix } from '../support/drivers/analyzeMix'
+import { computeRmsDb, createNoise, createSpeech } from '../support/signals'
 import { writeWav } from '../support/wav'
-import type { Sanitizer } from './buildTargets'
 import { startPhoneHost, type PhoneHost } from './startPhoneHost'
 
 export const VOICE = createSpeech({ sampleRate: 48_000, durationSeconds: 1 })
 
 export const waitUntil = (assert: () => unknown) =>
-  vi.waitFor(assert, { timeout: 60_000 })
+  vi.waitFor(assert, { timeout: 30_000 })
+
+export function measureStems(mix: Parameters<typeof separateMix>[0]) {
+  const { voice, music } = separateMix(mix)
+  return { voiceDb: computeRmsDb(voice), musicDb: computeRmsDb(music) }
+}
 
 /** A phone whose mic repeats `VOICE`. A crash or a sanitizer report fails the test. */
-export async function startTestPhone(sanitizer?: Sanitizer) {
-  const phone = await startPhoneHost({ sanitizer, micSamples: VOICE })
+export async function startTestPhone(
+  options?: Parameters<typeof startPhoneHost>[0]
+) {
+  const phone = await startPhoneHost({ micSamples: VOICE, ...options })
   onTestFinished(phone.stop)
   return phone
 }

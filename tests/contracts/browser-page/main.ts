@@ -3,6 +3,7 @@ import type { AudioCodec } from '@/services/AudioCodec'
 import { createBrowserAudioServices } from '../../../dev/browser/audio/createBrowserAudioServices'
 import { createBrowserFileServices } from '../../../dev/browser/files/createBrowserFileServices'
 import { connectRpc } from '../../support/connectRpc'
+import { measureGains } from '../testSignals'
 
 declare function sendMessage(text: string): void
 
@@ -27,16 +28,23 @@ function unwrapWorkerProxies(audioCodec: AudioCodec): AudioCodec {
   }
 }
 
-export async function createPageServices(micFileUrl: string) {
+export async function createPageServices() {
   const files = createBrowserFileServices()
   const audio = createBrowserAudioServices(files)
-  const file = await (await fetch(micFileUrl)).blob()
-  await audio.controls.setMicSource({ type: 'file', file })
+  const { captureOutput, setMicSource } = audio.controls
+  await setMicSource({
+    type: 'file',
+    file: await (await fetch('mic.wav')).blob(),
+  })
   return {
     ...audio,
     audioCodec: unwrapWorkerProxies(audio.audioCodec),
     fileSystem: files.fileSystem,
-    fileControls: files.controls,
+    fillStorage: () => files.controls.setFreeBytes(0),
+    waitForAudio: async (durationMs: number) =>
+      void (await captureOutput(durationMs)),
+    measureOutput: (durationMs: number) =>
+      captureOutput(durationMs).then(measureGains),
   }
 }
 
