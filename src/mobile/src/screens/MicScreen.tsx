@@ -20,6 +20,13 @@ import { SettingChips } from './mic/SettingChips'
 
 const MIC_MODES = ['live', 'repeat'] as const
 
+const sessionControls = (
+  <>
+    <SessionPanel />
+    <QuickControls />
+  </>
+)
+
 export function MicScreen({ navigation }: ScreenProps<'Mic'>) {
   const { t } = useTranslation()
   const { session } = useFeatures()
@@ -57,7 +64,7 @@ export function MicScreen({ navigation }: ScreenProps<'Mic'>) {
         />
       </Header>
       <ScrollContent contentContainerStyle={{ gap, paddingBottom: 0 }}>
-        {isPanelFirst && <SessionPanel />}
+        {isPanelFirst && sessionControls}
         <OutputCard />
         <SegmentedControl
           label={t('mic.mode')}
@@ -68,8 +75,7 @@ export function MicScreen({ navigation }: ScreenProps<'Mic'>) {
           value={mode}
           onChange={session.setMode}
         />
-        {!isPanelFirst && <SessionPanel />}
-        <QuickControls />
+        {!isPanelFirst && sessionControls}
         <SettingChips />
       </ScrollContent>
       <SessionActions />

@@ -16,6 +16,7 @@ function useWarning(): string | null {
   const sessionState = useStore(session.store)
   const { state, errorCause, isLocked, lostRouteName } = sessionState
   const hint = useStore(session.hintStore, (hintState) => hintState.hint)
+  if (useIsMicDenied()) return null
   if (lostRouteName) return t('mic.routeLost', { name: lostRouteName })
   if (isLocked && isVoiceBlocked(sessionState))
     return t('session.speakerBlocked')
