@@ -5,7 +5,7 @@ import { ShiftedVoice } from './ShiftedVoice'
 
 const PROFILE: ShiftProfile = {
   fixed: { semitones: -12, formantRatio: 0.75 },
-  lowTalker: { semitones: -2.4, formantRatio: 0.9 },
+  lowTalker: { semitones: -2.2, formantRatio: 0.9 },
   highTalker: { semitones: -13, formantRatio: 0.8 },
   defaultIntensity: 0.42,
   inKey: { semitones: -12, formantRatio: 0.65 },

@@ -5,7 +5,7 @@ import { ShiftedVoice } from './ShiftedVoice'
 
 const PROFILE: ShiftProfile = {
   fixed: { semitones: 12, formantRatio: 1.24 },
-  lowTalker: { semitones: 16.5, formantRatio: 1.24 },
+  lowTalker: { semitones: 16.8, formantRatio: 1.24 },
   highTalker: { semitones: 2.4, formantRatio: 1.12 },
   defaultIntensity: 0.75,
   inKey: { semitones: 12, formantRatio: 1.3 },

@@ -23,8 +23,8 @@ const RECENT_SECONDS: f32 = 0.25
 const MAX_RECENT_POWER_RATIO: f32 = 2
 /** Relative to the speech level. A compressor is expected to lift passages quieter than this. */
 const MIN_RECENT_DRY_POWER: f32 = 0.25
-const MIN_WITHDRAWN_GAIN_DB: f32 = 1
-const WITHDRAWAL_SECONDS: f32 = 0.1
+const MIN_REDUCIBLE_GAIN_DB: f32 = 1
+const REDUCTION_SECONDS: f32 = 0.1
 
 /** Short-term mean square behind the K-weighting filter of ITU-R BS.1770. */
 class LoudnessDetector {
@@ -70,7 +70,7 @@ export class LoudnessMatcher {
   private wetPower: f32 = 0
   private recentDryPower: f32 = 0
   private recentWetPower: f32 = 0
-  private isWithdrawing: bool = false
+  private isReducingGain: bool = false
   private measuredSeconds: f32 = 0
 
   constructor(sampleRate: f32) {
@@ -82,7 +82,7 @@ export class LoudnessMatcher {
   reset(): void {
     this.dryDetector.reset()
     this.wetDetector.reset()
-    this.isWithdrawing = false
+    this.isReducingGain = false
     this.recentDryPower = 0
     this.recentWetPower = 0
     this.scaleAdaptation(0)
@@ -108,18 +108,18 @@ export class LoudnessMatcher {
     this.wetDetector.analyzeSample(wetSample)
   }
 
-  private withdrawExcessBoost(dryPower: f32, wetPower: f32): void {
+  private reduceExcessGain(dryPower: f32, wetPower: f32): void {
     const coefficient = this.stepSeconds / RECENT_SECONDS
     this.recentDryPower += coefficient * (dryPower - this.recentDryPower)
     this.recentWetPower += coefficient * (wetPower - this.recentWetPower)
-    const maxRatio: f32 = this.isWithdrawing ? 1 : MAX_RECENT_POWER_RATIO
+    const maxRatio: f32 = this.isReducingGain ? 1 : MAX_RECENT_POWER_RATIO
     const maxPower =
       maxRatio * Mathf.max(this.recentDryPower, MIN_RECENT_DRY_POWER)
-    this.isWithdrawing =
-      this.gainDb > MIN_WITHDRAWN_GAIN_DB &&
+    this.isReducingGain =
+      this.gainDb > MIN_REDUCIBLE_GAIN_DB &&
       this.gain * this.gain * this.recentWetPower > maxPower
-    if (this.isWithdrawing)
-      this.scaleAdaptation(1 - this.stepSeconds / WITHDRAWAL_SECONDS)
+    if (this.isReducingGain)
+      this.scaleAdaptation(1 - this.stepSeconds / REDUCTION_SECONDS)
   }
 
   /** Call once per control block of active speech. */
@@ -128,7 +128,7 @@ export class LoudnessMatcher {
     const speechPower = speechRms * speechRms
     const dryPower = this.dryDetector.meanSquare.value / speechPower
     const wetPower = this.wetDetector.meanSquare.value / speechPower
-    this.withdrawExcessBoost(dryPower, wetPower)
+    this.reduceExcessGain(dryPower, wetPower)
     // While the level estimate rises, a deficit is temporary, but an excess must be removed at once.
     const minPowerRatio: f32 = isLevelRising ? 1 : MIN_POWER_RATIO
     if (wetPower < minPowerRatio * dryPower) return

@@ -1,6 +1,6 @@
 import { computeSmoothingCoefficient } from '../primitives/math'
+import { convertHzToPitch, convertSemitonesToRatio } from './semitones'
 
-const REFERENCE_HZ: f32 = 440
 /** A voice leaves its note this far past the midpoint to the next one, so it cannot oscillate. */
 const HYSTERESIS_SEMITONES: f32 = 0.2
 const MAX_HELD_SEMITONES: f32 = 3
@@ -16,7 +16,6 @@ export class PitchCorrector {
   retuneMs: f32 = 1
   /** In a glide, each note is held this long, within `MAX_HELD_SEMITONES`: shorter steps blur. */
   minNoteMs: f32 = 0
-  /** Semitones above `REFERENCE_HZ`. */
   private targetNote: f32 = 0
   private previousNote: f32 = Infinity
   private noteDurationMs: f32 = 0
@@ -31,7 +30,7 @@ export class PitchCorrector {
 
   computeRatio(periodFrames: f32): f32 {
     const frequencyHz = this.sampleRate / periodFrames
-    const measuredNote: f32 = 12 * Mathf.log2(frequencyHz / REFERENCE_HZ)
+    const measuredNote = convertHzToPitch(frequencyHz)
     const stepSemitones = measuredNote - this.previousNote
     const isLeap = abs(stepSemitones) > MAX_GLIDE_SEMITONES
     const note = isLeap
@@ -51,6 +50,6 @@ export class PitchCorrector {
     this.correctionSemitones +=
       computeSmoothingCoefficient(this.retuneMs, frequencyHz) *
       (this.depth * (this.targetNote - note) - this.correctionSemitones)
-    return Mathf.pow(2, this.correctionSemitones / 12)
+    return convertSemitonesToRatio(this.correctionSemitones)
   }
 }

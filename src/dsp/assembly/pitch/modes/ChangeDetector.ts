@@ -5,8 +5,8 @@ import { PitchHistogram } from './PitchHistogram'
 const DRIFT_SEMITONES: f32 = 2
 /** Limits the effect of creak and of the tracker's octave errors. */
 const MAX_DEVIATION_SEMITONES: f32 = 8
-/** A change of 8 semitones or more reaches it in 0.4 s of voiced sound, and one of 4 in 1.25 s. */
-const THRESHOLD_SEMITONE_SECONDS: f32 = 2.5
+/** A change of 8 semitones or more reaches it in 0.5 s of voiced sound, and one of 4 in 1.5 s. */
+const THRESHOLD_SEMITONE_SECONDS: f32 = 3
 
 /** One-sided cumulative-sum test (CUSUM) for a lasting change of the median pitch. */
 export class ChangeDetector {

@@ -1,6 +1,7 @@
 import { convertHzToPitch } from '../semitones'
 
-/** Above this, a sound is more likely a whistle, a beep or a howl than the middle of anyone's range. */
+// Outside these, a sound is more likely hum, creak, a whistle or a howl.
+const MIN_PITCH = convertHzToPitch(64)
 const MAX_PITCH = convertHzToPitch(700)
 const MIN_PERIODICITY: f32 = 0.7
 /** Per observation. A larger step is a new note or a tracking error. */
@@ -27,7 +28,8 @@ export class GlideDetector {
 
   pushObservation(pitch: f32, periodicity: f32): void {
     const step = pitch - this.previousPitch
-    const isPeriodic = periodicity > MIN_PERIODICITY && pitch < MAX_PITCH
+    const isPeriodic =
+      periodicity > MIN_PERIODICITY && pitch > MIN_PITCH && pitch < MAX_PITCH
     this.previousPitch = isPeriodic ? pitch : Infinity
     this.isContinuous = isPeriodic && abs(step) < MAX_STEP_SEMITONES
     if (!this.isContinuous || step * this.glideSemitones <= 0) {

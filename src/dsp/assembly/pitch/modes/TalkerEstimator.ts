@@ -18,8 +18,10 @@ const ONSET_OBSERVATION_COUNT: i32 = 10
 const SETTLING_SECONDS: f32 = 0.95
 const MAX_GAP_SECONDS: f32 = 0.3
 const MIN_SETTLED_WEIGHT_SECONDS: f32 = 0.25
+/** A phrase starts high, so the first second lies this far above the talker's median. */
+const DECLINATION_SEMITONES: f32 = 1.4
 /** Girl aims at 250 Hz, and this deviation keeps it within 200–320 Hz. */
-const HYSTERESIS_SEMITONES: f32 = 2.6
+const HYSTERESIS_SEMITONES: f32 = 3
 /** Per observation: a change of talker glides an octave in 200 ms. */
 const MAX_SLEW_SEMITONES: f32 = 0.6
 
@@ -103,7 +105,7 @@ export class TalkerEstimator {
       this.speechSeconds < SETTLING_SECONDS ||
       histogram.totalWeight < MIN_SETTLED_WEIGHT_SECONDS
     )
-      this.targetPitch = medianPitch
+      this.targetPitch = medianPitch - DECLINATION_SEMITONES
     else if (this.riseDetector.detectChange(pitch, medianPitch, weightSeconds))
       this.replaceHistogram(this.riseDetector.histogram)
     else if (this.fallDetector.detectChange(pitch, medianPitch, weightSeconds))
@@ -119,7 +121,7 @@ export class TalkerEstimator {
   private replaceHistogram(histogram: PitchHistogram): void {
     this.histogram.copyFrom(histogram)
     this.medianPitch = histogram.computeMedian()
-    this.targetPitch = this.medianPitch
+    this.targetPitch = this.medianPitch - DECLINATION_SEMITONES
     this.resetDetectors()
   }
 
