@@ -1,22 +1,22 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { chromium, type Browser, type Page } from '@playwright/test'
+import { chromium, type Browser } from '@playwright/test'
 import { build, preview, type InlineConfig } from 'vite'
-import { beforeAll, vi } from 'vitest'
+import { beforeAll } from 'vitest'
 import { connectRpc } from '../support/connectRpc'
 import { CHROMIUM_LAUNCH_OPTIONS } from '../support/drivers/chromiumLaunchOptions'
 import { encodeWav } from '../support/wav'
-import type { createPageServices } from './browser-page/main'
+import type { getPageServices } from './browser-page/main'
 import type { TestDevice } from './createContractTest'
 import { describeContracts } from './describeContracts'
 import { getSongWav } from './getSongWav'
-import { measureGains, MIC_SAMPLE_RATE, MIC_SAMPLES } from './testSignals'
+import { MIC_SAMPLE_RATE, MIC_SAMPLES } from './testSignals'
 
 declare function receiveMessage(text: string): void
 
-const idlePages: Page[] = []
-const connections = new Map<Page, ReturnType<typeof connectRpc>>()
+/** Loading a page and its workers costs more than a test does. */
+const idleDevices: TestDevice[] = []
 let browser: Browser
 let pageUrl: string
 let outputDirectory: string
@@ -62,46 +62,25 @@ async function serveFile(content: string | Uint8Array) {
   return pageUrl + fileName
 }
 
-/** Loads the services on empty storage. A new page costs far more than a reload. */
-async function acquirePage() {
-  let page = idlePages.pop()
-  if (!page) {
-    page = await browser.newPage()
-    await page.exposeBinding(
-      'sendMessage',
-      (source, text) => void connections.get(source.page)?.receiveText(text)
-    )
-  }
-  await page.goto(pageUrl)
-  // The previous document's workers release their files shortly after the reload.
-  await vi.waitFor(() => page.evaluate(clearStorage), { timeout: 30_000 })
-  return page
-}
-
-async function clearStorage() {
-  const root = await navigator.storage.getDirectory()
-  for await (const name of root.keys())
-    await root.removeEntry(name, { recursive: true })
-}
-
-async function openDevice(): Promise<TestDevice> {
-  const page = await acquirePage()
+async function createDevice(): Promise<TestDevice> {
+  const page = await browser.newPage()
   const rpc = connectRpc((text) => {
     page
       .evaluate((message) => void receiveMessage(message), text)
       .catch(rpc.close)
   })
-  connections.set(page, rpc)
   page.on('pageerror', rpc.close)
-  const { controls, ...services } =
-    await rpc.callEntryFunction<typeof createPageServices>()
+  await page.exposeFunction('sendMessage', rpc.receiveText)
+  await page.goto(pageUrl)
+  const { controls, resetServices, ...services } =
+    await rpc.callEntryFunction<typeof getPageServices>()
   const writeContent = async (path: string, content: string | Uint8Array) =>
     services.fileSystem.copyPickedFile(
       { uri: await serveFile(content), name: path, sizeBytes: null },
       path
     )
 
-  return {
+  const device: TestDevice = {
     ...services,
     ...controls,
     writeSong: (path, durationMs) => writeContent(path, getSongWav(durationMs)),
@@ -112,11 +91,14 @@ async function openDevice(): Promise<TestDevice> {
       await services.audioEngine.openMic()
     },
     async close() {
-      page.off('pageerror', rpc.close)
-      connections.delete(page)
-      idlePages.push(page)
+      await resetServices()
+      idleDevices.push(device)
     },
   }
+  return device
 }
 
-describeContracts({ openDevice, hasSamples: true })
+describeContracts({
+  openDevice: async () => idleDevices.pop() ?? createDevice(),
+  hasSamples: true,
+})

@@ -48,6 +48,7 @@ const UNITY_PARAMETERS: Partial<DspHostParameters> = {
   micGain: UNITY_MIC_GAIN,
   musicVolume: 100,
   masterVolume: 100,
+  isMuted: false,
   // The howl detector would attenuate the mic's steady sine.
   isFeedbackControlEnabled: false,
 }

@@ -1,53 +1,72 @@
 // The browser's audio services without the app, which would make calls of its own.
-import type { AudioCodec } from '@/services/AudioCodec'
+import type { AudioCodec, PcmWriter } from '@/services/AudioCodec'
 import { createBrowserAudioServices } from '../../../dev/browser/audio/createBrowserAudioServices'
 import { createBrowserFileServices } from '../../../dev/browser/files/createBrowserFileServices'
 import { connectRpc } from '../../support/connectRpc'
-import { measureGains } from '../testSignals'
+import { measureGains, MIC_SAMPLE_RATE } from '../testSignals'
 
 declare function sendMessage(text: string): void
 
+const files = createBrowserFileServices()
+const audio = createBrowserAudioServices(files)
+const { audioEngine, controls } = audio
+const openWriters = new Set<PcmWriter>()
+
 /** A Comlink proxy has no enumerable methods for `connectRpc` to copy. */
-function unwrapWorkerProxies(audioCodec: AudioCodec): AudioCodec {
-  return {
-    ...audioCodec,
-    async openReader(path) {
-      const reader = await audioCodec.openReader(path)
-      return {
-        readFrames: (frameCount) => reader.readFrames(frameCount),
-        close: () => reader.close(),
-      }
-    },
-    async openWriter(path) {
-      const writer = await audioCodec.openWriter(path)
-      return {
-        writeFrames: (pcm) => writer.writeFrames(pcm),
-        close: () => writer.close(),
-      }
-    },
-  }
+const audioCodec: AudioCodec = {
+  ...audio.audioCodec,
+  async openReader(path) {
+    const reader = await audio.audioCodec.openReader(path)
+    return {
+      readFrames: (frameCount) => reader.readFrames(frameCount),
+      close: () => reader.close(),
+    }
+  },
+  async openWriter(path) {
+    const writer = await audio.audioCodec.openWriter(path)
+    openWriters.add(writer)
+    return {
+      writeFrames: (pcm) => writer.writeFrames(pcm),
+      close: () => writer.close().finally(() => openWriters.delete(writer)),
+    }
+  },
 }
 
-export async function createPageServices() {
-  const files = createBrowserFileServices()
-  const audio = createBrowserAudioServices(files)
-  const { captureOutput, setMicSource } = audio.controls
-  await setMicSource({
-    type: 'file',
-    file: await (await fetch('mic.wav')).blob(),
-  })
+/** Returns to the idle state and to empty storage. */
+async function resetServices() {
+  await audio.mixRecorder.stop()
+  await Promise.all([
+    audioEngine.closeMic(),
+    audio.musicPlayer.unload(),
+    audio.recordingPlayer.unload(),
+  ])
+  await Promise.allSettled([...openWriters].map((writer) => writer.close()))
+  openWriters.clear()
+  controls.setHardwareSampleRate(MIC_SAMPLE_RATE)
+  await audioEngine.restartStreams()
+  audioEngine.clearRouteMute(audioEngine.getRouteMuteGeneration())
+  files.controls.setFreeBytes(null)
+  const root = await navigator.storage.getDirectory()
+  for await (const name of root.keys())
+    await root.removeEntry(name, { recursive: true })
+}
+
+export async function getPageServices() {
+  const file = await (await fetch('mic.wav')).blob()
+  await controls.setMicSource({ type: 'file', file })
   return {
     ...audio,
-    audioCodec: unwrapWorkerProxies(audio.audioCodec),
+    audioCodec,
     fileSystem: files.fileSystem,
+    resetServices,
     fillStorage: () => files.controls.setFreeBytes(0),
     waitForAudio: async (durationMs: number) =>
-      void (await captureOutput(durationMs)),
+      void (await controls.captureOutput(durationMs)),
     measureOutput: (durationMs: number) =>
-      captureOutput(durationMs).then(measureGains),
+      controls.captureOutput(durationMs).then(measureGains),
   }
 }
 
 Object.assign(globalThis, {
-  receiveMessage: connectRpc(sendMessage, createPageServices).receiveText,
+  receiveMessage: connectRpc(sendMessage, getPageServices).receiveText,
 })
