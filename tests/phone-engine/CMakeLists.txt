@@ -122,7 +122,13 @@ target_include_directories(simulation PUBLIC harness)
 target_link_libraries(simulation PUBLIC belter_engine)
 
 add_executable(phone-host host/JsInstance.cpp host/main.cpp)
-target_link_libraries(phone-host simulation belter_modules belter_engine belter_dsp_module)
+target_link_libraries(phone-host simulation belter_modules belter_engine)
+if(SANITIZER)
+  # The module checks its own memory accesses, so the build without a sanitizer supplies it.
+  target_link_libraries(phone-host ${CMAKE_BINARY_DIR}/../belter/libbelter_dsp_module.a)
+else()
+  target_link_libraries(phone-host belter_dsp_module)
+endif()
 # With RPATH and not RUNPATH, JavaScriptCore also loads the prefix's GLib, which FFmpeg needs.
 target_link_options(phone-host PRIVATE -Wl,--disable-new-dtags)
 

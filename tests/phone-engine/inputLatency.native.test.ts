@@ -244,29 +244,32 @@ test('trims and underruns make no click', () => {
   expect(findLargestStep(output[0])).toBeLessThan(2.5 * findLargestStep(sine))
 })
 
-test('an impulse crosses the whole graph in at most 3 ms, before and after a stall', () => {
-  const impulseFrame = 24_000
-  const micSamples = new Float32Array(48_000)
-  micSamples[impulseFrame] = 0.5
-  const { output } = renderOutput([
-    createMicCommand(micSamples),
-    ...createParameterCommands({ effectId: 'none' }),
-    ['open-mic', 48_000],
-    ['advance', 1000],
-    ...createStallCommands('output-stalled', 1000),
-    ['advance', 2000],
-  ])
-  const [delayBefore, delayAfter] = [0, 3].map((second) => {
-    const response = output[0]
-      .subarray(second * 48_000 + impulseFrame)
-      .subarray(0, 20_000)
-    return response.indexOf(computePeak(response))
-  })
-  printMilliseconds('delay', delayBefore)
-  expect(delayBefore).toBeGreaterThan(0)
-  expect(delayBefore).toBeLessThanOrEqual(3 * FRAMES_PER_MS)
-  expect(delayAfter).toBe(delayBefore)
-})
+test.each([false, true])(
+  'an impulse crosses the whole graph in at most 3 ms, before and after a stall, with isVoiceCleanupEnabled %s',
+  (isVoiceCleanupEnabled) => {
+    const impulseFrame = 24_000
+    const micSamples = new Float32Array(48_000)
+    micSamples[impulseFrame] = 0.5
+    const { output } = renderOutput([
+      createMicCommand(micSamples),
+      ...createParameterCommands({ effectId: 'none', isVoiceCleanupEnabled }),
+      ['open-mic', 48_000],
+      ['advance', 1000],
+      ...createStallCommands('output-stalled', 1000),
+      ['advance', 2000],
+    ])
+    const [delayBefore, delayAfter] = [0, 3].map((second) => {
+      const response = output[0]
+        .subarray(second * 48_000 + impulseFrame)
+        .subarray(0, 20_000)
+      return response.indexOf(computePeak(response))
+    })
+    printMilliseconds('delay', delayBefore)
+    expect(delayBefore).toBeGreaterThan(0)
+    expect(delayBefore).toBeLessThanOrEqual(3 * FRAMES_PER_MS)
+    expect(delayAfter).toBe(delayBefore)
+  }
+)
 
 test('the DSP module is told of inserted frames, and of their trim', () => {
   const { getEvents } = runHarness(

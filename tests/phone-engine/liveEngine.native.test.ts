@@ -97,7 +97,7 @@ describe('closing the mic', () => {
 })
 
 describe('route mute', () => {
-  test.each<Command>([['set-route-muted', 1], ['notify-stream-restart']])(
+  test.each<Command>([['set-route-muted'], ['notify-stream-restart']])(
     '%s silences the voice and both players, across a restart, until it is cleared',
     (...muteCommand) => {
       const { segments } = runLive([
@@ -110,7 +110,7 @@ describe('route mute', () => {
         ['restart-streams', 48_000],
         ['advance', 2000],
         ['read-device'],
-        ['set-route-muted', 0],
+        ['clear-route-mute'],
         ['advance', 500],
       ])
       const [before, muted, unmuted] = segments
@@ -125,7 +125,7 @@ describe('route mute', () => {
   test("the library's own restart is reported once, and only if the mute still holds", () => {
     const { getEvents } = runLive([
       ['notify-stream-restart'],
-      ['set-route-muted', 0],
+      ['clear-route-mute'],
       ['advance', 1000],
       ['read-device'],
       ['notify-stream-restart'],
@@ -147,7 +147,7 @@ test('a restart at another rate keeps the mic, the parameters and the song posit
     ['read-device'],
     ['advance', 2000],
     ['restart-streams', 44_100],
-    ['set-route-muted', 0],
+    ['clear-route-mute'],
     ['read-device'],
     ['advance', 2000],
   ])

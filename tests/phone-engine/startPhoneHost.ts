@@ -8,8 +8,8 @@ import type { launchApp } from './host'
 import { spawnHost } from './spawnHost'
 
 export function buildPhoneHost(sanitizer?: Sanitizer) {
-  buildTargets(['phone-host'], sanitizer)
-  buildTargets(['host-bundle'])
+  buildTargets(['host-bundle', 'phone-host'])
+  if (sanitizer) buildTargets(['phone-host'], sanitizer)
 }
 
 /**

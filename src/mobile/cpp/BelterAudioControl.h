@@ -8,8 +8,8 @@
 extern "C" {
 #endif
 
-/** Silences all output from the next render quantum, until it is called with false. Lock-free. */
-void BelterSetRouteMuted(bool isMuted);
+/** Silences all output from the next render quantum, until the session clears it. Lock-free. */
+void BelterSetRouteMuted(void);
 
 /**
  * Fades the voice out and releases the input stream, on the engine's control thread. Does not

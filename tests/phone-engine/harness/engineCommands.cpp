@@ -59,9 +59,8 @@ void addEngineCommands() {
     const double value = engine.getControls().measurements.at(arguments.readInteger());
     harness.emitEvent("measurement", {{"value", value}});
   };
-  commands["set-route-muted"] = [](Arguments& arguments) {
-    BelterSetRouteMuted(arguments.readInteger());
-  };
+  commands["set-route-muted"] = [](Arguments&) { BelterSetRouteMuted(); };
+  commands["clear-route-mute"] = [](Arguments&) { clearRouteMute(getRouteMuteGeneration()); };
   commands["open-output"] = [](Arguments& arguments) {
     engine.openOutput(arguments.readInteger());
   };

@@ -35,7 +35,7 @@ void JsInstance::runBundle(const std::string& path) {
   defineGlobalFunction(*runtime_, "sendMessage", [this](const jsi::Value& message) {
     writeLine("message " + message.asString(*runtime_).utf8(*runtime_));
   });
-  defineGlobalFunction(*runtime_, "setRouteMuted", [](auto&) { BelterSetRouteMuted(true); });
+  defineGlobalFunction(*runtime_, "setRouteMuted", [](auto&) { BelterSetRouteMuted(); });
   defineGlobalFunction(*runtime_, "closeMicNatively", [](auto&) { BelterCloseMic(); });
   runtime_->evaluateJavaScript(std::make_shared<jsi::FileBuffer>(path), path);
 }

@@ -55,7 +55,7 @@ void LiveEngine::setInputShared(bool isShared) {
 void LiveEngine::restartStreams(int sampleRate, int inputDeviceId) {
   inputDeviceId_ = inputDeviceId;
   if (!graph_) return;
-  BelterSetRouteMuted(true);
+  BelterSetRouteMuted();
   if (restartCooldownTicks_ > 0 && isRunningAt(sampleRate)) {
     // A voice that was muted for the new route must be silent before the route mute is cleared.
     sleeper_.sleepFor(VOICE_FADE_DELAY);

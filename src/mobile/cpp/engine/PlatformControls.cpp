@@ -18,12 +18,8 @@ std::list<std::function<void()>> closeMicHandlers;
 
 }  // namespace
 
-void BelterSetRouteMuted(bool isMuted) {
-  if (isMuted) {
-    muteGeneration++;
-  } else {
-    belter::clearRouteMute(muteGeneration);
-  }
+void BelterSetRouteMuted() {
+  muteGeneration++;
 }
 
 void BelterCloseMic() {
@@ -48,7 +44,7 @@ void clearRouteMute(int generation) {
 
 void installStreamRestartHandler() {
   audioapi::setStreamRestartHandler([] {
-    BelterSetRouteMuted(true);
+    BelterSetRouteMuted();
     hasStreamRestarted = true;
   });
 }
