@@ -4,13 +4,17 @@ import { test as appTest } from '../support/test'
 import { AudioDriver } from '../../support/drivers/AudioDriver'
 import { createMicLoopWav } from '../../support/drivers/micLoop'
 
-/** Makes a WAV file Chromium's microphone, and adds the `audio` fixture. */
-export const test = appTest.extend<{ audio: AudioDriver }>({
+/** Makes `micWav` Chromium's microphone, and adds the `audio` fixture. */
+export const test = appTest.extend<
+  { audio: AudioDriver },
+  { micWav: Uint8Array }
+>({
+  micWav: [createMicLoopWav(), { scope: 'worker', option: true }],
   launchOptions: [
-    async ({ launchOptions }, use, { project, workerIndex }) => {
+    async ({ launchOptions, micWav }, use, { project, workerIndex }) => {
       const wavPath = join(project.outputDir, `mic-${workerIndex}.wav`)
       await mkdir(project.outputDir, { recursive: true })
-      await writeFile(wavPath, createMicLoopWav())
+      await writeFile(wavPath, micWav)
       await use({
         ...launchOptions,
         args: [

@@ -11,6 +11,7 @@ export const UNITY_GAINS = {
   micGain: UNITY_MIC_GAIN,
   musicVolume: 100,
   masterVolume: 100,
+  voiceCleanup: false,
 }
 
 export const SONG_RMS_DB = -26

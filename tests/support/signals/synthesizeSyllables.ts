@@ -24,6 +24,8 @@ export interface Syllable {
   durationSeconds: number
   /** An unvoiced /s/ if omitted. */
   vowel?: Vowel
+  /** Noise excites the vowel in place of the vocal folds. */
+  isWhispered?: boolean
   /** Linear, relative to the other syllables. */
   gain: number
   getF0Hz(elapsedSeconds: number): number
@@ -90,7 +92,8 @@ export function synthesizeSyllables(
       Math.round(syllable.durationSeconds * sampleRate)
     )
     if (syllable.vowel) {
-      fillGlottalSource(samples, syllable, sampleRate, getNoise)
+      if (syllable.isWhispered) samples.set(samples.map(getNoise))
+      else fillGlottalSource(samples, syllable, sampleRate, getNoise)
       VOWEL_FORMANTS[syllable.vowel].forEach((frequencyHz, index) =>
         applyResonator(
           samples,

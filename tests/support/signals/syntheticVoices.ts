@@ -58,8 +58,10 @@ export function createVowel(options: VoiceOptions & { vowel?: Vowel }) {
 }
 
 /** One phrase of syllables with gliding pitch, varying stress, fricatives and gaps of up to 120 ms. */
-export function createSpeech(options: VoiceOptions) {
-  const { f0Hz = DEFAULT_F0_HZ } = options
+export function createSpeech(
+  options: VoiceOptions & { isWhispered?: boolean }
+) {
+  const { f0Hz = DEFAULT_F0_HZ, isWhispered } = options
   const { drawUniform, drawElement } = createSampler(options.seed)
   const syllables: Syllable[] = []
   for (let startSeconds = 0; startSeconds < options.durationSeconds;) {
@@ -71,6 +73,7 @@ export function createSpeech(options: VoiceOptions) {
       startSeconds,
       durationSeconds,
       vowel: isFricative ? undefined : drawElement(VOWELS),
+      isWhispered,
       gain: convertDbToGain(drawUniform(-4, 4)),
       getF0Hz: (seconds) =>
         f0Hz * 2 ** ((startSemitones + semitonesPerSecond * seconds) / 12),
@@ -106,4 +109,41 @@ export function createSinging(options: VoiceOptions) {
     startSeconds += durationSeconds
   }
   return renderVoice(options, notes)
+}
+
+/** Five "ha" per second, each a breath and a short vowel, falling in pitch and level over a bout of six. */
+export function createLaughter(options: VoiceOptions) {
+  const syllables: Syllable[] = []
+  for (let index = 0; index < 5 * options.durationSeconds; index++) {
+    const gain = convertDbToGain(-1.5 * (index % 6))
+    const call = {
+      vowel: 'a',
+      durationSeconds: 0.08,
+      getF0Hz: (seconds: number) => 380 - 20 * (index % 6) - 900 * seconds,
+    } as const
+    syllables.push(
+      { ...call, startSeconds: index / 5, gain: gain / 3, isWhispered: true },
+      { ...call, startSeconds: index / 5 + 0.05, gain }
+    )
+  }
+  return renderVoice(options, syllables)
+}
+
+/** The babble of 32 talkers: eight voices, each from four points of its phrase. */
+export function createCrowd(options: SignalOptions) {
+  const crowd = createSilence(options)
+  for (let voiceIndex = 0; voiceIndex < 8; voiceIndex++) {
+    const voice = createSpeech({
+      ...options,
+      durationSeconds: 3 + voiceIndex / 7,
+      f0Hz: 100 + 18 * voiceIndex,
+      seed: 10 + voiceIndex,
+    })
+    for (let copyIndex = 0; copyIndex < 4; copyIndex++) {
+      const offset = Math.floor((copyIndex * voice.length) / 4)
+      for (let index = 0; index < crowd.length; index++)
+        crowd[index] += voice[(offset + index) % voice.length]
+    }
+  }
+  return scaleToRmsDb(crowd, options.rmsDb ?? DEFAULT_RMS_DB)
 }

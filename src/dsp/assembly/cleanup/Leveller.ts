@@ -2,17 +2,29 @@ import { getControlRate } from '../primitives/ControlClock'
 import { clampValue, convertGainToDb } from '../primitives/math'
 import { SpeechLevelEstimator } from './SpeechLevelEstimator'
 
-const CUT_THRESHOLD_DB: f32 = -31
+/** Speech between these levels keeps its level. They are low because a boost adds to the loop gain. */
+const CUT_THRESHOLD_DB: f32 = -32
 const BOOST_THRESHOLD_DB: f32 = -34
+/** What the mic gain can make up. */
 const MAX_CUT_DB: f32 = 18
+/** Within the margin of feedback control in most rooms. */
 const MAX_BOOST_DB: f32 = 6
-const TOLERANCE_DB: f32 = 0.417
+/** Hysteresis, so that the gain ignores the estimate's ripple from syllable to syllable. */
+const TOLERANCE_DB: f32 = 0.4
+/** The whole range within a syllable's attack, and back within a syllable. */
 const MAX_FALL_DB_PER_SECOND: f32 = 1000
 const MAX_RISE_DB_PER_SECOND: f32 = 150
-const BOOST_ATTACK_SECONDS: f32 = 0.0789
+/** Tuned: the time in which the estimate finds out whether a louder talker has started. */
+const BOOST_ATTACK_SECONDS: f32 = 0.08
+/** Bridges consonants. */
 const BOOST_HOLD_SECONDS: f32 = 0.2
+/** Shorter than most loudspeakers' delay, so that a lower limit holds for the next pass of a loop. */
 const BOOST_RELEASE_SECONDS: f32 = 0.04
 
+/**
+ * A gain that brings each talker to one level. A cut lasts through pauses. A boost applies only to
+ * voiced sound near the talker's level, so that it never lifts noise or residual feedback.
+ */
 export class Leveller {
   private readonly stepSeconds: f32
   private talkerGainDb: f32 = 0

@@ -3,144 +3,132 @@ import {
   interpolateLinear,
 } from '../primitives/math'
 import {
+  addProduct,
   computeDotProduct,
   LANE_COUNT,
   loadVector,
   storeVector,
-  addProduct,
 } from '../primitives/vector'
 import { SpectralGrid } from '../spectral/SpectralGrid'
 import { createHighpassWeights, interpolateVectors } from './binMath'
+import { SpectralMinimum } from './SpectralMinimum'
 
+/** −150 dBFS per bin, which keeps ratios finite in digital silence. */
 const MIN_POWER: f32 = 1e-15
+/** Short enough that the power falls to the noise in the gaps between words. */
 const SMOOTHING_MS: f32 = 30
-const TRACKING_MS: f32 = 250
-const VOICED_TRACKING_MS: f32 = 2000
+/** +5 dB. A bin further above its estimate probably holds the voice. */
 const PRESENCE_RATIO: f32 = 3
-const SUBWINDOW_COUNT: i32 = 5
-const SUBWINDOW_SECONDS: f32 = 0.3
-const VOICED_SUBWINDOW_SECONDS: f32 = 6
-const VOICING_RELEASE_MS: f32 = 60
-const MIN_RATIO: f32 = 2.2
-const MAX_RATIO: f32 = 30
+/** Keeps the fourth power of that comparison within the normal range of an f32. */
+const PRESENCE_RANGE: f32 = 1e4
+/** Tuned: follows a gust of wind, and takes in little of the voice. */
+const TRACKING_SECONDS: f32 = 0.3
+const VOICED_TRACKING_SECONDS: f32 = 1.3
+/** Longer than any consonant, and while voiced longer than any breath. */
+const WINDOW_SECONDS: f32 = 1.5
+const VOICED_WINDOW_SECONDS: f32 = 30
+/** Covers the decay of the smoothed power after a vowel. */
+const VOICING_RELEASE_SECONDS: f32 = 0.06
+/** Tuned: the ratio of a noise's mean to its minimum, from below a fan's to above that of gusts. */
+const MIN_MEAN_RATIO: f32 = 3
+const MAX_MEAN_RATIO: f32 = 50
+/** As in `RmsDetector`, with which `rms` is compared. */
 const RUMBLE_CUTOFF_HZ: f32 = 90
 
+function clampVector(vector: v128, minimum: v128, maximum: v128): v128 {
+  return f32x4.pmin(f32x4.pmax(vector, minimum), maximum)
+}
+
+/**
+ * Averages each bin's power while the voice is absent from it, within bounds set by its recent
+ * minimum, which find a noise that starts or stops. Voicing nearly freezes both, so that a held
+ * note is not taken for noise.
+ */
 export class NoiseEstimator {
+  /** On the scale of `SpectrumAnalyzer.powers`, and always positive. */
   readonly powers: StaticArray<f32>
-  rms: f32 = 0
+  rms: f32 = Mathf.sqrt(MIN_POWER)
   private readonly smoothedPowers: StaticArray<f32>
-  private readonly subwindowMinima: StaticArray<f32>[] = []
-  private readonly earlierMinima: StaticArray<f32>
+  private readonly minimum: SpectralMinimum
   private readonly rmsWeights: StaticArray<f32>
   private readonly hopSeconds: f32
   private readonly smoothingCoefficient: f32
-  private subwindowIndex: i32 = 0
-  private subwindowProgress: f32 = 0
   private heldVoicing: f32 = 0
 
   constructor(grid: SpectralGrid) {
     this.powers = grid.createBinArray().fill(MIN_POWER)
-    this.smoothedPowers = grid.createBinArray().fill(MIN_POWER)
-    this.earlierMinima = grid.createBinArray().fill(MIN_POWER)
+    this.smoothedPowers = grid.createBinArray()
+    this.minimum = new SpectralMinimum(grid)
     this.rmsWeights = createHighpassWeights(grid, RUMBLE_CUTOFF_HZ)
     this.hopSeconds = 1 / grid.hopsPerSecond
     this.smoothingCoefficient = computeSmoothingCoefficient(
       SMOOTHING_MS,
       grid.hopsPerSecond
     )
-    for (let index = 0; index < SUBWINDOW_COUNT; index++)
-      this.subwindowMinima.push(grid.createBinArray().fill(MIN_POWER))
   }
 
+  /** Call once per hop. @param voicing In [0, 1]. */
   updateEstimate(inputPowers: StaticArray<f32>, voicing: f32): void {
     this.heldVoicing = Mathf.max(
       voicing,
-      this.heldVoicing - (1000 * this.hopSeconds) / VOICING_RELEASE_MS
+      this.heldVoicing - this.hopSeconds / VOICING_RELEASE_SECONDS
     )
+    this.trackPowers(
+      inputPowers,
+      this.computeHopFraction(TRACKING_SECONDS, VOICED_TRACKING_SECONDS)
+    )
+    this.minimum.pushValues(
+      this.smoothedPowers,
+      this.computeHopFraction(WINDOW_SECONDS, VOICED_WINDOW_SECONDS)
+    )
+    this.rms = Mathf.sqrt(
+      computeDotProduct(this.powers, 0, this.rmsWeights, 0, this.powers.length)
+    )
+  }
+
+  private computeHopFraction(unvoicedSeconds: f32, voicedSeconds: f32): f32 {
+    return (
+      this.hopSeconds *
+      interpolateLinear(
+        1 / unvoicedSeconds,
+        1 / voicedSeconds,
+        this.heldVoicing
+      )
+    )
+  }
+
+  private trackPowers(inputPowers: StaticArray<f32>, coefficient: f32): void {
     const powers = this.powers
     const smoothedPowers = this.smoothedPowers
-    const earlierMinima = this.earlierMinima
-    const latestMinima = this.subwindowMinima[this.subwindowIndex]
+    const minima = this.minimum.minima
+    const minPower = f32x4.splat(MIN_POWER)
     const smoothingCoefficient = f32x4.splat(this.smoothingCoefficient)
-    const trackingCoefficient = f32x4.splat(
-      1000 *
-        this.hopSeconds *
-        interpolateLinear(
-          1 / TRACKING_MS,
-          1 / VOICED_TRACKING_MS,
-          this.heldVoicing
-        )
-    )
     for (let bin = 0; bin < powers.length; bin += LANE_COUNT) {
-      const input = f32x4.add(
-        loadVector(inputPowers, bin),
-        f32x4.splat(MIN_POWER)
-      )
+      const input = f32x4.pmax(loadVector(inputPowers, bin), minPower)
+      const minimum = f32x4.pmax(loadVector(minima, bin), minPower)
+      const noise = loadVector(powers, bin)
       const smoothed = interpolateVectors(
         loadVector(smoothedPowers, bin),
         input,
         smoothingCoefficient
       )
-      const latestMinimum = f32x4.pmin(loadVector(latestMinima, bin), smoothed)
-      const minimum = f32x4.pmin(loadVector(earlierMinima, bin), latestMinimum)
-      const noise = loadVector(powers, bin)
-      const ratio = f32x4.pmax(
-        f32x4.splat(0.01),
-        f32x4.pmin(
-          f32x4.splat(1000),
-          f32x4.div(
-            f32x4.pmax(smoothed, f32x4.mul(input, f32x4.splat(INSTANT_WEIGHT))),
-            f32x4.mul(noise, f32x4.splat(PRESENCE_RATIO))
-          )
-        )
+      const ratio = clampVector(
+        f32x4.div(smoothed, f32x4.mul(noise, f32x4.splat(PRESENCE_RATIO))),
+        f32x4.splat(1 / PRESENCE_RANGE),
+        f32x4.splat(PRESENCE_RANGE)
       )
       const square = f32x4.mul(ratio, ratio)
-      const tracked = interpolateVectors(
-        noise,
-        f32x4.pmin(input, f32x4.mul(noise, f32x4.splat(100))),
-        f32x4.div(
-          trackingCoefficient,
-          addProduct(f32x4.splat(1), square, square)
-        )
+      const fraction = f32x4.div(
+        f32x4.splat(coefficient),
+        addProduct(f32x4.splat(1), square, square)
+      )
+      const estimate = clampVector(
+        interpolateVectors(noise, input, fraction),
+        f32x4.mul(minimum, f32x4.splat(MIN_MEAN_RATIO)),
+        f32x4.mul(minimum, f32x4.splat(MAX_MEAN_RATIO))
       )
       storeVector(smoothedPowers, bin, smoothed)
-      storeVector(latestMinima, bin, latestMinimum)
-      storeVector(
-        powers,
-        bin,
-        f32x4.pmin(
-          f32x4.pmax(tracked, f32x4.mul(minimum, f32x4.splat(MIN_RATIO))),
-          f32x4.mul(minimum, f32x4.splat(MAX_RATIO))
-        )
-      )
-    }
-    this.rms = Mathf.sqrt(
-      computeDotProduct(powers, 0, this.rmsWeights, 0, powers.length)
-    )
-    this.subwindowProgress +=
-      this.hopSeconds *
-      interpolateLinear(
-        1 / SUBWINDOW_SECONDS,
-        1 / VOICED_SUBWINDOW_SECONDS,
-        this.heldVoicing
-      )
-    if (this.subwindowProgress >= 1) this.startSubwindow()
-  }
-
-  private startSubwindow(): void {
-    this.subwindowProgress = 0
-    this.subwindowIndex = (this.subwindowIndex + 1) % SUBWINDOW_COUNT
-    this.subwindowMinima[this.subwindowIndex].fill(f32.MAX_VALUE)
-    const earlierMinima = this.earlierMinima.fill(f32.MAX_VALUE)
-    for (let index = 0; index < SUBWINDOW_COUNT; index++) {
-      const minima = this.subwindowMinima[index]
-      for (let bin = 0; bin < minima.length; bin += LANE_COUNT)
-        storeVector(
-          earlierMinima,
-          bin,
-          f32x4.pmin(loadVector(earlierMinima, bin), loadVector(minima, bin))
-        )
+      storeVector(powers, bin, estimate)
     }
   }
 }
-const INSTANT_WEIGHT: f32 = 0.3

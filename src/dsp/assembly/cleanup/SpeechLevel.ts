@@ -4,8 +4,6 @@ import { clampValue } from '../primitives/math'
 import { RmsDetector } from '../primitives/RmsDetector'
 import { SHORT_TERM_MS, SpeechLevelEstimator } from './SpeechLevelEstimator'
 
-/** +6 dB, from the mean of steady noise to above its peaks. */
-const NOISE_MARGIN: f32 = 2
 /** −23 dB, under the softest consonants. */
 const MIN_PAUSE_THRESHOLD: f32 = 0.07
 /** −12 dB, under unstressed vowels. */
@@ -63,7 +61,7 @@ export class SpeechLevel {
     this.historyWeight =
       1 / (1 + FORGETTING_EXPONENT * Mathf.max(0, change - maxSettledChange))
     this.relativePauseThreshold = clampValue(
-      (NOISE_MARGIN * estimator.floorRms) / estimator.speechRms,
+      estimator.noiseCeilingRms / estimator.speechRms,
       MIN_PAUSE_THRESHOLD,
       MAX_PAUSE_THRESHOLD
     )
@@ -75,7 +73,7 @@ export class SpeechLevel {
         this.speechGain *
           Mathf.max(
             ACTIVITY_THRESHOLD * estimator.speechRms,
-            NOISE_MARGIN * estimator.floorRms
+            estimator.noiseCeilingRms
           )
   }
 }

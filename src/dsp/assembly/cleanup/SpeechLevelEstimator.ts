@@ -12,40 +12,56 @@ import { applySoftThreshold } from './applySoftThreshold'
 export const SHORT_TERM_MS: f32 = 20
 /** −62 dBFS. A sound near this level is far from the mic, however quiet the room. */
 const MIN_FLOOR_RMS: f32 = 0.0008
-/** +6 dB over the floor, above the peaks of steady noise. */
-const SOUND_RATIO: f32 = 2
+/** +6 dB, from the mean of steady noise to above its peaks. */
+const NOISE_MARGIN: f32 = 2
 /** −10 dB. Consonants, breaths and a residual echo stay out of the mean. */
-const AVERAGING_RATIO: f32 = 0.196
-/** Unvoiced sound counts this little, so that a new noise is learned before it passes for a talker. */
+const ACTIVE_SPEECH_RATIO: f32 = 0.32
+/** Small enough that a new noise is learned before it can pass for a quieter talker. */
 const UNVOICED_WEIGHT: f32 = 0.025
-const AVERAGING_GROWTH_PER_SECOND: f32 = 0.5
+/** About one phrase. */
 const MAX_AVERAGING_SECONDS: f32 = 3
+/** Settles the mean within a second, so that it leaves a stressed word to the effects' compressors. */
+const AVERAGING_GROWTH_PER_SECOND: f32 = 0.5
+
 /** Longer than a gap between words, and shorter than handing over a phone. */
 const PAUSE_SECONDS: f32 = 0.6
+/** −7 dB, which nearly every syllable of a phrase reaches. Sound below it is a soft passage. */
+const SYLLABLE_RATIO: f32 = 0.45
+/** From one syllable to a soft ending, as the support of the estimate grows. */
 const MIN_SOFT_PASSAGE_SECONDS: f32 = 0.2
 const MAX_SOFT_PASSAGE_SECONDS: f32 = 1.5
-const SYLLABLE_RATIO: f32 = 0.45
-/** +14 dB, more than a stressed syllable. */
-const JUMP_RATIO: f32 = 6.12
+/** +14 dB, more than any stress within a phrase. */
+const JUMP_RATIO: f32 = 5
+/** +9.5 dB, a stressed syllable. */
 const MAX_PEAK_RATIO: f32 = 3
-const TALKER_DIFFERENCE_DB: f32 = 6.99
-const LOUDER_EVIDENCE_SECONDS: f32 = 0.0232
-const QUIETER_EVIDENCE_SECONDS: f32 = 0.219
 
+/** Tuned: more than the phrases of one talker differ. */
+const TALKER_DIFFERENCE_DB: f32 = 7
+/** Tuned: a phrase this short needs twice that difference. Many start softly, and few start loudly. */
+const LOUDER_EVIDENCE_SECONDS: f32 = 0.025
+const QUIETER_EVIDENCE_SECONDS: f32 = 0.2
+
+/**
+ * Estimates the RMS of active speech, frozen in pauses. It averages the current phrase, and pools
+ * that with the prior estimate over about 3 s, unless they differ as two talkers do. The choice is
+ * continuous and is made again at every update, so a phrase that starts softly leaves no error.
+ */
 export class SpeechLevelEstimator {
   speechRms: f32 = NOMINAL_SPEECH_RMS
-  /** The RMS of the noise, or a minimum. */
-  floorRms: f32 = MIN_FLOOR_RMS
+  /** The short-term RMS that separates sound from the room's noise. */
+  noiseCeilingRms: f32 = 0
   /** The weight of the current input in the mean, from 0 in pauses to 1. */
   speechWeight: f32 = 0
   private readonly detector: RmsDetector
   private readonly stepSeconds: f32
+  // Each level has the duration of the voice that supports it.
   private talkerRms: f32 = NOMINAL_SPEECH_RMS
   private talkerSeconds: f32 = 0
   private priorRms: f32 = NOMINAL_SPEECH_RMS
   private priorSeconds: f32 = 0
   private phraseRms: f32 = MIN_FLOOR_RMS
   private phraseSeconds: f32 = 0
+  /** At 1, a pause or a soft passage ends the phrase. */
   private pauseProgress: f32 = 0
 
   constructor(sampleRate: f32) {
@@ -64,37 +80,26 @@ export class SpeechLevelEstimator {
 
   updateEstimate(noiseRms: f32, voicing: f32): void {
     const rms = this.detector.rms
-    this.floorRms = Mathf.max(noiseRms, MIN_FLOOR_RMS)
-    const soundWeight = applySoftThreshold(rms, SOUND_RATIO * this.floorRms)
+    this.noiseCeilingRms = NOISE_MARGIN * Mathf.max(noiseRms, MIN_FLOOR_RMS)
+    const soundWeight = applySoftThreshold(rms, this.noiseCeilingRms)
     if (this.pauseProgress >= 1 || rms > JUMP_RATIO * this.phraseRms)
       this.startPhrase(rms)
     this.speechWeight =
       soundWeight *
       applySoftThreshold(
         rms,
-        AVERAGING_RATIO * Mathf.min(this.phraseRms, this.talkerRms)
+        ACTIVE_SPEECH_RATIO * Mathf.min(this.phraseRms, this.talkerRms)
       )
     this.updatePauseProgress(rms, soundWeight)
-    if (this.speechWeight > 0) {
-      const seconds =
-        this.speechWeight *
-        interpolateLinear(UNVOICED_WEIGHT, 1, voicing) *
-        this.stepSeconds
-      this.phraseSeconds = Mathf.min(
-        this.phraseSeconds + seconds,
-        MAX_AVERAGING_SECONDS
-      )
-      this.phraseRms +=
-        ((Mathf.min(rms, MAX_PEAK_RATIO * this.phraseRms) - this.phraseRms) *
-          seconds) /
-        Mathf.min(
-          this.phraseSeconds *
-            (1 + AVERAGING_GROWTH_PER_SECOND * this.phraseSeconds),
-          MAX_AVERAGING_SECONDS
-        )
+    const seconds =
+      this.speechWeight *
+      interpolateLinear(UNVOICED_WEIGHT, 1, voicing) *
+      this.stepSeconds
+    if (seconds > 0) {
+      this.updatePhraseLevel(rms, seconds)
       this.updateTalkerLevel()
     }
-    // A knock raises the estimate only while it lasts.
+    // A knock, or a louder talker's first syllable, counts at once but only while it lasts.
     this.speechRms = Mathf.max(this.talkerRms, rms / MAX_PEAK_RATIO)
   }
 
@@ -123,6 +128,24 @@ export class SpeechLevelEstimator {
     this.pauseProgress = Mathf.min(
       this.pauseProgress + this.stepSeconds / timeoutSeconds,
       1 - syllableWeight
+    )
+  }
+
+  private updatePhraseLevel(rms: f32, seconds: f32): void {
+    const phraseSeconds = Mathf.min(
+      this.phraseSeconds + seconds,
+      MAX_AVERAGING_SECONDS
+    )
+    const averagingSeconds = Mathf.min(
+      phraseSeconds * (1 + AVERAGING_GROWTH_PER_SECOND * phraseSeconds),
+      MAX_AVERAGING_SECONDS
+    )
+    const limitedRms = Mathf.min(rms, MAX_PEAK_RATIO * this.phraseRms)
+    this.phraseSeconds = phraseSeconds
+    this.phraseRms = interpolateLinear(
+      this.phraseRms,
+      limitedRms,
+      seconds / averagingSeconds
     )
   }
 

@@ -10,6 +10,7 @@ import { NoiseGate } from './NoiseGate'
 import { NoiseSuppressor } from './NoiseSuppressor'
 import { SpeechLevel } from './SpeechLevel'
 import { SpeechLevelEstimator } from './SpeechLevelEstimator'
+import { VoiceActivityDetector } from './VoiceActivityDetector'
 import { VoicingDetector } from './VoicingDetector'
 
 /** Long enough that the leveller's largest cut comes and goes without a click. */
@@ -28,6 +29,7 @@ export class VoiceCleanup {
   private readonly voicingDetector: VoicingDetector
   private readonly noiseEstimator: NoiseEstimator
   private readonly levelEstimator: SpeechLevelEstimator
+  private readonly activityDetector: VoiceActivityDetector
   private readonly suppressor: NoiseSuppressor
   private readonly gate: NoiseGate
   private readonly leveller: Leveller
@@ -45,8 +47,9 @@ export class VoiceCleanup {
     this.voicingDetector = new VoicingDetector(grid)
     this.noiseEstimator = new NoiseEstimator(grid)
     this.levelEstimator = new SpeechLevelEstimator(sampleRate)
+    this.activityDetector = new VoiceActivityDetector(grid)
     this.suppressor = new NoiseSuppressor(grid)
-    this.gate = new NoiseGate(grid)
+    this.gate = new NoiseGate(sampleRate)
     this.leveller = new Leveller(sampleRate)
     this.amount = new Ramp(sampleRate, SWITCH_MS, 0)
     this.suppressionDepth = new Ramp(getControlRate(sampleRate), SWITCH_MS, 1)
@@ -96,7 +99,12 @@ export class VoiceCleanup {
     this.voicingDetector.updateVoicing(powers, noisePowers)
     this.noiseEstimator.updateEstimate(powers, this.voicingDetector.voicing)
     if (!this.isRunning) return
-    this.gate.analyzeSpectrum(powers, noisePowers)
+    this.activityDetector.analyzeSpectrum(
+      powers,
+      noisePowers,
+      this.levelEstimator.speechRms,
+      this.voicingDetector.voicing
+    )
     this.suppressor.multiplyGains(
       powers,
       noisePowers,
@@ -117,7 +125,9 @@ export class VoiceCleanup {
     this.leveller.updateControl(levelEstimator, voicing)
     if (this.isRunning) {
       this.lowCut.updateControl(levelEstimator.speechRms)
-      this.gate.updateControl()
+      this.gate.updateControl(
+        this.activityDetector.getActivity(this.noiseEstimator.rms)
+      )
     }
     this.appliedLevellerGain = convertDbToGain(amount * this.leveller.gainDb)
     this.outputGain.setTarget(
@@ -129,13 +139,15 @@ export class VoiceCleanup {
 
   processInput(samples: StaticArray<f32>, frameCount: i32): void {
     if (this.isRunning) {
-      this.gate.analyzeBlock(samples, frameCount)
+      this.activityDetector.analyzeBlock(samples, frameCount)
       for (let index = 0; index < frameCount; index++)
         samples[index] = interpolateLinear(
           samples[index],
           this.lowCut.processSample(samples[index]),
           this.amount.advanceValue()
         )
+    } else {
+      this.lowCut.skipBlock(samples, frameCount)
     }
     this.levelEstimator.analyzeBlock(samples, frameCount)
   }

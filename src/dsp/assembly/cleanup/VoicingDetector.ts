@@ -1,6 +1,7 @@
 import {
   applySmoothstep,
   computeSmoothingCoefficient,
+  DENORMAL_OFFSET,
   roundUpToPowerOfTwo,
 } from '../primitives/math'
 import { RealFft } from '../primitives/RealFft'
@@ -15,19 +16,29 @@ import {
 import { SpectralGrid } from '../spectral/SpectralGrid'
 import { createHighpassWeights, interpolateVectors } from './binMath'
 
-const MAX_FREQUENCY_HZ: f32 = 3000
+/** The band in which the analyser resolves harmonics. Below it, rumble would look periodic. */
 const HIGHPASS_HZ: f32 = 150
+const MAX_FREQUENCY_HZ: f32 = 3000
+/** Pitches from 70 Hz. One above 400 Hz has a multiple of its period in this range. */
 const MIN_LAG_MS: f32 = 2.5
 const MAX_LAG_MS: f32 = 14.5
+/** The analysis window halves the correlation at this lag. */
 const WINDOW_DECAY_LAG_MS: f32 = 15
+/** −10 dB. A noise estimate further below the mean power is ignored, since its shape may be stale. */
 const WHITENING_FLOOR: f32 = 0.1
+/** Three hops: steadies the peaks of noise, and still follows a glide. */
 const SMOOTHING_MS: f32 = 12
-const UNVOICED_CORRELATION: f32 = 0.16
-const VOICED_CORRELATION: f32 = 0.28
+/** Measured: steady noise stays under 0.13, a crowd is near 0.2, and a sung note exceeds 0.4. */
+const UNVOICED_CORRELATION: f32 = 0.19
+const VOICED_CORRELATION: f32 = 0.33
 
+/**
+ * Measures periodicity as the peak of a generalised autocorrelation (Tolonen and Karjalainen): the
+ * inverse transform of magnitudes, here whitened by the noise so that a known hum does not count.
+ */
 export class VoicingDetector {
+  /** From 0 for noise to 1 for a note, a vowel or a whistle. */
   voicing: f32 = 0
-  correlation: f32 = 0
   private readonly fft: RealFft
   private readonly magnitudes: Spectrum
   private readonly weights: StaticArray<f32>
@@ -64,7 +75,7 @@ export class VoicingDetector {
       )
       const magnitude = f32x4.mul(
         loadVector(this.weights, bin),
-        f32x4.sqrt(f32x4.pmax(snr, f32x4.splat(0.01)))
+        f32x4.sqrt(f32x4.pmax(snr, f32x4.splat(DENORMAL_OFFSET)))
       )
       storeVector(
         magnitudes,
@@ -82,9 +93,8 @@ export class VoicingDetector {
       const correlation = correlations[lag] * (1 + relativeLag * relativeLag)
       if (correlation > peak) peak = correlation
     }
-    this.correlation = peak / correlations[0]
     this.voicing = applySmoothstep(
-      (this.correlation - UNVOICED_CORRELATION) /
+      (peak / correlations[0] - UNVOICED_CORRELATION) /
         (VOICED_CORRELATION - UNVOICED_CORRELATION)
     )
   }
