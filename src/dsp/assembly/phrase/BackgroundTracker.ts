@@ -20,7 +20,6 @@ const CAPTURE_RISE_DB_PER_SECOND: f32 = 1.5
  */
 export class BackgroundTracker {
   peakDb: f32 = 0
-  floorDb: f32 = 0
   private readonly minimum: SlidingMinimum
   private readonly attackCoefficient: f32
   private readonly releaseCoefficient: f32
@@ -45,9 +44,9 @@ export class BackgroundTracker {
 
   /** Call at every step, whatever the level is due to. */
   updateFloor(levelDb: f32): void {
-    this.floorDb = this.minimum.pushValue(levelDb)
-    if (this.peakDb < this.floorDb) this.peakDb += this.captureRiseDb
-    this.peakDb = Mathf.min(this.peakDb, this.floorDb + MAX_RANGE_DB)
+    const floorDb = this.minimum.pushValue(levelDb)
+    if (this.peakDb < floorDb) this.peakDb += this.captureRiseDb
+    this.peakDb = Mathf.min(this.peakDb, floorDb + MAX_RANGE_DB)
   }
 
   updatePeak(noiseDb: f32): void {

@@ -36,7 +36,9 @@ const MAX_ONSET_MS: f32 = 400
 const ONSET_RANGE_DB: f32 = 42
 /** Spans the closure of a stop, as in "st". */
 const ONSET_GAP_MS: f32 = 96
+/** Kept before the onset; more where noise may mask a consonant. A replay must sound within 150 ms. */
 const PRE_ROLL_MS: f32 = 48
+const MASKED_PRE_ROLL_MS: f32 = 96
 
 /** A stream can start with zeros, and the analysis window takes a while to fill. */
 const MAX_LEADING_SILENCE_MS: f32 = 500
@@ -71,7 +73,7 @@ export class PhraseSegmenter {
   constructor(private readonly stepRate: f32) {
     const capacity = roundUpToPowerOfTwo(
       convertMsToFrames(
-        f32(MAX_PHRASE_MS) + MAX_ONSET_MS + 2 * PRE_ROLL_MS,
+        f32(MAX_PHRASE_MS) + MAX_ONSET_MS + 2 * MASKED_PRE_ROLL_MS,
         stepRate
       )
     )
@@ -190,18 +192,17 @@ export class PhraseSegmenter {
   }
 
   private findOnsetAge(peakDb: f32): i32 {
-    const background = this.background
-    const thresholdDb = Mathf.max(
-      peakDb - ONSET_RANGE_DB,
-      0.5 * (background.floorDb + background.peakDb) + BACKGROUND_MARGIN_DB
-    )
+    const noiseDb = this.background.peakDb + BACKGROUND_MARGIN_DB / 2
+    const thresholdDb = Mathf.max(noiseDb, peakDb - ONSET_RANGE_DB)
+    const preRollMs =
+      noiseDb > peakDb - VOICE_RANGE_DB ? MASKED_PRE_ROLL_MS : PRE_ROLL_MS
     const oldestAge = this.listenedStepCount - 1
     const maxAge = min(oldestAge, this.startAge + this.countSteps(MAX_ONSET_MS))
     const gapSteps = this.countSteps(ONSET_GAP_MS)
     let onsetAge = this.startAge
     for (let age = onsetAge; age <= min(maxAge, onsetAge + gapSteps); age++)
       if (this.levelsDb[this.getIndex(age)] > thresholdDb) onsetAge = age
-    return min(oldestAge, onsetAge + this.countSteps(PRE_ROLL_MS))
+    return min(oldestAge, onsetAge + this.countSteps(preRollMs))
   }
 
   private learnBackground(thresholdDb: f32): void {
