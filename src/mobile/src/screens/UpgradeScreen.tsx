@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { Button, IconButton } from '@/components/Button'
-import { LoadingState } from '@/components/EmptyState'
+import { EmptyState, LoadingState } from '@/components/EmptyState'
 import { Header } from '@/components/Header'
 import { Icon } from '@/components/Icon'
 import { ButtonRow, Column, Row } from '@/components/Layout'
@@ -23,6 +23,23 @@ const BENEFITS = [
   { key: 'recording', icon: 'circle-dot' },
   { key: 'vocalRemoval', icon: 'mic-vocal' },
 ] as const
+
+function Benefits() {
+  const { t } = useTranslation()
+  return (
+    <Column gap="xs" style={styles.benefits}>
+      {BENEFITS.map(({ key, icon }) => (
+        <Row key={key} gap="md">
+          <Icon name={icon} size={18} color="accent" />
+          <Typography variant="labelSmall">
+            {t(`billing.benefits.${key}`)}
+          </Typography>
+        </Row>
+      ))}
+      <Typography variant="caption">{t('billing.streamingNote')}</Typography>
+    </Column>
+  )
+}
 
 function Storefront() {
   const { t } = useTranslation()
@@ -65,24 +82,19 @@ export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>) {
         />
       </Header>
       <ScrollContent>
-        {productId === null && <VoicePreview />}
-        {isSubscription(productId) && (
-          <Notice message={t('billing.lifetimeNote')} />
+        {isSubscription(initialProductId) ? (
+          <EmptyState
+            icon="crown"
+            title={t('billing.getLifetime')}
+            message={t('billing.lifetimeNote')}
+          />
+        ) : (
+          <>
+            <VoicePreview />
+            <Benefits />
+          </>
         )}
-        <Column gap="xs" style={styles.benefits}>
-          {BENEFITS.map(({ key, icon }) => (
-            <Row key={key} gap="md">
-              <Icon name={icon} size={18} color="accent" />
-              <Typography variant="labelSmall">
-                {t(`billing.benefits.${key}`)}
-              </Typography>
-            </Row>
-          ))}
-        </Column>
         <Storefront />
-        <Typography variant="caption" isCentered>
-          {t('billing.streamingNote')}
-        </Typography>
         <ButtonRow>
           <Button
             isCompact
@@ -107,5 +119,5 @@ export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>) {
 }
 
 const styles = StyleSheet.create({
-  benefits: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  benefits: { flexGrow: 1, paddingHorizontal: spacing.xs },
 })

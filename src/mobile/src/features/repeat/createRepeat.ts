@@ -41,7 +41,7 @@ export function createRepeat({
       session.isLive() && getMicUsage(session.store.getState()) === 'repeat'
     if (!isRepeating || !isPlaying || !track?.streamingRef) return
     playback.setPlaying(false)
-    core.toasts.showToast(t('repeatMode.streamingPaused'))
+    core.toasts.showToast(t('session.streamingPaused'))
   }
 
   audioEngine.events.on('status', ({ phraseState, hasPhrase }) => {

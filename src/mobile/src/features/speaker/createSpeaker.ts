@@ -68,7 +68,7 @@ export function createSpeaker(context: SpeakerContext) {
   async function startTest() {
     if (isTestRunning()) return
     if (recordings.recorder.store.getState().state !== 'idle') {
-      return core.toasts.showToast(t('speakerTestRefusals.recording'))
+      return core.toasts.showToast(t('session.testWhileRecording'))
     }
     measurement = null
     shouldResumeMusic = music.playback.store.getState().isPlaying
@@ -76,9 +76,8 @@ export function createSpeaker(context: SpeakerContext) {
     music.playback.setPlaying(false)
     if (await session.startTask('speaker-test')) return
     finishTest('idle')
-    if (session.micPermission.store.getState().status === 'denied') {
-      core.toasts.showToast(t('speakerTestRefusals.permission'))
-    }
+    const { errorCause } = session.store.getState()
+    if (errorCause) core.toasts.showToast(t(`session.errors.${errorCause}`))
   }
 
   function readTestStatus(status: EngineStatus) {

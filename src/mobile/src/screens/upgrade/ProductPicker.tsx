@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { Button } from '@/components/Button'
-import { Column } from '@/components/Layout'
-import { ListRow } from '@/components/ListRow'
+import { Grid } from '@/components/Grid'
+import { Icon } from '@/components/Icon'
+import { Row } from '@/components/Layout'
 import { Notice } from '@/components/Notice'
+import { useCardStyles } from '@/components/theme'
+import { spacing } from '@/components/tokens'
+import { TouchTarget, type TouchTargetProps } from '@/components/TouchTarget'
 import { Typography } from '@/components/Typography'
 import { isProductOffered } from '@/features/billing/entitlement'
 import { useFeatures } from '@/features/FeaturesContext'
@@ -38,6 +42,42 @@ function PurchaseNotice() {
   )
 }
 
+function ProductCard({
+  product,
+  isSelected,
+  ...props
+}: TouchTargetProps & { product: Product; isSelected: boolean }) {
+  const { t } = useTranslation()
+  const cardStyles = useCardStyles()
+  return (
+    <TouchTarget
+      role="radio"
+      aria-checked={isSelected}
+      {...props}
+      style={[
+        cardStyles.card,
+        isSelected && cardStyles.selected,
+        styles.product,
+      ]}
+    >
+      <Row gap="xs">
+        <Icon
+          name={isSelected ? 'circle-check' : 'circle'}
+          size={14}
+          color="accent"
+        />
+        <Typography variant="labelSmall">
+          {t(`billing.products.${product.id}.name`)}
+        </Typography>
+      </Row>
+      <Typography variant="label">{product.localizedPrice}</Typography>
+      <Typography variant="caption">
+        {t(`billing.products.${product.id}.summary`)}
+      </Typography>
+    </TouchTarget>
+  )
+}
+
 export function ProductPicker({ products }: { products: Product[] }) {
   const { t } = useTranslation()
   const { billing } = useFeatures()
@@ -55,25 +95,21 @@ export function ProductPicker({ products }: { products: Product[] }) {
 
   return (
     <>
-      <Column role="radiogroup" aria-label={t('billing.title')} gap="sm">
-        {sortedProducts.map((product) => {
-          const isSelected = product.id === selectedProduct.id
-          return (
-            <ListRow
-              key={product.id}
-              role="radio"
-              aria-checked={isSelected}
-              icon={isSelected ? 'check' : 'circle'}
-              title={t(`billing.products.${product.id}.name`)}
-              subtitle={t(`billing.products.${product.id}.summary`)}
-              value={product.localizedPrice}
-              isHighlighted={isSelected}
-              disabled={outstanding !== null && !isSelected}
-              onPress={() => setSelectedId(product.id)}
-            />
-          )
-        })}
-      </Column>
+      <Grid
+        role="radiogroup"
+        aria-label={t('billing.title')}
+        columnCount={sortedProducts.length}
+      >
+        {sortedProducts.map((product) => (
+          <ProductCard
+            key={product.id}
+            product={product}
+            isSelected={product === selectedProduct}
+            disabled={outstanding !== null && product !== selectedProduct}
+            onPress={() => setSelectedId(product.id)}
+          />
+        ))}
+      </Grid>
       <Typography variant="caption" isCentered style={styles.terms}>
         {t(`billing.products.${selectedProduct.id}.terms`, { price })}
       </Typography>
@@ -92,5 +128,13 @@ export function ProductPicker({ products }: { products: Product[] }) {
   )
 }
 
-// Two lines, so that the products do not move when the selection changes.
-const styles = StyleSheet.create({ terms: { minHeight: 36 } })
+const styles = StyleSheet.create({
+  product: {
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  // Two lines, so that the products do not move when the selection changes.
+  terms: { minHeight: 36 },
+})
