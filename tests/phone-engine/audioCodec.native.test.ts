@@ -124,7 +124,7 @@ describe.each([
   ['wav', '-c:a pcm_f32le', 48_000, 2],
   ['aiff', '-write_id3v2 1', 44_100, 2],
   ['aiff', '-write_id3v2 1 -c:a pcm_s24be', 48_000, 2],
-  ['aiff', '-write_id3v2 1 -c:a pcm_s24be', 11_025, 1],
+  ['aiff', '-write_id3v2 1 -c:a pcm_s24be', 8000, 1],
   ['flac', COVER_ART, 88_200, 2],
   ['ogg', '-c:a libvorbis -q:a 6', 44_100, 2],
   ['ogg', '-c:a libvorbis -q:a 6', 16_000, 1],
@@ -222,9 +222,9 @@ test.each([
   })
   decodeFile(path, 1700).forEach((samples, channel) => {
     // Matroska does not mark the priming of every codec, which delays the audio by up to 25 ms.
-    const excerpt = samples.subarray(0, 2205)
+    const excerpt = samples.subarray(22_050, 24_000)
     const snrsDb = Array.from({ length: 1200 }, (_, delayFrames) =>
-      measureSnrDb(excerpt, channel, 1.701 - delayFrames / 44_100)
+      measureSnrDb(excerpt, channel, 2.201 - delayFrames / 44_100)
     )
     expect(Math.max(...snrsDb)).toBeGreaterThan(20)
   })

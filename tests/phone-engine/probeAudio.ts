@@ -8,21 +8,25 @@ async function probeFiles(paths: string[]) {
   buildPhoneHost()
   const phone = await startPhoneHost()
   try {
-    const { createFeatures } = await phone.launchApp()
+    const { services, createFeatures } = await phone.launchApp()
     const { library, songImport } = (await createFeatures()).music
+    const reportedIds = new Set<string>()
     for (const path of paths) {
       await songImport.dismissFailures()
       phone.platformState.pickedPaths = [path]
       await songImport.importSongs()
       const [failure] = (await songImport.store.getState()).failures
-      const [song] = (await library.store.getState()).songs
+      const { songs } = await library.store.getState()
+      const song = songs.find(({ id }) => !reportedIds.has(id))
       const status = song ? 'ok' : (failure?.cause ?? 'unreadable')
       const { title = null, artist = null, durationMs = null } = song ?? {}
       const formatName = failure?.formatName
       console.log(
         JSON.stringify({ status, title, artist, durationMs, formatName })
       )
-      if (song) await library.deleteSongs([song])
+      if (!song) continue
+      reportedIds.add(song.id)
+      await services.fileSystem.deleteFile(song.filePath)
     }
   } finally {
     await phone.stop()

@@ -192,16 +192,7 @@ class FfmpegSource : public PcmSource {
 }  // namespace
 
 std::unique_ptr<PcmSource> openFfmpegSource(const std::string& path, unsigned probeOffset) {
-  try {
-    return std::make_unique<FfmpegSource>(openDemuxer(path, probeOffset));
-  } catch (const FfmpegError& error) {
-    // EINVAL is a recognised format, such as an image, that `openDemuxer` does not allow.
-    if (error.code == AVERROR_INVALIDDATA || error.code == AVERROR_EOF ||
-        error.code == AVERROR(EINVAL)) {
-      throw UnplayableFileError(UnplayableFileError::NOT_AUDIO);
-    }
-    throw;
-  }
+  return std::make_unique<FfmpegSource>(openDemuxer(path, probeOffset));
 }
 
 }  // namespace belter

@@ -4,9 +4,14 @@
 
 namespace belter {
 
-PcmDecoder::PcmDecoder(const std::string& path, int sampleRate)
-    : source_(openPcmSource(path)), resampler_(sampleRate) {
-  decodeFrames(1);
+PcmDecoder::PcmDecoder(const std::string& path, int sampleRate) : resampler_(sampleRate) {
+  try {
+    source_ = openPcmSource(path);
+    decodeFrames(1);
+  } catch (const FfmpegError& error) {
+    // Malformed content causes many codes, among them EINVAL and ENOMEM.
+    if (error.code == AVERROR(EIO)) throw;
+  }
   if (pendingFrames_.empty()) throw UnplayableFileError(UnplayableFileError::NOT_AUDIO);
 }
 

@@ -35,7 +35,7 @@ function describeFile(
   metadata: FileMetadata
 ): ProbeResult {
   if (probe.status === 'protected') return { status: 'protected' }
-  if (probe.status !== 'ok') return explainRefusal(metadata)
+  if (probe.status !== 'ok') return explainRefusal(probe.status, metadata)
   return {
     status: 'ok',
     info: {
@@ -62,14 +62,14 @@ export function createFileImporter(
     return describeFile(await platform.probeDecoder(path), metadata)
   }
 
-  /** Keeps the file if its track is malformed, and rejects only if storage fails. */
+  /** Resolves to null and keeps the file if the copy does not play. Rejects if storage fails. */
   async function replaceWithTrack(
     path: string,
     track: RemuxableTrack,
     metadata: FileMetadata
   ) {
     const remuxPath = `${path}.remux`
-    let lastWrite = Promise.resolve()
+    let lastWrite: Promise<void> | undefined
     try {
       const isComplete = await remuxTrack(
         track,
@@ -77,13 +77,15 @@ export function createFileImporter(
         ({ position, data }) =>
           (lastWrite = platform.writeBytes(remuxPath, position, data))
       ).then(
-        () => true,
+        () => lastWrite !== undefined,
         () => false
       )
       await lastWrite
-      if (!isComplete) return
+      const result = isComplete ? await probeFile(remuxPath) : null
+      if (result?.status !== 'ok') return null
       await platform.deleteFile(path)
       await platform.moveFile(remuxPath, path)
+      return result
     } finally {
       await platform.deleteFile(remuxPath)
     }
@@ -108,10 +110,10 @@ export function createFileImporter(
         (await findRemuxableTrack(source, metadata).catch(() => undefined))
       if (!track) return describeFile(probe, metadata)
       if (track.durationMs > maxDurationMs) return { status: 'too-long' }
-
-      await replaceWithTrack(path, track, metadata)
-      const result = await probeFile(path)
-      return result.status === 'ok' ? result : explainRefusal(metadata)
+      return (
+        (await replaceWithTrack(path, track, metadata)) ??
+        describeFile(probe, metadata)
+      )
     },
   }
 }

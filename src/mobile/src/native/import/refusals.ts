@@ -40,16 +40,15 @@ export async function findRefusalBySignature(
   return format && { status: format[0], formatName: format[1] }
 }
 
-/** Returns the reason why the decoder cannot play a file with this metadata. */
-export function explainRefusal({
-  parseStatus,
-  container,
-  codec,
-}: FileMetadata): ImportRefusal {
+/** Refines the status of the decoder, to which any unknown container is not audio. */
+export function explainRefusal(
+  decoderStatus: 'not-audio' | 'unsupported-codec',
+  { parseStatus, container, codec }: FileMetadata
+): ImportRefusal {
   if (parseStatus === 'unrecognised') return { status: 'not-audio' }
   if (parseStatus === 'malformed' || !container) return { status: 'damaged' }
-  if (!codec) return { status: 'not-audio' }
-  const formatName = `${container}/${codec}`
+  if (!codec && decoderStatus === 'not-audio') return { status: 'not-audio' }
+  const formatName = `${container}/${codec || '?'}`
   return PLAYABLE_FORMAT.test(formatName)
     ? { status: 'damaged' }
     : { status: 'unsupported-codec', formatName }
