@@ -72,13 +72,19 @@ export async function openAacWriter(
     }),
     target: new StreamTarget(stream),
   })
+  let frameCount = 0
   const source = new AudioSampleSource({
     codec: 'aac',
     quality: new Quality({ bitrate: BITRATE }),
+    // Runs before the muxer, and excludes the last packet's padding from the duration.
+    onEncodedPacket(packet) {
+      const remainingSeconds = frameCount / CODEC_SAMPLE_RATE - packet.timestamp
+      const duration = Math.max(0, Math.min(packet.duration, remainingSeconds))
+      Object.assign(packet, { duration })
+    },
   })
   output.addAudioTrack(source)
   await output.start()
-  let frameCount = 0
   const getRandom = createRandom(1)
   const addDither = (value: number) =>
     value + DITHER_AMPLITUDE * (getRandom() - getRandom())

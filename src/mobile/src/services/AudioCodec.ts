@@ -42,8 +42,8 @@ export interface PcmWriter {
 export interface AudioCodec {
   probeFile(path: string): Promise<ProbeResult>
   /**
-   * Like `probeFile`, but first replaces a video, or a container that the player lacks, with its
-   * audio track, by way of `${path}.remux`. It copies no track longer than `maxDurationMs`.
+   * Like `probeFile`, but first replaces a container that the player lacks with its default audio
+   * track, by way of `${path}.remux`. It copies no track longer than `maxDurationMs`.
    */
   prepareFile(path: string, maxDurationMs: number): Promise<ImportResult>
   /** Measures the file as `openReader` decodes it, without delaying the other methods. */

@@ -47,6 +47,15 @@ function describeFile(
   }
 }
 
+/** A remux takes seconds, so an MP4 video that plays stays whole. A MOV file's tags need one. */
+function shouldRemux(
+  probe: DecoderProbe,
+  { container, audioTrackCount }: FileMetadata
+) {
+  if (probe.status !== 'ok') return probe.status !== 'protected'
+  return probe.needsRemux || audioTrackCount > 1 || container === 'MOV'
+}
+
 /** The part of `AudioCodec` that the phone and the browser share. */
 export function createFileImporter(
   platform: ImportPlatform
@@ -101,12 +110,8 @@ export function createFileImporter(
 
       const metadata = await readMetadata(source)
       const probe = await platform.probeDecoder(path)
-      const needsRemux =
-        probe.status === 'ok'
-          ? probe.needsRemux || metadata.trackCount > 1
-          : probe.status !== 'protected'
       const track =
-        needsRemux &&
+        shouldRemux(probe, metadata) &&
         (await findRemuxableTrack(source, metadata).catch(() => undefined))
       if (!track) return describeFile(probe, metadata)
       if (track.durationMs > maxDurationMs) return { status: 'too-long' }

@@ -19,7 +19,7 @@ export interface FileMetadata {
   container?: string
   /** Absent if the file has no audio track. */
   codec?: string
-  trackCount: number
+  audioTrackCount: number
   title: string | null
   artist: string | null
 }
@@ -55,7 +55,8 @@ function validateTag(text = ''): string | null {
 function simplifyContainerName(name?: string) {
   return name
     ?.replace(/^EBML.*/, 'Matroska')
-    .replace(/.*(iso|mp4|M4|qt|3g).*/, 'MP4')
+    .replace(/^qt.*/, 'MOV')
+    .replace(/.*(iso|mp4|M4|3g).*/, 'MP4')
     .replace(/\/.*/, '')
 }
 
@@ -86,7 +87,8 @@ export async function readMetadata(source: ByteSource): Promise<FileMetadata> {
     container: simplifyContainerName(metadata?.format.container),
     codec:
       metadata?.format.hasAudio === false ? undefined : metadata?.format.codec,
-    trackCount: metadata?.format.trackInfo.length ?? 0,
+    audioTrackCount:
+      metadata?.format.trackInfo.filter(({ audio }) => audio).length ?? 0,
     title: validateTag(metadata?.common.title),
     artist: validateTag(metadata && getArtist(metadata.common)),
   }

@@ -26,7 +26,7 @@ const REFUSED_FORMATS = [
 
 /** Formats that play on every platform, so that only damage explains a refusal. */
 const PLAYABLE_FORMAT =
-  /^(FLAC|ADTS|WAVE\/PCM|MPEG\/.*Layer 3|Ogg\/(Opus|Vorbis)|(MP4|Matroska)\/.*(AAC|FLAC|Opus|Vorbis))/i
+  /^(FLAC|ADTS|WAVE\/PCM|MPEG\/.*Layer 3|Ogg\/(Opus|Vorbis)|(MP4|MOV|Matroska)\/.*(AAC|FLAC|Opus|Vorbis))/i
 
 /** Precedes the decoder, which would take the MP3 frames inside a ZIP or AVI file for an MP3 file. */
 export async function findRefusalBySignature(
