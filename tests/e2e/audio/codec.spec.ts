@@ -8,7 +8,7 @@ import {
   mixSignals,
 } from '../../support/signals'
 import { findExcerptOffset } from '../../support/drivers/analyzeMix'
-import { encodeWav } from '../../support/wav/encodeWav'
+import { encodeWav } from '../../support/wav'
 import { expect, test } from './test'
 
 const CODEC_SAMPLE_RATE = 44_100

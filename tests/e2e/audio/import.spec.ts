@@ -7,7 +7,7 @@ import {
 } from '../../support/signals'
 import type { ImportedFile } from '../../support/drivers/AppDriver'
 import { UNITY_GAINS } from '../../support/drivers/AudioDriver'
-import { encodeWav, type WavBitDepth } from '../../support/wav/encodeWav'
+import { encodeWav, type WavBitDepth } from '../../support/wav'
 import { expect, test } from './test'
 
 /** As in fixtures/generate.sh. */

@@ -1,5 +1,5 @@
 import { createSinging } from '../../support/signals'
-import { encodeWav } from '../../support/wav/encodeWav'
+import { encodeWav } from '../../support/wav'
 
 const SAMPLE_RATE = 16_000
 

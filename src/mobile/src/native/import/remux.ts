@@ -133,7 +133,9 @@ export async function remuxTrack(
   const decoderConfig = bigEndianBits
     ? { ...inputConfig, codec: outputCodec }
     : inputConfig
-  for await (const packet of new EncodedPacketSink(track).packets()) {
+  const sink = new EncodedPacketSink(track)
+  let packet = await sink.getFirstPacket()
+  for (; packet; packet = await sink.getNextPacket(packet)) {
     const data = bigEndianBits
       ? swapByteOrder(packet.data, Number(bigEndianBits) / 8)
       : packet.data
