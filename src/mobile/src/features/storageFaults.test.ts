@@ -156,9 +156,8 @@ async function checkRelaunch(services, earlierStates) {
   const karaokeIds = [...earlierStates, state]
     .flatMap((entries) => [...entries])
     .flatMap(([id, text]) => (text.startsWith('karaoke') ? [id] : []))
-  expect(secondApp.vocalRemoval.store.getState().freeRemovalCount).toBe(
-    3 - new Set(karaokeIds).size
-  )
+  const trial = JSON.parse(secondApp.services.storedValues.get('trial')).data
+  expect(trial.vocalRemovalsUsed).toBe(new Set(karaokeIds).size)
   return state
 }
 

@@ -60,7 +60,7 @@ export function AddSongsScreen({ route, navigation }: ScreenProps<'AddSongs'>) {
         key={kind}
         search={search}
         renderSong={(song) => (
-          <SongCheckboxRow song={song} selection={selection} />
+          <SongCheckboxRow {...selection.getRowProps(song)} />
         )}
       />
     </Screen>

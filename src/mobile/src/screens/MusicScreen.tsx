@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react'
+import { useCallback, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { Button } from '@/components/Button'
@@ -48,11 +48,14 @@ export function MusicScreen({ route, navigation }: ScreenProps<'Music'>) {
 
   const selectTab = (nextTab: MusicTab) =>
     navigation.setParams({ tab: nextTab })
-  const closeOverlay = () => setOverlay(null)
-  const openTrackMenu = (track: Track, onPlay: () => unknown) =>
-    setOverlay(
-      <TrackMenu track={track} onPlay={onPlay} onClose={closeOverlay} />
-    )
+  const closeOverlay = useCallback(() => setOverlay(null), [])
+  const openTrackMenu = useCallback(
+    (track: Track, onPlay: () => unknown) =>
+      setOverlay(
+        <TrackMenu track={track} onPlay={onPlay} onClose={closeOverlay} />
+      ),
+    [closeOverlay]
+  )
   const openPlaylistPicker = () =>
     setOverlay(
       <PlaylistPicker

@@ -4,9 +4,9 @@ import { useStore } from 'zustand'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { Header } from '@/components/Header'
-import { ButtonRow } from '@/components/Layout'
 import { Screen, ScrollContent } from '@/components/Screen'
 import { spacing } from '@/components/tokens'
+import { LimitedTextScale } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
 import type { ScreenProps } from '@/navigation/routes'
 import { NowPlayingBar } from './common/NowPlayingBar'
@@ -30,7 +30,7 @@ export function PlaylistScreen({ route, navigation }: ScreenProps<'Playlist'>) {
       <Header title={playlist?.name ?? ''} hasBackButton />
       {playlist?.items.length ? (
         <>
-          <ButtonRow style={styles.actions}>
+          <LimitedTextScale style={styles.actions}>
             <Button
               isCompact
               icon="play"
@@ -44,7 +44,7 @@ export function PlaylistScreen({ route, navigation }: ScreenProps<'Playlist'>) {
               {...addSongsProps}
               style={styles.action}
             />
-          </ButtonRow>
+          </LimitedTextScale>
           <PlaylistItemList playlist={playlist} />
         </>
       ) : (
@@ -63,6 +63,11 @@ export function PlaylistScreen({ route, navigation }: ScreenProps<'Playlist'>) {
 }
 
 const styles = StyleSheet.create({
-  actions: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
-  action: { flexGrow: 1 },
+  actions: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.md,
+  },
+  action: { flexGrow: 1, flexShrink: 1 },
 })

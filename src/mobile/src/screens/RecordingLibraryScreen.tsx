@@ -16,6 +16,7 @@ import { SelectionBar } from './library/SelectionBar'
 import { useSelection } from './library/useSelection'
 import { PlayerSheet } from './recordings/PlayerSheet'
 import { RecordingCheckboxRow, RecordingRow } from './recordings/RecordingRow'
+import { UnsavedNotice } from './recordings/UnsavedNotice'
 
 export function RecordingLibraryScreen() {
   const { t } = useTranslation()
@@ -68,11 +69,12 @@ export function RecordingLibraryScreen() {
       >
         {recordings.length > 0 && <SelectButton selection={selection} />}
       </Header>
+      <UnsavedNotice />
       <List
         data={recordings}
         renderItem={({ item }) =>
           selection.isActive ? (
-            <RecordingCheckboxRow recording={item} selection={selection} />
+            <RecordingCheckboxRow {...selection.getRowProps(item)} />
           ) : (
             <RecordingRow
               recording={item}

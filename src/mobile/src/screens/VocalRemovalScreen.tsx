@@ -9,6 +9,7 @@ import { List } from '@/components/List'
 import { ListRow } from '@/components/ListRow'
 import { Screen } from '@/components/Screen'
 import { spacing } from '@/components/tokens'
+import { Typography } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
 import { isJobActive } from '@/features/vocal-removal/job'
 import type { ScreenProps } from '@/navigation/routes'
@@ -38,11 +39,7 @@ export function VocalRemovalScreen({
         data={jobs}
         ListHeaderComponent={
           <Column gap="sm">
-            <ListRow
-              icon="wand-sparkles"
-              title={removalAllowance}
-              subtitle={t('vocalRemoval.note')}
-            />
+            <ListRow icon="wand-sparkles" title={removalAllowance} />
             {activeCount > 1 && (
               <Button
                 isCompact
@@ -52,6 +49,11 @@ export function VocalRemovalScreen({
               />
             )}
           </Column>
+        }
+        ListFooterComponent={
+          <Typography variant="caption" isCentered>
+            {t('vocalRemoval.note')}
+          </Typography>
         }
         renderItem={({ item }) => <JobCard job={item} />}
       />

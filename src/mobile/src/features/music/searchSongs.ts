@@ -17,6 +17,9 @@ const REPLACEMENTS: Record<string, string> = {
   '”': '"',
 }
 
+const INDEX_CHUNK_SIZE = 1000
+const INDEX_INTERVAL_MS = 16
+
 const searchKeys = new WeakMap<Song, string>()
 
 /** Only the non-ASCII parts are normalised, because Hermes calls into the platform for that. */
@@ -36,6 +39,17 @@ function getSearchKey(song: Song): string {
     searchKeys.set(song, key)
   }
   return key
+}
+
+/** Indexes `songs` between frames, so that the first search is fast. Returns the function that stops it. */
+export function indexSongs(songs: Song[]): () => void {
+  let startIndex = 0
+  const intervalId = setInterval(() => {
+    songs.slice(startIndex, startIndex + INDEX_CHUNK_SIZE).forEach(getSearchKey)
+    startIndex += INDEX_CHUNK_SIZE
+    if (startIndex >= songs.length) clearInterval(intervalId)
+  }, INDEX_INTERVAL_MS)
+  return () => clearInterval(intervalId)
 }
 
 /** Returns the songs whose title and artist hold every word of `query`, ignoring case and accents. */

@@ -8,6 +8,7 @@ import type { MusicFeature } from '@/features/music/createMusic'
 import type { SessionFeature } from '@/features/session/createSession'
 import { t } from '@/i18n'
 import type { MixRecorderEvents } from '@/services/MixRecorder'
+import { confirmVoiceOnly } from './confirmVoiceOnly'
 import type { RecordingLibrary } from './createRecordingLibrary'
 import type { RecordingRecord } from './recording'
 
@@ -46,8 +47,6 @@ export function createRecorder(
   const reportWriteError = (error: unknown) =>
     core.reportError('recordings', 'write-failed', error)
   const isSpaceLow = () => isStorageLow(fileSystem, MIN_FREE_BYTES)
-  const isStreamingTrackLoaded = () =>
-    Boolean(music.playback.store.getState().track?.streamingRef)
 
   /** A recording is labelled with the last effect used in it, and with music if any played. */
   function updateLabels() {
@@ -70,18 +69,8 @@ export function createRecorder(
     return !isLow
   }
 
-  async function checkPreconditions(signal: AbortSignal): Promise<boolean> {
-    if (!(await checkFreeSpace())) return false
-    if (!isStreamingTrackLoaded()) return true
-    return core.confirmations.requestConfirmation(
-      {
-        title: t('recorder.streamingTitle'),
-        message: t('recorder.streamingMessage'),
-        confirmLabel: t('recorder.streamingConfirm'),
-      },
-      signal
-    )
-  }
+  const checkPreconditions = async (signal: AbortSignal) =>
+    (await checkFreeSpace()) && confirmVoiceOnly(core, music.playback, signal)
 
   async function openRecording(checkConditions: typeof checkPreconditions) {
     store.setState({ state: 'starting' })
@@ -113,13 +102,7 @@ export function createRecorder(
       reportWriteError(error)
       abortCause ??= (await isSpaceLow()) ? 'storage-full' : 'write-failed'
     }
-    return library.finishRecording(record).then(
-      () => true,
-      (error) => {
-        reportWriteError(error)
-        return library.recoverRecording(record)
-      }
-    )
+    return library.saveRecording(record)
   }
 
   async function stopRecording() {
@@ -164,10 +147,9 @@ export function createRecorder(
     void stopRecording()
   })
   effects.store.subscribe(updateLabels)
-  music.playback.store.subscribe((_state, previous) => {
+  music.playback.store.subscribe(({ track }, previous) => {
     updateLabels()
-    const wasStreaming = Boolean(previous.track?.streamingRef)
-    if (activeRecord && isStreamingTrackLoaded() && !wasStreaming) {
+    if (activeRecord && track?.streamingRef && !previous.track?.streamingRef) {
       showToast(t('recorder.streamingMessage'))
     }
   })

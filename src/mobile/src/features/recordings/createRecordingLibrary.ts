@@ -38,7 +38,11 @@ export async function createRecordingLibrary(context: CoreContext) {
       ({ createdAt }) => createdAt
     ),
   })
-  const store = createStore(readState)
+  const store = createStore(() => ({
+    ...readState(),
+    /** Stopped recordings of this launch that could not be listed yet. */
+    unsavedRecords: [] as RecordingRecord[],
+  }))
   collection.events.on('changed', () => store.setState(readState()))
 
   function createUniqueName(recordingId: string, name: string): string {
@@ -86,6 +90,25 @@ export async function createRecordingLibrary(context: CoreContext) {
     await collection.adoptItem(await completeRecord(record))
   }
 
+  const reportWriteError = (error: unknown) =>
+    core.reportError('recordings', 'write-failed', error)
+
+  /** Lists a stopped recording. Resolves to false if it holds no audio. */
+  async function saveRecording(record: RecordingRecord): Promise<boolean> {
+    try {
+      await finishRecording(record)
+      return true
+    } catch (error) {
+      reportWriteError(error)
+    }
+    return recoverRecording(record).catch((error) => {
+      store.setState(({ unsavedRecords }) => ({
+        unsavedRecords: [...unsavedRecords, record],
+      }))
+      throw error
+    })
+  }
+
   const unfinishedRecords = collection
     .listItems()
     .filter((record) => !isFinished(record))
@@ -95,12 +118,19 @@ export async function createRecordingLibrary(context: CoreContext) {
     }
   })
     .finally(() => processFiles(collection.unrecordedFiles, restoreRecording))
-    .catch((error) => core.reportError('recordings', 'write-failed', error))
+    .catch(reportWriteError)
 
   return {
     store,
-    finishRecording,
-    recoverRecording,
+    saveRecording,
+
+    async retrySaving() {
+      const { unsavedRecords } = store.getState()
+      store.setState({ unsavedRecords: [] })
+      await processFiles(unsavedRecords, saveRecording).catch(() =>
+        core.toasts.showToast(t('storage.write-failed'))
+      )
+    },
 
     async beginRecording(): Promise<RecordingRecord> {
       const id = uuid.v4()

@@ -128,7 +128,7 @@ describe('recorder', () => {
     ])
   })
 
-  test('a recording whose record cannot be written returns at the next launch', async () => {
+  test('a recording whose record cannot be written returns at the next launch or on a retry', async () => {
     const app = await createRecordingApp()
     await app.recorder.startRecording()
     vi.spyOn(app.services.fileSystem, 'appendAsciiFile').mockRejectedValue(
@@ -139,6 +139,25 @@ describe('recorder', () => {
       expect.stringContaining("Couldn't finish saving"),
     ])
     expect(getRecordings(await relaunchTestApp(app))).toHaveLength(1)
+
+    expect(app.library.store.getState().unsavedRecords).toHaveLength(1)
+    vi.restoreAllMocks()
+    await app.library.retrySaving()
+    expect(app.library.store.getState()).toMatchObject({
+      recordings: [{ name: 'Recording Mar 1' }],
+      unsavedRecords: [],
+    })
+  })
+
+  test('the streaming question closes when the track ends', async () => {
+    const app = await createRecordingApp()
+    await app.music.playback.playTracks([createStreamingTrack(FAKE_TRACKS[0])])
+    const start = app.recorder.startRecording()
+    await flushPromises()
+    app.services.streamingLibrary.player.advanceTime(Infinity)
+    expect(app.core.confirmations.store.getState().confirmation).toBeNull()
+    await start
+    expect(app.recorder.store.getState().state).toBe('idle')
   })
 
   test.each([

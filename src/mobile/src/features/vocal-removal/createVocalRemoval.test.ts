@@ -141,6 +141,24 @@ test('a job during which the app was killed three times fails, and uses no credi
   expect(getFreeRemovalCount(app)).toBe(3)
 })
 
+test('a deleted track does not return, although the write of its credit had failed', async () => {
+  const app = await createJobApp(1)
+  const writeSpy = vi
+    .spyOn(app.services.keyValueStorage, 'setItem')
+    .mockRejectedValue(new Error('I/O'))
+  await app.vocalRemoval.enqueueJobs(app.songs)
+  await app.waitUntilIdle()
+  writeSpy.mockRestore()
+  await app.answerConfirmation(
+    app.music.library.deleteSongs(app.getKaraokeTracks())
+  )
+  const nextLaunch = await relaunchTestApp(app)
+  expect(nextLaunch.vocalRemoval.store.getState()).toEqual({
+    jobs: [],
+    freeRemovalCount: 2,
+  })
+})
+
 test('a job keeps the screen awake, also when the mic stops', async () => {
   const app = await createJobApp(1)
   const isAwake = () => app.services.deviceStore.getState().isWakeLockEnabled

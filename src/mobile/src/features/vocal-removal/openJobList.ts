@@ -69,6 +69,13 @@ export async function openJobList(
   const storedJobs = records.listRecords()
   storedJobs.filter(isDone).forEach(completeJob)
   listJobs(storedJobs.filter((record) => !isDone(record)))
+  // Without its track, a done job whose record is still stored would run again.
+  library.events.on('songsDeleted', (songIds) =>
+    records
+      .listRecords()
+      .filter(({ id }) => songIds.has(id))
+      .forEach(completeJob)
+  )
 
   return {
     store,

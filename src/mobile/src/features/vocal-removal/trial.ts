@@ -29,7 +29,8 @@ export async function openTrial(core: Core) {
 
     /** Uses one credit for each `jobId`. Resolves to whether the counter was written. */
     async chargeJob(jobId: string): Promise<boolean> {
-      if (isCharged(jobId)) return true
+      // An earlier write of this charge may have failed.
+      if (isCharged(jobId)) return store.updateState({})
       const { vocalRemovalsUsed, chargedJobIds } = store.getState()
       return store.updateState({
         vocalRemovalsUsed: vocalRemovalsUsed + 1,

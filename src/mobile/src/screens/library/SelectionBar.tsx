@@ -99,6 +99,7 @@ const useStyles = createStylesHook((palette) => ({
     flex: 1,
     alignItems: 'center',
     gap: spacing.xs,
+    paddingHorizontal: 2,
     paddingVertical: spacing.sm,
   },
 }))

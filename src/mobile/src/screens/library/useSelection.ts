@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 
 /** The select mode of a list. It ends by itself when `items` becomes empty. */
 export function useSelection<Item extends { id: string }>(items: Item[]) {
@@ -12,15 +12,24 @@ export function useSelection<Item extends { id: string }>(items: Item[]) {
     return [...selectedIds].flatMap((id) => itemsById.get(id) ?? [])
   }, [items, selectedIds])
 
+  const isSelected = ({ id }: Item) => selectedIds?.has(id) ?? false
+  const toggleItem = useCallback(({ id }: Item) => {
+    setSelectedIds((previousIds) => {
+      const ids = new Set(previousIds)
+      if (!ids.delete(id)) ids.add(id)
+      return ids
+    })
+  }, [])
+
   return {
     isActive: selectedIds !== null,
     selectedItems,
-    isSelected: ({ id }: Item) => selectedIds?.has(id) ?? false,
-    toggleItem({ id }: Item) {
-      const ids = new Set(selectedIds)
-      if (!ids.delete(id)) ids.add(id)
-      setSelectedIds(ids)
-    },
+    isSelected,
+    getRowProps: (item: Item) => ({
+      item,
+      isSelected: isSelected(item),
+      onToggle: toggleItem,
+    }),
     selectItems: (addedItems: Item[]) =>
       setSelectedIds(
         new Set([...(selectedIds ?? []), ...addedItems.map(({ id }) => id)])
@@ -33,18 +42,3 @@ export function useSelection<Item extends { id: string }>(items: Item[]) {
 export type Selection<Item extends { id: string }> = ReturnType<
   typeof useSelection<Item>
 >
-
-/** Returns the props that make a `ListRow` the checkbox of `item`. */
-export function getCheckboxProps<Item extends { id: string }>(
-  selection: Selection<Item>,
-  item: Item
-) {
-  const isSelected = selection.isSelected(item)
-  return {
-    role: 'checkbox',
-    'aria-checked': isSelected,
-    icon: isSelected ? 'check' : 'circle',
-    isHighlighted: isSelected,
-    onPress: () => selection.toggleItem(item),
-  } as const
-}

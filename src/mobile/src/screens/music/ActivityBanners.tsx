@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { Button } from '@/components/Button'
-import { Column } from '@/components/Layout'
 import { Notice } from '@/components/Notice'
 import { spacing } from '@/components/tokens'
+import { LimitedTextScale } from '@/components/Typography'
 import { useFeatures } from '@/features/FeaturesContext'
 import { isJobActive } from '@/features/vocal-removal/job'
 
@@ -26,7 +26,7 @@ export function ActivityBanners() {
   const hasJobs = jobCount + failureCount > 0
   if (!progress && !hasJobs) return null
   return (
-    <Column gap="sm" style={styles.banners}>
+    <LimitedTextScale style={styles.banners}>
       {progress && <Notice message={t('music.importing', progress)} />}
       {hasJobs && (
         <Button
@@ -41,10 +41,14 @@ export function ActivityBanners() {
           onPress={() => navigation.navigate('VocalRemoval')}
         />
       )}
-    </Column>
+    </LimitedTextScale>
   )
 }
 
 const styles = StyleSheet.create({
-  banners: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  banners: {
+    gap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.md,
+  },
 })

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { Row } from '@/components/Layout'
 import { TextField } from '@/components/TextField'
 import { spacing } from '@/components/tokens'
+import { LimitedTextScale } from '@/components/Typography'
 
 interface SearchFieldProps {
   query: string
@@ -15,7 +15,7 @@ interface SearchFieldProps {
 export function SearchField({ query, onChange, children }: SearchFieldProps) {
   const { t } = useTranslation()
   return (
-    <Row gap="sm" style={styles.row}>
+    <LimitedTextScale style={styles.row}>
       <TextField
         role="searchbox"
         aria-label={t('search.label')}
@@ -28,11 +28,17 @@ export function SearchField({ query, onChange, children }: SearchFieldProps) {
         style={styles.field}
       />
       {children}
-    </Row>
+    </LimitedTextScale>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.md,
+  },
   field: { flex: 1, minWidth: 0 },
 })

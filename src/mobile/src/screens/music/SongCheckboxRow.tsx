@@ -1,19 +1,13 @@
-import { ListRow } from '@/components/ListRow'
+import { memo } from 'react'
 import type { Song } from '@/features/music/song'
 import { createSongTrack } from '@/features/music/track'
-import { getCheckboxProps, type Selection } from '../library/useSelection'
+import { CheckboxRow, type SelectableProps } from '../library/CheckboxRow'
 import { useTrackText } from './useTrackText'
 
-interface SongCheckboxRowProps {
-  song: Song
-  selection: Selection<Song>
-}
-
-export function SongCheckboxRow({ song, selection }: SongCheckboxRowProps) {
+export const SongCheckboxRow = memo(function SongCheckboxRow(
+  props: SelectableProps<Song>
+) {
   return (
-    <ListRow
-      {...useTrackText(createSongTrack(song))}
-      {...getCheckboxProps(selection, song)}
-    />
+    <CheckboxRow {...props} {...useTrackText(createSongTrack(props.item))} />
   )
-}
+})

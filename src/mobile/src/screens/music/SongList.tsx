@@ -1,6 +1,5 @@
-import { useRef, type ReactElement, type ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { FlatList } from 'react-native'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { List } from '@/components/List'
@@ -22,13 +21,6 @@ export function SongList({ search, action, renderSong }: SongListProps) {
   const { t } = useTranslation()
   const { songImport } = useFeatures().music
   const { kind, songs, matchingSongs, query, setQuery } = search
-  const listRef = useRef<FlatList<Song>>(null)
-
-  function changeQuery(text: string) {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false })
-    setQuery(text)
-  }
-
   if (songs.length === 0) {
     return (
       <ScrollContent>
@@ -49,11 +41,12 @@ export function SongList({ search, action, renderSong }: SongListProps) {
   }
   return (
     <>
-      <SearchField query={query} onChange={changeQuery}>
+      <SearchField query={query} onChange={setQuery}>
         {action}
       </SearchField>
       <List
-        ref={listRef}
+        // A new list starts at the top, and renders only the visible rows first.
+        key={search.deferredQuery}
         data={matchingSongs}
         renderItem={({ item, index }) => renderSong(item, index)}
         ListEmptyComponent={<NoSearchResults />}

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { Row } from '@/components/Layout'
 import { createStylesHook } from '@/components/theme'
 import { spacing } from '@/components/tokens'
 import { TouchTarget } from '@/components/TouchTarget'
-import { Typography } from '@/components/Typography'
+import { LimitedTextScale, Typography } from '@/components/Typography'
 import type { MusicTab } from '@/navigation/routes'
 
 interface TabBarProps<Tab> {
@@ -20,7 +19,7 @@ export function TabBar<Tab extends MusicTab>({
   const { t } = useTranslation()
   const styles = useStyles()
   return (
-    <Row role="tablist" style={styles.tabs}>
+    <LimitedTextScale role="tablist" style={styles.tabs}>
       {tabs.map((tab) => (
         <TouchTarget
           key={tab}
@@ -37,12 +36,12 @@ export function TabBar<Tab extends MusicTab>({
           </Typography>
         </TouchTarget>
       ))}
-    </Row>
+    </LimitedTextScale>
   )
 }
 
 const useStyles = createStylesHook((palette) => ({
-  tabs: { flexWrap: 'wrap', marginBottom: spacing.md },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', marginBottom: spacing.md },
   tab: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,7 +1,7 @@
-import { useDeferredValue, useMemo, useState } from 'react'
+import { useDeferredValue, useEffect, useMemo, useState } from 'react'
 import { useStore } from 'zustand'
 import { useFeatures } from '@/features/FeaturesContext'
-import { searchSongs } from '@/features/music/searchSongs'
+import { indexSongs, searchSongs } from '@/features/music/searchSongs'
 import type { Song } from '@/features/music/song'
 
 /** Returns the songs of `kind`, and those of them that match the query. */
@@ -17,7 +17,8 @@ export function useSongSearch(kind: Song['kind']) {
     () => searchSongs(songs, deferredQuery),
     [songs, deferredQuery]
   )
-  return { kind, songs, matchingSongs, query, setQuery }
+  useEffect(() => indexSongs(songs), [songs])
+  return { kind, songs, matchingSongs, query, deferredQuery, setQuery }
 }
 
 export type SongSearch = ReturnType<typeof useSongSearch>

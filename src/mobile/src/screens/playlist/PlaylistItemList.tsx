@@ -32,6 +32,7 @@ export function PlaylistItemList({ playlist }: { playlist: Playlist }) {
 
   return (
     <DraggableFlatList
+      testID="playlist-items"
       data={playlist.items}
       keyExtractor={({ id }) => id}
       renderItem={renderItem}

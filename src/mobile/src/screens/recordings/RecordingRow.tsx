@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { IconButton } from '@/components/Button'
 import { Row } from '@/components/Layout'
-import { ListRow, type ListRowProps } from '@/components/ListRow'
+import { ListRow } from '@/components/ListRow'
 import { usePalette } from '@/components/theme'
 import { radius, spacing } from '@/components/tokens'
 import { useFeatures } from '@/features/FeaturesContext'
 import type { Recording } from '@/features/recordings/recording'
-import { getCheckboxProps, type Selection } from '../library/useSelection'
+import { CheckboxRow, type SelectableProps } from '../library/CheckboxRow'
 import { useRecordingDetails } from './useRecordingDetails'
 
 const SWIPE_ACTIONS = [
@@ -17,35 +17,17 @@ const SWIPE_ACTIONS = [
   { name: 'delete', icon: 'trash-2', fill: 'liveFill' },
 ] as const
 
-function RecordingSummary({
-  recording,
-  ...props
-}: Partial<ListRowProps> & { recording: Recording }) {
-  return (
-    <ListRow
-      title={recording.name}
-      subtitle={useRecordingDetails(recording)}
-      maxLineCount={4}
-      {...props}
-    />
-  )
+function useRecordingText(recording: Recording) {
+  const subtitle = useRecordingDetails(recording)
+  return { title: recording.name, subtitle, maxLineCount: 4 }
 }
 
 /** It is not swipeable, so entering select mode also closes a row that was swiped open. */
-export function RecordingCheckboxRow({
-  recording,
-  selection,
-}: {
-  recording: Recording
-  selection: Selection<Recording>
-}) {
-  return (
-    <RecordingSummary
-      recording={recording}
-      {...getCheckboxProps(selection, recording)}
-    />
-  )
-}
+export const RecordingCheckboxRow = memo(function RecordingCheckboxRow(
+  props: SelectableProps<Recording>
+) {
+  return <CheckboxRow {...props} {...useRecordingText(props.item)} />
+})
 
 interface RecordingRowProps {
   recording: Recording
@@ -92,8 +74,8 @@ export const RecordingRow = memo(function RecordingRow({
         </Row>
       )}
     >
-      <RecordingSummary
-        recording={recording}
+      <ListRow
+        {...useRecordingText(recording)}
         icon="play"
         onPress={() => !isSwiped && onPress(recording)}
         accessibilityActions={SWIPE_ACTIONS.map(({ name }) => ({

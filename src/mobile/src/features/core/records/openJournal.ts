@@ -6,7 +6,7 @@ const JOURNAL_DIRECTORY = 'library-v2'
 const CHECKPOINT = 'checkpoint'
 
 /** Each line starts with its separator, so that it cannot join the remains of a failed append. */
-function serializeLines(values: unknown[]): string {
+export function serializeLines(values: unknown[]): string {
   return values
     .map((value) => `\n${JSON.stringify(value)}`)
     .join('')

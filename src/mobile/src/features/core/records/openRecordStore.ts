@@ -59,7 +59,12 @@ export async function openRecordStore<Item extends StoredRecord>(
     const { journal, entries, hasCheckpoint } = result
     const baseEntries = hasCheckpoint
       ? []
-      : await readVersion1Entries(keyValueStorage, format).catch(showReadError)
+      : await readVersion1Entries(keyValueStorage, format).catch((error) =>
+          // A value can stay unreadable, and the user is not told at every launch.
+          entries.length > 0
+            ? void core.reportError('storage', 'read-failed', error)
+            : showReadError(error)
+        )
     const { records, invalidValues } = replayChanges(
       format,
       (baseEntries ?? []).concat(entries)
