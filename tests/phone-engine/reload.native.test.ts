@@ -52,3 +52,16 @@ test.each(['address', 'thread'] as const)(
     }
   }
 )
+
+test('a reload is safe while native threads complete calls', async () => {
+  buildPhoneHost()
+  const phone = await startTestPhone()
+  // A call must complete during the teardown, which takes several reloads to hit.
+  for (let reloadCount = 0; reloadCount < 30; reloadCount++) {
+    const { recover } = (await phone.launchApp()).services.mixRecorder
+    expect(await recover('missing.m4a')).toBe(false)
+    void Promise.allSettled(
+      Array.from({ length: 200 }, () => recover('missing.m4a'))
+    )
+  }
+})

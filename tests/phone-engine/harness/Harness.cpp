@@ -74,7 +74,6 @@ void Harness::runCommands() {
     stream.exceptions(std::ios::failbit);
     Arguments arguments{stream};
     const auto& runCommand = commands.at(arguments.readString());
-    const std::lock_guard lock(device.mutex);
     try {
       runCommand(arguments);
     } catch (const std::exception& error) {

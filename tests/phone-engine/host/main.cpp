@@ -36,6 +36,13 @@ int main() {
   belter::SerialQueue jsQueue;
 
   addDeviceCommands();
+  // Only these commands take the lock: it would hide races with the audio thread from a sanitizer.
+  for (auto& [name, command] : harness.commands) {
+    command = [runCommand = std::move(command)](Arguments& arguments) {
+      const std::lock_guard lock(device.mutex);
+      runCommand(arguments);
+    };
+  }
   harness.commands["run-bundle"] = [&](Arguments& arguments) {
     jsQueue.postTask([&, path = arguments.readString()] {
       if (instance) instance->invalidate();

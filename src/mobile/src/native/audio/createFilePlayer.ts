@@ -14,7 +14,7 @@ export function createFilePlayer(
   playerIndex: number
 ): Player {
   const events = createNanoEvents<PlayerEvents>()
-  // Events arrive in order with results, so one that arrives during a call predates the call.
+  // An event that predates a call arrives before that call's result.
   let pendingChange: 'file' | 'position' | null = null
 
   async function applyChange<Result>(
