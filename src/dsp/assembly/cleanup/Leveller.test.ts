@@ -41,7 +41,7 @@ test.each([
 test("limits a loud talker's first syllable", async () => {
   const { output } = await applyCleanup(createHandover(-40, -15))
   expect(Math.max(...computeEnvelopeDb(output, sampleRate / 20))).toBeLessThan(
-    -17
+    -18.5
   )
 })
 
