@@ -5,17 +5,17 @@ import { ShiftedVoice } from './ShiftedVoice'
 
 const PROFILE: ShiftProfile = {
   fixed: { semitones: -12, formantRatio: 0.75 },
-  lowTalker: { semitones: -2.2, formantRatio: 0.9 },
+  lowTalker: { semitones: -2.1, formantRatio: 0.9 },
   highTalker: { semitones: -13, formantRatio: 0.8 },
   defaultIntensity: 0.42,
   inKey: { semitones: -12, formantRatio: 0.65 },
   inKeyBaseFormantRatio: 1,
   octaveLimitHz: 125,
 }
-const DELAY_MS: f32 = 9
-const CHEST_HZ: f32 = 140
+const DELAY_MS: f32 = 8.9
+const CHEST_HZ: f32 = 120
 const CHEST_Q: f32 = 0.6
-const MAX_CHEST_GAIN_DB: f32 = 6
+const MAX_CHEST_GAIN_DB: f32 = 8
 
 /** A larger person: the formants fall less than the pitch, and the chest resonates. */
 export class Deep extends ShiftedVoice {

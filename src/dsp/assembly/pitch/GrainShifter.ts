@@ -23,9 +23,9 @@ const ALIGNMENT_TOLERANCE_PERIODS: f32 = 0.04
 const MAX_ALIGNMENT_STEP: f32 = 0.25
 /**
  * The input has no energy below its own pitch, so a lowered voice would be thin. Its fundamental is
- * reinforced by this share of the input's at an octave down.
+ * reinforced by this share of the input's, times 1 − `pitchRatio`.
  */
-const FUNDAMENTAL_GAIN: f32 = 0.5
+const FUNDAMENTAL_GAIN: f32 = 0.67
 /** A windowed grain has a mean, which the sequence of grains turns into a varying offset. */
 const DC_CUTOFF_HZ: f32 = 25
 
@@ -170,7 +170,7 @@ export class GrainShifter {
     if (this.pitchRatio < 1)
       grain.addSinusoid(
         FUNDAMENTAL_GAIN *
-          (1 / this.pitchRatio - 1) *
+          (1 - this.pitchRatio) *
           analyzer.fundamental.amplitude,
         analyzer.fundamental.peakPhase - (step * formantRatio) / period,
         hopFrames

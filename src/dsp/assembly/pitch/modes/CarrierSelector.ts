@@ -6,6 +6,8 @@ import { PitchContext } from './PitchContext'
 
 /** Small, because the carrier must stay within 60 cents of the singer. */
 const HYSTERESIS_SEMITONES: f32 = 0.04
+/** At the singer's own pitch the carrier resembles Auto-Tune, so only a bass keeps it. */
+const OCTAVE_LIMIT_HZ: f32 = 120
 
 /** Chooses a vocoder's pitch: one note for talking, and the nearest note of the melody for singing. */
 export class CarrierSelector {
@@ -21,7 +23,7 @@ export class CarrierSelector {
     monotoneHz: f32
   ) {
     this.monotonePitch = convertHzToPitch(monotoneHz)
-    this.octaveSelector = new OctaveSelector(-12, Mathf.SQRT2 * monotoneHz)
+    this.octaveSelector = new OctaveSelector(-12, OCTAVE_LIMIT_HZ)
   }
 
   selectPitch(): f32 {

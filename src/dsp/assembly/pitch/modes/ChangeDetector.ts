@@ -2,10 +2,10 @@ import { clampValue } from '../../primitives/math'
 import { PitchHistogram } from './PitchHistogram'
 
 /** Intonation keeps the pitch this far from its median for whole phrases. */
-const DRIFT_SEMITONES: f32 = 2
+const DRIFT_SEMITONES: f32 = 1.5
 /** Limits the effect of creak and of the tracker's octave errors. */
 const MAX_DEVIATION_SEMITONES: f32 = 8
-/** A change of 8 semitones or more reaches it in 0.5 s of voiced sound, and one of 4 in 1.5 s. */
+/** A change of 8 semitones or more reaches it in 0.5 s of voiced sound, and one of 4 in 1.2 s. */
 const THRESHOLD_SEMITONE_SECONDS: f32 = 3
 
 /** One-sided cumulative-sum test (CUSUM) for a lasting change of the median pitch. */

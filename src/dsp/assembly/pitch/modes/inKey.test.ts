@@ -20,7 +20,7 @@ const pitchMode = 'in-key'
 const SINGER_PITCHES_HZ = [100, 150, 250, 420]
 /** For each of `SINGER_PITCHES_HZ`. */
 const EXPECTED_OCTAVES = {
-  robot: [0, 0, -1, -1],
+  robot: [0, -1, -1, -1],
   chipmunk: [1, 1, 1, 1],
   deep: [0, -1, -1, -1],
   girl: [1, 1, 0, 0],
