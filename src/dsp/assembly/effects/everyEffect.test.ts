@@ -1,9 +1,10 @@
 import { EFFECT_IDS, type EffectId } from '@belter/dsp'
-import { describe, expect, test } from 'vitest'
+import { beforeAll, describe, expect, test } from 'vitest'
 import {
   createOfflineMixer,
   createOfflineProcessor,
 } from '../../../../dev/offline/createOfflineProcessor'
+import { renderVoice } from '../../../../dev/offline/renderVoice'
 import {
   applyEffect,
   measureSegmentDb,
@@ -36,6 +37,9 @@ const MAX_PITCH_DELAYS_MS: Partial<Record<EffectId, number>> = {
   monster: 12.5,
 }
 
+const MAX_CLEANUP_DELAY_MS = 2
+const getMaxDelayMs = (effectId: EffectId) => MAX_PITCH_DELAYS_MS[effectId] ?? 5
+
 const speech = createSpeech({ sampleRate, durationSeconds: 2.5, rmsDb: -22 })
 const singing = createSinging({
   sampleRate,
@@ -44,6 +48,24 @@ const singing = createSinging({
   f0Hz: 330,
   formantRatio: 1.17,
 })
+const extremeTalkers = [80, 270].map((f0Hz) =>
+  createSpeech({ sampleRate, durationSeconds: 1.2, rmsDb: -22, f0Hz })
+)
+const roomNoise = createNoise({
+  sampleRate,
+  durationSeconds: 1.5,
+  rmsDb: -60,
+  cutoffHz: 400,
+})
+const square = createSine({
+  sampleRate,
+  durationSeconds: 0.2,
+  frequencyHz: 220,
+}).map(Math.sign)
+const fault = concatenateSignals(
+  ...[NaN, Infinity, 1, -1e30].map((value) => square.map(() => value)),
+  square
+)
 const createPause = (durationSeconds: number) =>
   createSilence({ sampleRate, durationSeconds })
 
@@ -52,6 +74,33 @@ const measureLoudnessErrorDb = (actual: Float32Array, expected: Float32Array) =>
     computeLoudnessDb(actual, sampleRate) -
       computeLoudnessDb(expected, sampleRate)
   )
+
+/** One session with feedback control, cleanup and the app's pitch modes, by part of its input. */
+async function renderAppSession(effectId: EffectId | 'none') {
+  const mixer = await createOfflineMixer({
+    sampleRate,
+    effectId,
+    feedbackControlEnabled: true,
+    voiceCleanupEnabled: true,
+    pitchMode: 'adaptive',
+  })
+  const renderPart = (samples: Float32Array) =>
+    mixer.processSignal(samples).output[0]
+  const talking = {
+    noiseBefore: renderPart(roomNoise.subarray(0, sampleRate / 2)),
+    speech: renderPart(speech),
+    noiseAfter: renderPart(roomNoise),
+  }
+  mixer.setParameters({ pitchMode: 'in-key', songNumber: 1 })
+  return {
+    ...talking,
+    singing: renderPart(applyGainDb(singing.subarray(0, 1.5 * sampleRate), 16)),
+  }
+}
+
+type AppSession = Awaited<ReturnType<typeof renderAppSession>>
+/** Cleanup levels the voice, so an effect is compared with no effect in the same chain. */
+const dryAppSession = renderAppSession('none')
 
 describe.each(EFFECT_IDS)('%s', (effectId) => {
   test('is bypassed at intensity 0', async () => {
@@ -138,7 +187,7 @@ describe.each(EFFECT_IDS)('%s', (effectId) => {
       await applyEffect(effectId, speech),
       sampleRate
     )
-    expect(delayMs).toBeLessThan(MAX_PITCH_DELAYS_MS[effectId] ?? 5)
+    expect(delayMs).toBeLessThan(getMaxDelayMs(effectId))
   })
 
   test('is silent before a voice and after its tail', async () => {
@@ -156,31 +205,16 @@ describe.each(EFFECT_IDS)('%s', (effectId) => {
   })
 
   test('raises room noise by less than 10 dB around a quiet voice', async () => {
-    const noise = createNoise({
-      sampleRate,
-      durationSeconds: 1.5,
-      rmsDb: -60,
-      cutoffHz: 400,
-    })
     const voice = applyGainDb(speech.subarray(0, sampleRate), -20)
     const output = await applyEffect(
       effectId,
-      concatenateSignals(noise, voice, noise)
+      concatenateSignals(roomNoise, voice, roomNoise)
     )
     expect(measureSegmentDb(output, 0, 1.5)).toBeLessThan(-50)
     expect(measureSegmentDb(output, 3.3)).toBeLessThan(-50)
   })
 
   test('recovers within 1 s from NaN, infinity, DC and a full-scale square wave', async () => {
-    const square = createSine({
-      sampleRate,
-      durationSeconds: 0.2,
-      frequencyHz: 220,
-    }).map(Math.sign)
-    const fault = concatenateSignals(
-      ...[NaN, Infinity, 1, -1e30].map((value) => square.map(() => value)),
-      square
-    )
     const output = await applyEffect(
       effectId,
       concatenateSignals(fault, speech)
@@ -208,6 +242,58 @@ describe.each(EFFECT_IDS)('%s', (effectId) => {
       computePeak(mixer.processSignal(createPause(0.5)).output[0])
     ).toBeLessThan(1e-6)
   })
+})
+
+describe.each(EFFECT_IDS)("%s in the app's chain", (effectId) => {
+  let actual: AppSession
+  let dry: AppSession
+  beforeAll(async () => {
+    actual = await renderAppSession(effectId)
+    dry = await dryAppSession
+  })
+
+  test('keeps the loudness within 3 dB while talking, and while singing in key', () => {
+    expect(measureLoudnessErrorDb(actual.speech, dry.speech)).toBeLessThan(3)
+    expect(measureLoudnessErrorDb(actual.singing, dry.singing)).toBeLessThan(3)
+  })
+
+  test('stays within its delay limit', () => {
+    expect(estimateDelayMs(speech, actual.speech, sampleRate)).toBeLessThan(
+      getMaxDelayMs(effectId) + MAX_CLEANUP_DELAY_MS
+    )
+  })
+
+  test('raises room noise by less than 10 dB around a voice', () => {
+    expect(measureSegmentDb(actual.noiseBefore, 0)).toBeLessThan(-50)
+    expect(measureSegmentDb(actual.noiseAfter, 1)).toBeLessThan(-50)
+  })
+})
+
+describe.each([
+  'robot',
+  'chipmunk',
+  'deep',
+  'girl',
+  'monster',
+  'baby-voice',
+] as const)('%s', (effectId) => {
+  test.each([
+    { pitchMode: 'adaptive', intensity: 100 },
+    { pitchMode: 'in-key', intensity: 10 },
+    { pitchMode: 'in-key', intensity: 100 },
+  ] as const)(
+    'keeps the lowest and highest talkers within 3 dB in $pitchMode at intensity $intensity',
+    async (options) => {
+      for (const voice of extremeTalkers) {
+        const [output] = await renderVoice(voice, {
+          ...options,
+          sampleRate,
+          effectId,
+        })
+        expect(measureLoudnessErrorDb(output, voice)).toBeLessThan(3)
+      }
+    }
+  )
 })
 
 // The half-band filters pass some images near half the sample rate, so 16 kHz is the hardest case.
