@@ -2,6 +2,7 @@ import { FAKE_MIC_SAMPLE_RATE as sampleRate } from '../../support/drivers/micLoo
 import {
   computeEnvelopeDb,
   computeMedian,
+  concatenateSignals,
   createNoise,
   createSpeech,
   mixSignals,
@@ -9,26 +10,32 @@ import {
 import { encodeWav } from '../../support/wav'
 import { expect, test } from './test'
 
-const LOOP_SECONDS = 2
+const WORD_INTERVAL_SECONDS = 2
 
-const phraseBesideFan = mixSignals(
-  createNoise({
-    sampleRate,
-    durationSeconds: LOOP_SECONDS,
-    rmsDb: -45,
-    cutoffHz: 400,
-  }),
-  createSpeech({ sampleRate, durationSeconds: 0.4, rmsDb: -32 })
+// Each interval has its own seed, because feedback control cancels a sound that repeats this soon.
+const wordsBesideFan = [1, 2, 3, 4, 5].map((seed) =>
+  mixSignals(
+    createNoise({
+      sampleRate,
+      durationSeconds: WORD_INTERVAL_SECONDS,
+      rmsDb: -45,
+      cutoffHz: 400,
+      seed,
+    }),
+    createSpeech({ sampleRate, durationSeconds: 0.4, rmsDb: -32, seed })
+  )
 )
 
-test.use({ micWav: encodeWav([phraseBesideFan], sampleRate) })
+test.use({
+  micWav: encodeWav([concatenateSignals(...wordsBesideFan)], sampleRate),
+})
 
 test('"Clean up my voice" is on by default, and takes a fan out of the output', async ({
   app,
   audio,
 }) => {
   async function measureLevels() {
-    const capture = await audio.captureOutput(1000 * LOOP_SECONDS)
+    const capture = await audio.captureOutput(1000 * WORD_INTERVAL_SECONDS)
     const envelopeDb = computeEnvelopeDb(capture.left, capture.sampleRate / 10)
     return {
       voiceDb: Math.max(...envelopeDb),
