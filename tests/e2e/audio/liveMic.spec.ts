@@ -15,7 +15,7 @@ import {
 } from '../../support/drivers/micLoop'
 import { expect, test } from './test'
 
-const METER_TICK_COUNT = 37
+const METER_TICK_COUNT = 40
 
 test('the voice passes through unchanged, and the meter follows it', async ({
   app,
