@@ -6,3 +6,6 @@ export const NOMINAL_SPEECH_RMS: f32 = 0.1
 
 /** Duration of a gain or mute change. Nine tenths of the change take place in its first third. */
 export const GAIN_RAMP_MS: f32 = 40
+
+/** −0.1 dBFS: a clipped converter's samples can arrive slightly under full scale. */
+export const CLIP_THRESHOLD: f32 = 0.989

@@ -1,5 +1,10 @@
 import FFT from 'fft.js'
-import { computeRms, convertDbToGain, createRandom } from '../signals'
+import {
+  computeRms,
+  convertDbToGain,
+  createRandom,
+  mixSignals,
+} from '../signals'
 
 export interface RoomOptions {
   /** Selects the reflections. The direct sound is the same for every seed. */
@@ -24,7 +29,7 @@ function applyOnePoleLowpass(samples: Float32Array, normalizedCutoff: number) {
   return samples.map((sample) => (state = sample + pole * (state - sample)))
 }
 
-function computePeakGain(response: Float32Array): number {
+export function computePeakGain(response: Float32Array): number {
   const padded = new Float64Array(PEAK_SEARCH_FFT_SIZE)
   const spectrum = new Float64Array(2 * PEAK_SEARCH_FFT_SIZE)
   padded.set(response)
@@ -38,12 +43,29 @@ function computePeakGain(response: Float32Array): number {
   return Math.sqrt(peakPower)
 }
 
+/** The loudspeaker and the mic, as two first-order sections at each edge of their band. */
+function limitBand(
+  response: Float32Array,
+  normalizedLow: number,
+  normalizedHigh: number
+): Float32Array {
+  return [1, 2].reduce((samples) => {
+    const bass = applyOnePoleLowpass(samples, normalizedLow)
+    return applyOnePoleLowpass(
+      samples.map((sample, index) => sample - bass[index]),
+      normalizedHigh
+    )
+  }, response)
+}
+
 /**
- * A loudspeaker-to-mic impulse response: direct sound and exponentially decaying noise. Its
- * frequency response peaks at 1, so an unprotected loop through it starts to howl at 0 dB.
+ * A loudspeaker-to-mic impulse response by direction of arrival: the direct sound, and then
+ * `reflectionCount` independent parts of exponentially decaying noise. Their sum's frequency
+ * response peaks at 1, so an unprotected loop through it starts to howl at 0 dB.
  */
-export function createRoomResponse(
+export function createRoomArrivals(
   sampleRate: number,
+  reflectionCount: number,
   {
     seed = 1,
     reverberationSeconds = 0.4,
@@ -52,30 +74,40 @@ export function createRoomResponse(
     lowHz = 140,
     highHz = 6500,
   }: RoomOptions = {}
-): Float32Array {
+): Float32Array[] {
   const getRandom = createRandom(seed)
   const reverberationFrames = reverberationSeconds * sampleRate
   const directIndex = Math.round((distanceMs * sampleRate) / 1000)
-  let response = new Float32Array(
+  const direct = new Float32Array(
     directIndex +
       Math.round(LENGTH_PER_REVERBERATION_TIME * reverberationFrames)
   )
-  for (let index = directIndex + 1; index < response.length; index++)
-    response[index] =
-      (getRandom() - getRandom()) *
-      convertDbToGain((-60 * index) / reverberationFrames)
-  response[directIndex] =
-    convertDbToGain(directToReverberantDb) *
-    computeRms(response) *
-    Math.sqrt(response.length)
-
-  for (let order = 0; order < 2; order++) {
-    const bass = applyOnePoleLowpass(response, lowHz / sampleRate)
-    response = applyOnePoleLowpass(
-      response.map((sample, index) => sample - bass[index]),
-      highHz / sampleRate
+  const reflections = Array.from({ length: reflectionCount }, () =>
+    direct.map((_, index) =>
+      index > directIndex
+        ? (getRandom() - getRandom()) *
+          convertDbToGain((-60 * index) / reverberationFrames)
+        : 0
     )
-  }
-  const peakGain = computePeakGain(response)
-  return response.map((sample) => sample / peakGain)
+  )
+  direct[directIndex] =
+    convertDbToGain(directToReverberantDb) *
+    computeRms(mixSignals(direct, ...reflections)) *
+    Math.sqrt(direct.length)
+  const [first, ...others] = [direct, ...reflections].map((response) =>
+    limitBand(response, lowHz / sampleRate, highHz / sampleRate)
+  )
+  const peakGain = computePeakGain(mixSignals(first, ...others))
+  return [first, ...others].map((response) =>
+    response.map((sample) => sample / peakGain)
+  )
+}
+
+/** The whole response, for a mic that does not move. */
+export function createRoomResponse(
+  sampleRate: number,
+  options?: RoomOptions
+): Float32Array {
+  const [direct, reflections] = createRoomArrivals(sampleRate, 1, options)
+  return mixSignals(direct, reflections)
 }

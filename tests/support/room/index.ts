@@ -1,6 +1,6 @@
 export * from './createRoomResponse'
 export * from './createTestVoice'
-export * from './howl'
 export * from './measureFidelity'
 export * from './schedules'
 export * from './runLoop'
+export * from './scenarios'

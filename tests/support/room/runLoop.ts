@@ -1,7 +1,12 @@
-import type { DspHostParameters } from '@belter/dsp'
-import { convertDbToGain } from '../signals'
-import { BlockConvolver } from './BlockConvolver'
-import { createRoomResponse, type RoomOptions } from './createRoomResponse'
+import type { decodeMeasurements, DspHostParameters } from '@belter/dsp'
+import type { StereoChannels } from '@belter/dsp/loader'
+import {
+  AcousticPath,
+  computeReachFrames,
+  type PathOptions,
+} from './AcousticPath'
+
+type Status = ReturnType<typeof decodeMeasurements>
 
 export interface LoopEvent {
   atSeconds: number
@@ -16,64 +21,43 @@ export interface LoopEvent {
 interface LoopMixer {
   instance: { reportMicDiscontinuity(frameCount: number): void }
   setParameters(parameters: Partial<DspHostParameters>): void
-  getStatus(): { isHowling: boolean }
+  getStatus(): Status
   processSignal(
     micSamples: Float32Array,
-    options: { music?: readonly [Float32Array, Float32Array] }
-  ): { output: readonly [Float32Array, Float32Array] }
+    options: { music?: StereoChannels }
+  ): { output: StereoChannels; recording: StereoChannels }
 }
 
-export interface LoopOptions {
+export interface LoopOptions extends PathOptions {
   sampleRate?: number
   /** What the mic would hear with the loudspeaker off. Sets the simulation's length. */
   voice: Float32Array
   /** Played by the app. */
-  music?: Float32Array
+  music?: StereoChannels
+  /** Played by the same loudspeakers, unknown to the app. */
+  otherAppMusic?: Float32Array
   /** From the module's output to its input, without the room. Also the default reported latency. */
   loopDelayMs: number
-  /** Gain of the room's response. An unprotected loop howls from 0 dB. */
-  getGainDb(seconds: number): number
-  /** From 0 to 1: how far the reflections have changed into those of another room. */
-  getRoomChange?(seconds: number): number
-  room?: RoomOptions
   /** Positive if the loop delay grows. */
   clockDriftPpm?: number
-  /** The loudspeaker saturates smoothly toward this sample value. */
-  loudspeakerCeiling?: number
   /** In order of time. */
   events?: LoopEvent[]
 }
 
 export interface LoopResult {
   mic: Float32Array
+  /** The left channel of each bus. */
   output: Float32Array
+  recording: Float32Array
+  /** After each block. */
+  statuses: (Status & { seconds: number })[]
   /** Start of each block in which the module showed the howl hint. */
   hintSeconds: number[]
 }
 
 export const LOOP_SAMPLE_RATE = 48000
+const MIN_BLOCK_FRAMES = 16
 const MAX_BLOCK_FRAMES = 2048
-const LANCZOS_RADIUS = 8
-
-function readInterpolated(samples: Float32Array, position: number): number {
-  const wholePosition = Math.floor(position)
-  if (position === wholePosition) return position < 0 ? 0 : samples[position]
-  let sum = 0
-  for (
-    let index = Math.max(0, wholePosition - LANCZOS_RADIUS + 1);
-    index <= wholePosition + LANCZOS_RADIUS;
-    index++
-  ) {
-    const angle = Math.PI * (position - index)
-    sum +=
-      (samples[index] *
-        LANCZOS_RADIUS *
-        Math.sin(angle) *
-        Math.sin(angle / LANCZOS_RADIUS)) /
-      angle ** 2
-  }
-  return sum
-}
 
 /** The room is computed a block at a time, so a block must be shorter than the loop ever gets. */
 function chooseBlockFrames(
@@ -84,41 +68,39 @@ function chooseBlockFrames(
   for (const { slipFrames = 0 } of events)
     minDelayFrames = Math.min(minDelayFrames, (delayFrames -= slipFrames))
   minDelayFrames += Math.min(0, voice.length * clockDriftPpm * 1e-6)
-  if (!(minDelayFrames >= 2 * LANCZOS_RADIUS))
+  if (!(minDelayFrames >= MIN_BLOCK_FRAMES))
     throw new RangeError(
-      `the loop delay must stay at least ${2 * LANCZOS_RADIUS} frames, got ${minDelayFrames}`
+      `the loop delay must stay at least ${MIN_BLOCK_FRAMES} frames, got ${minDelayFrames}`
     )
-  return Math.min(
-    MAX_BLOCK_FRAMES,
-    2 ** Math.floor(Math.log2(minDelayFrames - LANCZOS_RADIUS))
-  )
+  return Math.min(MAX_BLOCK_FRAMES, 2 ** Math.floor(Math.log2(minDelayFrames)))
 }
 
-/** Runs the DSP module in a closed loop: output → loudspeaker → room → clipping mic → input. */
+/** Runs the DSP module in a closed loop: output → loudspeakers → room → clipping mic → input. */
 export function runLoop(mixer: LoopMixer, options: LoopOptions): LoopResult {
   const {
     voice,
     music,
+    otherAppMusic,
     loopDelayMs,
-    room = {},
     sampleRate = LOOP_SAMPLE_RATE,
     clockDriftPpm = 0,
-    loudspeakerCeiling,
   } = options
   let delayFrames = Math.round((loopDelayMs * sampleRate) / 1000)
-  const blockFrames = chooseBlockFrames(options, delayFrames)
-  const { seed = 1 } = room
-  const convolver = new BlockConvolver(
-    [seed, -seed].map((roomSeed) =>
-      createRoomResponse(sampleRate, { ...room, seed: roomSeed })
-    ),
-    blockFrames
+  const blockFrames = chooseBlockFrames(
+    options,
+    delayFrames - computeReachFrames(sampleRate, options.swayMetres)
   )
-  const [mic, output, roomSound] = [0, 1, 2].map(
+  const path = new AcousticPath({
+    ...options,
+    sampleRate,
+    blockFrames,
+    frameCount: voice.length,
+  })
+  const [mic, output, recording] = [0, 1, 2].map(
     () => new Float32Array(voice.length + blockFrames)
   )
   const pendingEvents = [...(options.events ?? [])]
-  const hintSeconds: number[] = []
+  const statuses: LoopResult['statuses'] = []
   let gapEndIndex = 0
 
   for (let start = 0; start < voice.length; start += blockFrames) {
@@ -132,41 +114,45 @@ export function runLoop(mixer: LoopMixer, options: LoopOptions): LoopResult {
       delayFrames -= slipFrames
       gapEndIndex = Math.max(gapEndIndex, start - slipFrames)
     }
+    const feedback = path.readBlock(
+      start,
+      (index) => delayFrames + index * clockDriftPpm * 1e-6
+    )
     for (
       let index = Math.max(start, gapEndIndex);
       index < Math.min(end, voice.length);
       index++
-    ) {
-      const feedback = readInterpolated(
-        roomSound,
-        index * (1 - clockDriftPpm * 1e-6) - delayFrames
+    )
+      mic[index] = Math.max(
+        -1,
+        Math.min(1, voice[index] + feedback[index - start])
       )
-      mic[index] = Math.max(-1, Math.min(1, voice[index] + feedback))
-    }
 
-    const musicBlock = music?.subarray(start, end)
-    const [left, right] = mixer.processSignal(mic.subarray(start, end), {
-      music: musicBlock && [musicBlock, musicBlock],
-    }).output
-    output.set(left, start)
-    if (mixer.getStatus().isHowling) hintSeconds.push(seconds)
-
-    const emitted = left.map((sample, index) => {
-      const mono = (sample + right[index]) / 2
-      return loudspeakerCeiling
-        ? loudspeakerCeiling * Math.tanh(mono / loudspeakerCeiling)
-        : mono
+    const buses = mixer.processSignal(mic.subarray(start, end), {
+      music: music && [
+        music[0].subarray(start, end),
+        music[1].subarray(start, end),
+      ],
     })
-    const gain = convertDbToGain(options.getGainDb(seconds))
-    const change = options.getRoomChange?.(seconds) ?? 0
-    roomSound.set(
-      convolver.processBlock(emitted, [gain * (1 - change), gain * change]),
-      start
+    output.set(buses.output[0], start)
+    recording.set(buses.recording[0], start)
+    statuses.push({ ...mixer.getStatus(), seconds })
+    path.pushBlock(
+      start,
+      buses.output.map((channel) =>
+        channel.map(
+          (sample, index) => sample + (otherAppMusic?.[start + index] ?? 0)
+        )
+      )
     )
   }
   return {
     mic: mic.subarray(0, voice.length),
     output: output.subarray(0, voice.length),
-    hintSeconds,
+    recording: recording.subarray(0, voice.length),
+    statuses,
+    hintSeconds: statuses
+      .filter((status) => status.isHowling)
+      .map((status) => status.seconds),
   }
 }

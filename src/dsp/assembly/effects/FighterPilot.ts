@@ -53,7 +53,7 @@ export class FighterPilot extends Effect {
     this.keyGain = new Ramp(sampleRate, KEY_RAMP_MS, 0)
     this.cockpitNoise = new CockpitNoise(sampleRate)
     this.squelchSounds = new SquelchSounds(sampleRate)
-    this.radioBand = new BandLimitFilter(sampleRate, 4, 8)
+    this.radioBand = new BandLimitFilter(sampleRate, 6, 8)
   }
 
   reset(): void {
@@ -72,21 +72,21 @@ export class FighterPilot extends Effect {
   }
 
   setIntensity(intensity: f32): void {
-    this.compressor.ratio = interpolateExponential(1.5, 16, intensity)
+    this.compressor.ratio = interpolateExponential(1.5, 4, intensity)
     this.compressor.pauseGainDb = -14 * intensity
     this.micFilter.setBand(
-      interpolateLinear(100, 560, intensity),
+      interpolateLinear(100, 180, intensity),
       interpolateExponential(7500, 4000, intensity)
     )
     this.maskCavity.feedback = 0.45 * intensity
     this.maskResonances.sections[0].setPeak(950, 2, 5 * intensity)
-    this.maskResonances.sections[1].setPeak(2300, 1.2, 11 * intensity)
-    this.clipper.setCurve(interpolateExponential(0.5, 0.065, intensity), 0)
-    this.voiceGain = interpolateExponential(1.38, 2.95, intensity)
+    this.maskResonances.sections[1].setPeak(2300, 2.5, 2 * intensity)
+    this.clipper.setCurve(interpolateExponential(0.5, 0.13, intensity), 0)
+    this.voiceGain = interpolateExponential(1.2, 1.7, intensity)
     this.cockpitGain = MAX_COCKPIT_RMS * intensity
     this.squelchGain = Mathf.sqrt(intensity)
     this.radioBand.setBand(
-      interpolateLinear(110, 400, intensity),
+      interpolateLinear(110, 340, intensity),
       interpolateExponential(6500, 2700, intensity)
     )
   }

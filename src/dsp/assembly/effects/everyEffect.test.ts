@@ -95,6 +95,10 @@ async function renderAppSession(effectId: EffectId | 'none') {
   return {
     ...talking,
     singing: renderPart(applyGainDb(singing.subarray(0, 1.5 * sampleRate), 16)),
+    fault: renderPart(fault),
+    recovery: renderPart(speech.subarray(0, 2 * sampleRate)).subarray(
+      sampleRate
+    ),
   }
 }
 
@@ -266,6 +270,13 @@ describe.each(EFFECT_IDS)("%s in the app's chain", (effectId) => {
   test('raises room noise by less than 10 dB around a voice', () => {
     expect(measureSegmentDb(actual.noiseBefore, 0)).toBeLessThan(-50)
     expect(measureSegmentDb(actual.noiseAfter, 1)).toBeLessThan(-50)
+  })
+
+  test('recovers within 1 s from NaN, infinity, DC and a full-scale square wave', () => {
+    expect(computePeak(actual.fault)).toBeLessThan(1)
+    expect(measureLoudnessErrorDb(actual.recovery, dry.recovery)).toBeLessThan(
+      3
+    )
   })
 })
 

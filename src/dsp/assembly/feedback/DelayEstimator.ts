@@ -1,180 +1,284 @@
-import { InterleavedFft } from './InterleavedFft'
+import { createSpectra, Spectrum } from '../primitives/Spectrum'
 import {
-  computeBinPower,
-  createArrays,
+  addProduct,
+  addProducts,
+  LANE_COUNT,
+  loadVector,
+  storeVector,
+  subtractProducts,
+} from '../primitives/vector'
+import {
+  BAND_EDGE_BIN,
+  computeHopCoefficient,
+  HOP_SAMPLES,
+  HOP_SECONDS,
+  LOW_EDGE_BIN,
   MIN_BIN_POWER,
+  STEP_COUNT,
   WINDOW_SAMPLES,
 } from './dimensions'
-import { computeWindowOverlap } from './WindowedTransform'
+import { Ring } from './Ring'
+import { SampleHistory } from './SampleHistory'
+import {
+  computeOverlapCompensation,
+  createHannWindow,
+  WindowTransform,
+} from './WindowTransform'
 
-/** Distance between the windows that the estimator reads. */
-export const LAG_SAMPLES: i32 = WINDOW_SAMPLES / 2
-/** Calls of `correlateBatch` that must follow each `pushWindows`. */
-export const BATCH_COUNT: i32 = 14
+class Config {
+  static readonly averagingMs: f32 = 300
+  /** Two standard deviations of whitened noise. Unclipped, any two clicks would match perfectly. */
+  static readonly clipLevel: f32 = 0.08
+  /** Over the largest value of the preceding 3 to 15 ms; about 6.5 standard deviations of chance. */
+  static readonly minPeakRatio: f32 = 2.2
+  /** A peak elsewhere must be this much higher to replace the present one. */
+  static readonly switchRatio: f32 = 1.5
+  static readonly immediateSeconds: f32 = 0.2
+  /** A shorter delay can be a multiple of a pitch period. */
+  static readonly maxPitchAmbiguityMs: f32 = 45
+  static readonly minCoherence: f32 = 0.01
+}
 
-const LAGS_PER_BATCH: i32 = 6
-/** 2.67 s. */
-const LAG_COUNT: i32 = BATCH_COUNT * LAGS_PER_BATCH
-/** Only the lower half of the bins is correlated, which decimates the correlation by two. */
-const CORRELATION_SIZE: i32 = WINDOW_SAMPLES / 2
-/** 156 Hz. Below it are hum and rumble. */
-const FIRST_BIN: i32 = 10
-/** Per window: a time constant of about one second. */
-const CROSS_SPECTRUM_RETENTION: f32 = 0.97
-/** Peak over RMS. Noise reaches about 5 across all lags. */
-const MIN_CREST_FACTOR: f32 = 6
-/** 14 ms. Shorter lags hold the voice's own pitch period. */
-const MIN_PEAK_DELAY_SAMPLES: i32 = 224
-const MIN_DISTINCT_RATIO: f32 = 1.6
+/** 2.7 s: the longest round trip, and the sound's travel time. */
+export const MAX_DELAY_SAMPLES: i32 = 168 * HOP_SAMPLES
+const RANGE_COUNT: i32 = MAX_DELAY_SAMPLES / HOP_SAMPLES
+/** Lags are resolved in cells of 1 ms. */
+const CELL_SAMPLES: i32 = 16
+const CELLS_PER_RANGE: i32 = HOP_SAMPLES / CELL_SAMPLES
+
+/** By this step, the host has pushed the output that is as new as the mic's window. */
+const FIRST_STEP: i32 = 5
+const ACCUMULATION_STEP_COUNT: i32 = 17
+const FIRST_SCAN_STEP: i32 = FIRST_STEP + 1 + ACCUMULATION_STEP_COUNT
 
 /**
- * Finds the delay of the direct sound by generalised cross-correlation with phase transform. It
- * averages one cross-spectrum per coarse lag, and searches a few of them for a peak in each pass.
+ * Finds the direct sound's delay by phase-transform cross-correlation of the mic with the output,
+ * in ranges of one hop of lags. A voice also correlates with itself, but then a peak has an equal
+ * one a pitch period earlier, whereas nothing precedes the direct sound.
  */
 export class DelayEstimator {
-  /** Result of the latest scan of all lags; 0 if it found no peak. */
-  delaySamples: i32 = 0
+  private readonly references: Ring<Spectrum> = new Ring<Spectrum>(
+    createSpectra(RANGE_COUNT, WINDOW_SAMPLES)
+  )
+  private readonly crossSpectra: StaticArray<Spectrum> = createSpectra(
+    RANGE_COUNT,
+    WINDOW_SAMPLES
+  )
+  private readonly micSpectrum: Spectrum = new Spectrum(WINDOW_SAMPLES)
+  private readonly samples: StaticArray<f32> = new StaticArray<f32>(
+    WINDOW_SAMPLES
+  )
+  private readonly window: StaticArray<f32> = createHannWindow(WINDOW_SAMPLES)
+  private readonly rectangularWindow: StaticArray<f32> = new StaticArray<f32>(
+    WINDOW_SAMPLES
+  ).fill(1)
+  /** For the range being scanned and the one before it. */
+  private readonly cellCoherences: StaticArray<f32> = new StaticArray<f32>(
+    2 * CELLS_PER_RANGE
+  )
+  /** Ranges that the output has had the time to reach since `reset`. */
+  private activeRangeCount: i32 = 0
+  private expectedRangeOffset: i32 = 0
+  private nextRange: i32 = 0
+  private peakCell: i32 = 0
+  private peakCoherence: f32 = 0
+  private isPeakPresent: bool = false
 
-  private readonly fft: InterleavedFft = new InterleavedFft(CORRELATION_SIZE)
-  private readonly micPhasors: StaticArray<f32> = new StaticArray<f32>(
-    CORRELATION_SIZE
-  )
-  private readonly outputPhasors: StaticArray<StaticArray<f32>> = createArrays(
-    LAG_COUNT,
-    CORRELATION_SIZE
-  )
-  private readonly crossSpectra: StaticArray<StaticArray<f32>> = createArrays(
-    LAG_COUNT,
-    CORRELATION_SIZE + 2
-  )
-  /** The largest magnitude at each coarse lag. */
-  private readonly heights: StaticArray<f32> = new StaticArray<f32>(LAG_COUNT)
-  private newestSlot: i32 = 0
-  private peakHeight: f32 = 0
-  private peakDelaySamples: i32 = 0
+  constructor(
+    private readonly transform: WindowTransform,
+    private readonly mic: SampleHistory,
+    private readonly output: SampleHistory
+  ) {}
 
+  /** In the latest hop. */
   get hasPeak(): bool {
-    return this.delaySamples > 0
+    return this.isPeakPresent
+  }
+
+  /** Only strong feedback shows this soon after it can first have arrived. */
+  get isPeakImmediate(): bool {
+    const ageHops = this.activeRangeCount - this.peakCell / CELLS_PER_RANGE
+    return (
+      this.isPeakPresent &&
+      f32(ageHops) * HOP_SECONDS < Config.immediateSeconds &&
+      f32(this.peakCell) > Config.maxPitchAmbiguityMs
+    )
+  }
+
+  get coherence(): f32 {
+    return this.isPeakPresent ? this.peakCoherence : 0
+  }
+
+  get delaySamples(): i32 {
+    return this.peakCell * CELL_SAMPLES + CELL_SAMPLES / 2
   }
 
   reset(): void {
-    for (let lag = 0; lag < LAG_COUNT; lag++) {
-      this.outputPhasors[lag].fill(0)
-      this.crossSpectra[lag].fill(0)
-    }
-    this.newestSlot = 0
-    this.delaySamples = 0
-
-    this.peakHeight = 0
-    this.peakDelaySamples = 0
+    this.activeRangeCount = 0
+    this.peakCoherence = 0
+    this.isPeakPresent = false
   }
 
-  /** The two windows are simultaneous. */
-  pushWindows(
-    micSpectrum: StaticArray<f32>,
-    outputSpectrum: StaticArray<f32>,
-    tonalityPenalties: StaticArray<f32>
+  /**
+   * @param micEndIndex With `outputEndIndex`, the same instant in each history.
+   * @param expectedDelaySamples Lags within 25% of it are scanned more often.
+   */
+  runStep(
+    step: i32,
+    micEndIndex: i32,
+    outputEndIndex: i32,
+    expectedDelaySamples: i32
   ): void {
-    this.newestSlot = (this.newestSlot + 1) % LAG_COUNT
-    whitenSpectrum(micSpectrum, tonalityPenalties, this.micPhasors)
-    whitenSpectrum(
-      outputSpectrum,
-      tonalityPenalties,
-      this.outputPhasors[this.newestSlot]
-    )
-  }
-
-  /** Returns whether this batch completed a scan and so renewed `delaySamples`. */
-  correlateBatch(batchIndex: i32): bool {
-    const firstLag = batchIndex * LAGS_PER_BATCH
-    const passIndex = this.newestSlot % LAGS_PER_BATCH
-    for (let lag = firstLag; lag < firstLag + LAGS_PER_BATCH; lag++)
-      this.accumulateLag(lag)
-    this.searchLag(firstLag + passIndex)
-    if (batchIndex < BATCH_COUNT - 1 || passIndex > 0) return false
-    const isDistinct =
-      this.peakHeight > MIN_DISTINCT_RATIO * this.findRivalHeight()
-    this.delaySamples = isDistinct ? this.peakDelaySamples : 0
-    this.peakHeight = 0
-    this.peakDelaySamples = 0
-    return true
-  }
-
-  /** A periodic sound has peaks at many lags. At long delays, a second loudspeaker's is tolerated. */
-  private findRivalHeight(): f32 {
-    const peakLag = (this.peakDelaySamples + LAG_SAMPLES / 2) / LAG_SAMPLES
-    const toleranceLags = peakLag > 2 ? 1 : 0
-    let rivalHeight: f32 = 0
-    for (let lag = 1; lag < LAG_COUNT; lag++)
-      if (abs(lag - peakLag) > toleranceLags)
-        rivalHeight = Mathf.max(rivalHeight, this.heights[lag])
-    return rivalHeight
-  }
-
-  private accumulateLag(lag: i32): void {
-    const micPhasors = this.micPhasors
-    const outputPhasors =
-      this.outputPhasors[(this.newestSlot + LAG_COUNT - lag) % LAG_COUNT]
-    const sums = this.crossSpectra[lag]
-    for (let index = 2 * FIRST_BIN; index < CORRELATION_SIZE; index += 2) {
-      const micReal = micPhasors[index]
-      const micImag = micPhasors[index + 1]
-      const outputReal = outputPhasors[index]
-      const outputImag = outputPhasors[index + 1]
-      const real = CROSS_SPECTRUM_RETENTION * sums[index]
-      const imag = CROSS_SPECTRUM_RETENTION * sums[index + 1]
-      sums[index] = real + micReal * outputReal + micImag * outputImag
-      sums[index + 1] = imag + micImag * outputReal - micReal * outputImag
-    }
-  }
-
-  private searchLag(lag: i32): void {
-    this.fft.computeSamples(this.crossSpectra[lag])
-    const correlation = this.fft.samples
-    const halfWidth = CORRELATION_SIZE / 4
-
-    let energy: f64 = 0
-    let peakPower: f64 = 0
-    let peakOffset = 0
-    for (let offset = -halfWidth; offset < halfWidth; offset++) {
-      const value = f64(correlation[offset & (CORRELATION_SIZE - 1)])
-      energy += value * value
-      if (value * value <= peakPower) continue
-      peakPower = value * value
-      peakOffset = 2 * offset
-    }
-    const delaySamples = lag * LAG_SAMPLES + peakOffset
-    const height =
-      f32(Math.sqrt(peakPower)) / computeWindowOverlap(f32(peakOffset))
-    this.heights[lag] = height
-    const isProminent =
-      peakPower * f64(halfWidth * 2) >
-      MIN_CREST_FACTOR * MIN_CREST_FACTOR * (energy + 1e-3)
-    if (
-      !isProminent ||
-      delaySamples < MIN_PEAK_DELAY_SAMPLES ||
-      height <= this.peakHeight
-    )
-      return
-    this.peakHeight = height
-    this.peakDelaySamples = delaySamples
-  }
-}
-
-function whitenSpectrum(
-  spectrum: StaticArray<f32>,
-  tonalityPenalties: StaticArray<f32>,
-  phasors: StaticArray<f32>
-): void {
-  for (let bin = FIRST_BIN; bin < CORRELATION_SIZE / 2; bin++) {
-    const penalty = tonalityPenalties[bin]
-    const scale: f32 =
-      1 /
-      Mathf.sqrt(
-        (penalty > 1 ? penalty : 1) *
-          (computeBinPower(spectrum, bin) + MIN_BIN_POWER)
+    if (step == FIRST_STEP) {
+      this.whitenWindow(this.mic, micEndIndex, this.micSpectrum)
+      this.whitenWindow(
+        this.output,
+        outputEndIndex,
+        this.references.recycleOldest()
       )
-    phasors[2 * bin] = scale * spectrum[2 * bin]
-    phasors[2 * bin + 1] = scale * spectrum[2 * bin + 1]
+      if (this.activeRangeCount < RANGE_COUNT)
+        this.crossSpectra[this.activeRangeCount++].clearBins()
+      this.isPeakPresent = false
+    }
+    if (step <= FIRST_STEP || this.activeRangeCount == 0) return
+    if (step < FIRST_SCAN_STEP) {
+      for (
+        let range = step - FIRST_STEP - 1;
+        range < this.activeRangeCount;
+        range += ACCUMULATION_STEP_COUNT
+      )
+        this.accumulateRange(range)
+    } else if (step == FIRST_SCAN_STEP) {
+      this.scanRange(this.peakCell / CELLS_PER_RANGE)
+    } else if ((STEP_COUNT - step) % 2 == 0) {
+      const firstRange = (3 * expectedDelaySamples) / 4 / HOP_SAMPLES
+      const endRange = (5 * expectedDelaySamples) / 4 / HOP_SAMPLES + 2
+      this.expectedRangeOffset =
+        (this.expectedRangeOffset + 1) % (endRange - firstRange)
+      this.scanRange(firstRange + this.expectedRangeOffset)
+    } else {
+      this.nextRange = (this.nextRange + 1) % this.activeRangeCount
+      this.scanRange(this.nextRange)
+    }
+  }
+
+  /** Equalises the magnitudes over frequency, and then over time. */
+  private whitenWindow(
+    history: SampleHistory,
+    endIndex: i32,
+    spectrum: Spectrum
+  ): void {
+    const samples = this.samples
+    history.readSamples(endIndex, samples)
+    this.transform.computeSpectrum(samples, spectrum)
+    for (let bin = 0; bin < spectrum.real.length; bin += LANE_COUNT) {
+      const real = loadVector(spectrum.real, bin)
+      const imag = loadVector(spectrum.imag, bin)
+      const magnitude = f32x4.sqrt(
+        f32x4.add(
+          addProducts(real, real, imag, imag),
+          f32x4.splat(MIN_BIN_POWER)
+        )
+      )
+      const gain = f32x4.div(
+        f32x4.splat(bin >= LOW_EDGE_BIN && bin < BAND_EDGE_BIN ? 1 : 0),
+        magnitude
+      )
+      storeVector(spectrum.real, bin, f32x4.mul(gain, real))
+      storeVector(spectrum.imag, bin, f32x4.mul(gain, imag))
+    }
+    this.transform.computeSamples(spectrum, samples)
+    for (let index = 0; index < WINDOW_SAMPLES; index += LANE_COUNT) {
+      const limit = f32x4.mul(
+        f32x4.splat(Config.clipLevel),
+        loadVector(this.window, index)
+      )
+      storeVector(
+        samples,
+        index,
+        f32x4.pmax(
+          f32x4.neg(limit),
+          f32x4.pmin(limit, loadVector(samples, index))
+        )
+      )
+    }
+    this.transform.computeSpectrum(samples, spectrum, this.rectangularWindow)
+  }
+
+  private accumulateRange(range: i32): void {
+    const sumReal = this.crossSpectra[range].real
+    const sumImag = this.crossSpectra[range].imag
+    const outputReal = this.references.getItem(range).real
+    const outputImag = this.references.getItem(range).imag
+    const micReal = this.micSpectrum.real
+    const micImag = this.micSpectrum.imag
+    const retention = f32x4.splat(1 - computeHopCoefficient(Config.averagingMs))
+    for (let bin = LOW_EDGE_BIN; bin < BAND_EDGE_BIN; bin += LANE_COUNT) {
+      const a = loadVector(outputReal, bin)
+      const b = loadVector(outputImag, bin)
+      const c = loadVector(micReal, bin)
+      const d = loadVector(micImag, bin)
+      storeVector(
+        sumReal,
+        bin,
+        addProduct(addProducts(a, c, b, d), retention, loadVector(sumReal, bin))
+      )
+      storeVector(
+        sumImag,
+        bin,
+        addProduct(
+          subtractProducts(a, d, b, c),
+          retention,
+          loadVector(sumImag, bin)
+        )
+      )
+    }
+  }
+
+  private scanRange(range: i32): void {
+    if (range >= this.activeRangeCount) return
+    const coherences = this.computeCellCoherences(range)
+    const firstCell = (range - 1) * CELLS_PER_RANGE
+    if (this.peakCell / CELLS_PER_RANGE == range)
+      this.peakCoherence = coherences[this.peakCell - firstCell]
+    for (let index = CELLS_PER_RANGE; index < coherences.length; index++) {
+      let threshold = Config.minCoherence
+      for (let distance = 3; distance < CELLS_PER_RANGE; distance++)
+        threshold = Mathf.max(
+          threshold,
+          Config.minPeakRatio * coherences[index - distance]
+        )
+      const isSamePeak = abs(firstCell + index - this.peakCell) <= 2
+      if (
+        coherences[index] <
+        Mathf.max(
+          threshold,
+          (isSamePeak ? 1 : Config.switchRatio) * this.peakCoherence
+        )
+      )
+        continue
+      this.peakCell = firstCell + index
+      this.peakCoherence = coherences[index]
+      this.isPeakPresent = true
+    }
+  }
+
+  private computeCellCoherences(range: i32): StaticArray<f32> {
+    const correlations = this.samples
+    const coherences = this.cellCoherences
+    this.transform.computeSamples(this.crossSpectra[range], correlations)
+    for (let index = 0; index < coherences.length; index++) {
+      const firstLag = index * CELL_SAMPLES - HOP_SAMPLES
+      let peakSquare: f32 = 0
+      for (let lag = firstLag; lag < firstLag + CELL_SAMPLES; lag++) {
+        const value = correlations[lag & (WINDOW_SAMPLES - 1)]
+        peakSquare = value * value > peakSquare ? value * value : peakSquare
+      }
+      coherences[index] =
+        computeHopCoefficient(Config.averagingMs) *
+        Mathf.sqrt(peakSquare) *
+        computeOverlapCompensation(firstLag + CELL_SAMPLES / 2)
+    }
+    return coherences
   }
 }

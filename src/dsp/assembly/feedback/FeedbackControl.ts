@@ -1,203 +1,173 @@
-import { ControlClock, getControlRate } from '../primitives/ControlClock'
-import { Ramp } from '../primitives/Ramp'
+import { FeedbackMarginId } from '../../src/abi'
+import { convertDbToGain } from '../primitives/math'
+import { SpectralGrid } from '../spectral/SpectralGrid'
 import { FeedbackCanceller } from './FeedbackCanceller'
-import { HighBandAttenuator } from './HighBandAttenuator'
-import {
-  CLIPPED_MIC_POWER,
-  HowlDetector,
-  SATURATED_MIC_POWER,
-} from './HowlDetector'
-import { DuckResult, HowlSuppressor } from './HowlSuppressor'
-import { PowerMeter } from './PowerMeter'
+import { ForwardResponse } from './ForwardResponse'
+import { MarginEstimator } from './MarginEstimator'
+import { ResidualSuppressor } from './ResidualSuppressor'
+import { TrebleGuard } from './TrebleGuard'
 
-// The weight of the residual feedback rises around the knee, where the loop could oscillate.
-const VARIANCE_WEIGHT: f32 = 0.22
-const EXTRA_VARIANCE_WEIGHT: f32 = 1
-const KNEE_RESIDUAL_POWER: f32 = 8
-/** 13 dB of mean loop gain, about 23 dB above the point where an unprotected loop howls. */
-const MAX_LOOP_POWER: f32 = 20
-
-const DIVERGED_PATH_POWER: f32 = 1e7
-const ATTENUATION_RAMP_MS: f32 = 30
-const HINT_HOLD_SECONDS: f32 = 2
-/** An attenuation of 12 dB or more raises the hint. */
-const MAX_HINT_GAIN: f32 = 0.25
-/** After a howl, the loop is assumed to be this much stronger than the filter (20 dB). */
-const HOWL_LOOP_POWER: f32 = 100
-
-/** The gain at which the voice and what remains of its feedback have about the voice's own power. */
-function computeStableGain(loopPower: f32, residualLoopPower: f32): f32 {
-  const weight =
-    VARIANCE_WEIGHT +
-    (EXTRA_VARIANCE_WEIGHT * residualLoopPower) /
-      (residualLoopPower + KNEE_RESIDUAL_POWER)
-  return (
-    1 /
-    Mathf.sqrt(
-      (1 + weight * residualLoopPower) *
-        Mathf.max(1, loopPower / MAX_LOOP_POWER)
-    )
-  )
+class Config {
+  /** A saturated mic with this much uncertainty in the loop (9 dB) holds a howl and no voice. */
+  static readonly overloadVariance: f32 = 8
+  /** Tuned. Near the limit, the canceller needs some noise to follow the phone between words. */
+  static readonly lowMarginDepth: f32 = 0.5
+  /** Long enough for the user to read the hint. */
+  static readonly howlHoldSeconds: f32 = 2
 }
 
 /**
- * Keeps the loudspeaker-to-mic loop from howling: an adaptive canceller, then attenuation for what
- * it cannot cancel. Adds no delay, and passes the mic unchanged while it finds no feedback.
+ * Keeps the loudspeaker-to-mic loop from howling: an adaptive canceller, then gains per bin for
+ * what it leaves. Adds no delay, and changes nothing while it finds no feedback.
  *
- * For each chunk, call `processMicBlock` and then `pushOutputBlock`. Samples must be finite.
+ * For each chunk, call `processMicBlock` or `skipMicBlock`, and then `pushOutputBlock`.
  */
 export class FeedbackControl {
   private readonly canceller: FeedbackCanceller
-  private readonly highBand: HighBandAttenuator
-  private readonly howlDetector: HowlDetector
-  private readonly suppressor: HowlSuppressor
-  private readonly clock: ControlClock = new ControlClock()
-  private readonly micPower: PowerMeter
-  private readonly voicePower: PowerMeter
-  private readonly gain: Ramp
-  private readonly controlSeconds: f32
+  private readonly suppressor: ResidualSuppressor
+  private readonly trebleGuard: TrebleGuard
+  private readonly marginEstimator: MarginEstimator
+  private readonly forwardResponse: ForwardResponse
+  private readonly forwardPowers: StaticArray<f32>
+  private readonly hopSeconds: f32
+  private forwardPower: f32 = 1
+  private levellerPower: f32 = 1
+  private remainingHowlSeconds: f32 = 0
 
-  private remainingHintSeconds: f32 = 0
-
-  constructor(sampleRate: f32) {
-    const canceller = new FeedbackCanceller(sampleRate)
+  constructor(grid: SpectralGrid) {
+    const canceller = new FeedbackCanceller(grid.sampleRate)
     this.canceller = canceller
-    this.howlDetector = new HowlDetector(sampleRate, canceller.tracker)
-    this.highBand = new HighBandAttenuator(sampleRate)
-    this.suppressor = new HowlSuppressor(sampleRate)
-    this.micPower = new PowerMeter(sampleRate)
-    this.voicePower = new PowerMeter(sampleRate)
-    this.gain = new Ramp(sampleRate, ATTENUATION_RAMP_MS, 1)
-    this.controlSeconds = 1 / getControlRate(sampleRate)
-    this.reset()
+    this.suppressor = new ResidualSuppressor(grid, canceller.residual)
+    this.trebleGuard = new TrebleGuard(grid)
+    this.marginEstimator = new MarginEstimator(
+      1 / grid.hopsPerSecond,
+      canceller.residual
+    )
+    this.forwardResponse = new ForwardResponse(grid)
+    this.forwardPowers = grid.createBinArray()
+    this.hopSeconds = 1 / grid.hopsPerSecond
   }
 
-  /** Stays set for `HINT_HOLD_SECONDS` after a howl, so that a slowly polling host sees it. */
+  /** The loop has howled, or the voice is being lowered so that it does not. */
   get isHowling(): bool {
-    return this.remainingHintSeconds > 0
+    return (
+      this.remainingHowlSeconds > 0 || this.margin == FeedbackMarginId.Exceeded
+    )
   }
 
-  get isDucking(): bool {
-    return this.suppressor.isDucking
+  /** The mic holds a howl, which nothing should store or repeat. */
+  get isOverloaded(): bool {
+    return (
+      this.canceller.isHowling &&
+      this.forwardPower * this.canceller.residual.filterVariance >
+        Config.overloadVariance
+    )
   }
 
-  /** Call it at a control-block boundary. Keeps the latency and the forward gain. */
-  reset(): void {
-    this.canceller.reset()
-    this.highBand.reset()
-    this.howlDetector.reset()
-    this.suppressor.reset()
-    this.clock.reset()
-    this.micPower.reset()
-    this.voicePower.reset()
-    this.gain.setTarget(1)
-    this.gain.jumpToTarget()
-    this.remainingHintSeconds = 0
+  /** What the canceller leaves is mostly feedback, and says nothing of the talker's level. */
+  get isResidualDominant(): bool {
+    return this.canceller.hasCoupling && this.suppressor.isResidualDominant
+  }
+
+  /** A `FeedbackMarginId`. */
+  get margin(): i32 {
+    return this.marginEstimator.margin
+  }
+
+  /** 0 while unknown. */
+  get measuredRoundTripMs(): f32 {
+    return this.canceller.measuredRoundTripMs
+  }
+
+  /** The linear gain that a leveller may add to the loop. */
+  get maxBoost(): f32 {
+    return convertDbToGain(this.marginEstimator.headroomDb)
+  }
+
+  /** Until the path is known, room noise in the loop is what the canceller learns it from. */
+  get maxSuppressionDepth(): f32 {
+    if (this.margin == FeedbackMarginId.Unknown) return 0
+    return this.margin == FeedbackMarginId.Ample ? 1 : Config.lowMarginDepth
   }
 
   /** @param latencyMs As the operating system reports it; 0 if unknown. */
-  setRoundTripLatencyMs(latencyMs: f32): void {
-    this.canceller.setLatencyHintMs(latencyMs)
+  setReportedLatencyMs(latencyMs: f32): void {
+    this.canceller.setReportedLatencyMs(latencyMs)
   }
 
-  /**
-   * The loop gain is the acoustic path times this gain, so the mixer must report it.
-   *
-   * @param gain Linear mic gain times master volume, without mute and fade.
-   */
-  setForwardGain(gain: f32): void {
-    this.canceller.tracker.estimator.dynamics.forwardPower = gain * gain
+  /** @param gain Linear mic gain times master volume, without mute and fade. */
+  setForwardGain(gain: f32, levellerGain: f32): void {
+    this.forwardPower = gain * gain
+    this.levellerPower = levellerGain * levellerGain
+    this.canceller.setForwardPower(this.forwardPower)
   }
 
   /** @param frameCount Positive: mic frames dropped. Negative: zero frames about to be inserted. */
-  shiftReference(frameCount: i32): void {
-    if (frameCount != 0) this.canceller.shiftMicStream(frameCount)
+  reportDiscontinuity(frameCount: i32): void {
+    this.canceller.reportDiscontinuity(frameCount)
   }
 
+  /** What was learnt of the room outlasts a closed mic. */
+  reopenMic(): void {
+    this.canceller.reopenMic()
+  }
+
+  /** While the mic is closed. */
+  skipMicBlock(frameCount: i32): void {
+    this.canceller.skipFrames(frameCount)
+  }
+
+  /** @param samples Finite, and otherwise as the mic delivered them. */
   processMicBlock(samples: StaticArray<f32>, frameCount: i32): void {
-    if (this.clock.advanceFrames(frameCount)) this.updateControl()
+    for (let index = 0; index < frameCount; index++)
+      samples[index] = this.canceller.processMicFrame(samples[index])
+  }
+
+  /** The voice after the effect, and before the gains of `setForwardGain`. */
+  pushVoiceBlock(samples: StaticArray<f32>, frameCount: i32): void {
+    this.forwardResponse.pushOutputBlock(samples, frameCount)
+  }
+
+  /** The final output, from `offset`. */
+  pushOutputBlock(
+    left: StaticArray<f32>,
+    right: StaticArray<f32>,
+    offset: i32,
+    frameCount: i32
+  ): void {
+    for (let index = offset; index < offset + frameCount; index++)
+      this.canceller.pushOutputFrame(left[index], right[index])
+  }
+
+  /** Call once per hop of the grid, with the spectrum of what `processMicBlock` left. */
+  multiplySpectralGains(
+    powers: StaticArray<f32>,
+    gains: StaticArray<f32>
+  ): void {
     const canceller = this.canceller
-    for (let index = 0; index < frameCount; index++) {
-      if (!canceller.isPredicting) this.attenuateUncancelledFrame()
-      const micFrame = samples[index]
-      const voiceFrame = canceller.processFrame(micFrame)
-      this.micPower.addFrame(micFrame)
-      this.voicePower.addFrame(voiceFrame)
-      samples[index] = this.gain.advanceValue() * voiceFrame
-    }
-    this.highBand.processBlock(samples, frameCount)
-  }
-
-  /** @param samples Mono mix of the final output. */
-  pushOutputBlock(samples: StaticArray<f32>, frameCount: i32): void {
-    this.canceller.reference.pushFrames(samples, frameCount)
-  }
-
-  /** Without a prediction, the mic holds the whole feedback, which can be louder than the voice. */
-  private attenuateUncancelledFrame(): void {
-    const tracker = this.canceller.tracker
-    if (!tracker.detector.hasFeedback) return
-    this.gain.setTarget(
-      Mathf.min(this.gain.value, 1 / (1 + tracker.estimator.loopPower))
-    )
-    this.gain.jumpToTarget()
-  }
-
-  private updateControl(): void {
-    this.updateSuppressor()
-    const tracker = this.canceller.tracker
-    const estimator = tracker.estimator
-    // Also true for NaN.
-    if (!(estimator.meanPower < DIVERGED_PATH_POWER)) this.canceller.reset()
-    const hasFeedback = tracker.detector.hasFeedback
-    this.highBand.updateControl(
-      hasFeedback
-        ? Mathf.sqrt(estimator.dynamics.forwardPower * estimator.edgePower)
-        : 0
-    )
-    const stableGain: f32 = hasFeedback
-      ? computeStableGain(estimator.loopPower, estimator.residualLoopPower)
-      : 1
-    this.gain.setTarget(stableGain * this.suppressor.gain)
-    const isGainExcessive = hasFeedback && estimator.loopPower > MAX_LOOP_POWER
-    if (
-      isGainExcessive ||
-      this.highBand.isHowling ||
-      this.gain.target < MAX_HINT_GAIN
-    )
-      this.remainingHintSeconds = HINT_HOLD_SECONDS
-    else if (this.isHowling) this.remainingHintSeconds -= this.controlSeconds
-  }
-
-  private updateSuppressor(): void {
-    const tracker = this.canceller.tracker
-    const suppressor = this.suppressor
-    const micPower = this.micPower.updatePower()
-    const voicePower =
-      tracker.estimator.dynamics.forwardPower * this.voicePower.updatePower()
-    if (
-      micPower >
-      (suppressor.isDucking ? CLIPPED_MIC_POWER : SATURATED_MIC_POWER)
-    )
-      tracker.invalidateSamples(0)
-    if (
-      !suppressor.isDucking &&
-      this.howlDetector.detectHowl(
-        micPower,
-        voicePower,
-        this.gain.value,
-        suppressor.hasRecentHowl
+    const hasCoupling = canceller.hasCoupling
+    if (hasCoupling) {
+      this.forwardResponse.computePowers(
+        this.forwardPower,
+        this.levellerPower,
+        this.forwardPowers
       )
-    ) {
-      this.howlDetector.clearTimers()
-      suppressor.startDuck(this.canceller.maxLoopDelaySeconds)
+      this.suppressor.multiplyGains(
+        powers,
+        this.forwardPowers,
+        canceller.harmonicity,
+        gains
+      )
     }
-    const result = suppressor.updateControl(micPower, tracker.hearsLoudspeaker)
-    if (result == DuckResult.Confirmed) {
-      tracker.assumeNewPath(HOWL_LOOP_POWER)
-      this.howlDetector.confirmHowl()
-    } else if (result == DuckResult.FalseAlarm) {
-      this.howlDetector.reportFalseAlarm()
-    }
+    this.trebleGuard.multiplyGains(powers, hasCoupling, gains)
+    this.forwardResponse.updateResponse(powers, gains)
+    this.marginEstimator.updateMargin(
+      hasCoupling,
+      this.forwardPower * Mathf.min(1, this.levellerPower)
+    )
+    const isHowling = this.trebleGuard.isHowling || canceller.isHowling
+    this.remainingHowlSeconds = isHowling
+      ? Config.howlHoldSeconds
+      : Mathf.max(0, this.remainingHowlSeconds - this.hopSeconds)
   }
 }

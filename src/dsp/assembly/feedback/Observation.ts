@@ -1,145 +1,269 @@
 import {
-  BAND_EDGE,
+  addValueProducts,
+  scaleValues,
+  smoothValues,
+} from '../primitives/arrays'
+import { interpolateLinear } from '../primitives/math'
+import { Spectrum } from '../primitives/Spectrum'
+import {
+  addProduct,
+  addProducts,
+  LANE_COUNT,
+  loadVector,
+  storeVector,
+  subtractProducts,
+  sumLanes,
+} from '../primitives/vector'
+import {
+  BAND_EDGE_BIN,
   BIN_COUNT,
-  computeBinPower,
-  createSpectrum,
-  getBinWeight,
+  computeHopCoefficient,
+  convertDbToPower,
+  HOP_SECONDS,
   MIN_BIN_POWER,
   WINDOW_SAMPLES,
 } from './dimensions'
-import { TonalityTracker } from './TonalityTracker'
+import { Harmonicity } from './Harmonicity'
+import { PartialPredictor } from './PartialPredictor'
+import { WindowTransform } from './WindowTransform'
 
-/** Share of each neighbouring bin in the estimate of the voice's power. */
-const NEIGHBOR_WEIGHT: f32 = 0.14
-const NOISE_SCALE: f32 = 1.3
-/** A tone gets the full update in every bin of its main lobe, and would otherwise overshoot. */
-const RESIDUAL_SCALE: f32 = 1.35
-/** Bounds the weight of one bin in the broadband regressions. */
-const MIN_RELATIVE_ERROR_POWER: f32 = 0.03
-/** Pulls a broadband regression to zero while few bins carry feedback. */
-const REGRESSION_PRIOR: f32 = 30
+/** All tuned. */
+class Config {
+  /** Observation noise, relative to the error's power. */
+  static readonly noiseRatio: f32 = 0.68
+  static readonly noiseReleaseMs: f32 = 12
+  /** More noise for a steady partial, per unit of its prediction gain. */
+  static readonly tonalNoiseRatio: f32 = 0.56
+  /** And more again in a held note. */
+  static readonly harmonicNoiseRatio: f32 = 8
+  static readonly maxPredictionGainDb: f32 = 23
+  /** The discount also grows with the square of a partial's age, which bounds the bias from hum. */
+  static readonly minSteadyGain: f32 = 5
+  static readonly agingSeconds: f32 = 0.5
+  static readonly predictionMs: f32 = 64
+  /** A partial counts as the voice's as far as it swells no faster than this, alone or in a note. */
+  static readonly toneSwellDbPerSecond: f32 = 1
+  static readonly noteSwellDbPerSecond: f32 = 20
+  /** It also does if more than this part of it is unpredictable, as at an onset. */
+  static readonly minOnsetRatio: f32 = 0.2
+  static readonly minHarmonicOnsetRatio: f32 = 0.05
+  static readonly onsetWeight: f32 = 4
+  /** A tone of this age that has outgrown that part by this ratio is a howl. */
+  static readonly minToneAgeSeconds: f32 = 0.15
+  static readonly howlGrowthRatio: f32 = 4
+}
 
-/** The trend correlation omits the bins that a band-limited effect leaves out of the reference. */
-const MIN_EXCITED_POWER_RATIO: f32 = 0.0002
-const MIN_EXCITED_WEIGHT: f32 = 0.3
-
-const EDGE_BIN: i32 = i32(BAND_EDGE * f32(WINDOW_SAMPLES))
-
-/** The spectra of one analysis window, and the statistics that steer adaptation. */
+/**
+ * The error spectrum of one analysis window, and the weight that each of its bins deserves.
+ *
+ * The voice is the observation noise. A held note also correlates with its own delayed copy in the
+ * reference, and the filter would learn to cancel it, so a partial is discounted by how well its
+ * last two hops predict it. A howl is as predictable, but grows smoothly and gets no discount.
+ */
 export class Observation {
-  readonly micSpectrum: StaticArray<f32> = createSpectrum()
-  /** Mic minus the prediction that was made before the filter had seen this window. */
-  readonly priorErrorSpectrum: StaticArray<f32> = createSpectrum()
-  /** Mic minus the prediction of the current filter. */
-  readonly errorSpectrum: StaticArray<f32> = createSpectrum()
-  /** Uncancelled feedback that the filter's variances predict. Summed over the partitions. */
+  readonly error: Spectrum = new Spectrum(WINDOW_SAMPLES)
+  /** The part of the error's power that the filter's own variances explain. */
   readonly residualPowers: StaticArray<f32> = new StaticArray<f32>(BIN_COUNT)
-  /** The reference filtered by the mean of recent updates. Summed over the partitions. */
-  readonly trendSpectrum: StaticArray<f32> = createSpectrum()
-  /** Reciprocal of each bin's innovation variance. */
-  readonly precisions: StaticArray<f32> = new StaticArray<f32>(BIN_COUNT)
-  /** Near 0 while the filter keeps up with the path, and toward 1 while its updates lag. */
-  trendCorrelation: f32 = 0
-  /** Mean share of the innovation variance that the filter's own variances account for. */
-  residualShare: f32 = 0
-  /** Relative amount by which the whole path is louder than the filter. */
-  gainError: f32 = 0
-  /** Time by which the whole path is later than the filter. */
-  delayErrorSamples: f32 = 0
+  readonly harmonicity: Harmonicity
+  /** The reciprocal of each bin's expected power. */
+  private readonly weights: StaticArray<f32> = new StaticArray<f32>(BIN_COUNT)
+  private readonly predictor: PartialPredictor = new PartialPredictor()
+  private readonly missedPowers: StaticArray<f32> = new StaticArray<f32>(
+    BIN_COUNT
+  )
+  private readonly powers: StaticArray<f32> = new StaticArray<f32>(
+    BIN_COUNT + LANE_COUNT
+  )
+  private readonly noisePowers: StaticArray<f32> = new StaticArray<f32>(
+    BIN_COUNT
+  )
+  private readonly meanPowers: StaticArray<f32> = new StaticArray<f32>(
+    BIN_COUNT
+  )
+  private readonly unpredictedPowers: StaticArray<f32> = new StaticArray<f32>(
+    BIN_COUNT
+  )
+  private readonly steadySeconds: StaticArray<f32> = new StaticArray<f32>(
+    BIN_COUNT
+  )
+  private readonly partialPowers: StaticArray<f32> = new StaticArray<f32>(
+    BIN_COUNT
+  )
 
-  /** From −1 to 1: how much the prediction lowers the mic's power, over the bins that are not tonal. */
-  measureCancellation(tonality: TonalityTracker): f32 {
-    const tonalityPenalties = tonality.penalties
-    const micSpectrum = this.micSpectrum
-    const priorErrorSpectrum = this.priorErrorSpectrum
-    let cancellation: f32 = 0
-    for (let bin = 0; bin < EDGE_BIN; bin++) {
-      const micPower = computeBinPower(micSpectrum, bin)
-      const errorPower = computeBinPower(priorErrorSpectrum, bin)
-      const penalty = tonalityPenalties[bin]
-      cancellation +=
-        (getBinWeight(bin) * (micPower - errorPower)) /
-        ((penalty > 1 ? penalty : 1) * (micPower + errorPower + MIN_BIN_POWER))
-    }
-    return tonality.aperiodicity * cancellation
+  constructor(transform: WindowTransform) {
+    this.harmonicity = new Harmonicity(transform)
   }
 
-  /** Call it after every partition has added to `residualPowers` and `trendSpectrum`. */
-  computeStatistics(tonality: TonalityTracker): void {
-    const tonalityPenalties = tonality.penalties
-    const micSpectrum = this.micSpectrum
-    const errorSpectrum = this.errorSpectrum
-    const trendSpectrum = this.trendSpectrum
+  /** Call once `error` and `residualPowers` are set. @param voice The best estimate of it. */
+  updateWeights(voice: Spectrum): void {
+    this.harmonicity.analyzeSpectrum(voice)
     const residualPowers = this.residualPowers
-    const precisions = this.precisions
-    let trendCorrelation: f32 = 0
-    let excitedWeight: f32 = 0
-    let residualShare: f32 = 0
-    let gainSum: f32 = 0
-    let gainNorm = REGRESSION_PRIOR
-    let delaySum: f32 = 0
-    let delayNorm = REGRESSION_PRIOR
-    let lowerPower: f32 = 0
-    let errorPower = computeBinPower(errorSpectrum, 0)
+    const powers = this.powers
+    const noisePowers = this.noisePowers
+    const partialPowers = this.partialPowers
+    const release = computeHopCoefficient(Config.noiseReleaseMs)
+    const minUnpredictedRatio = convertDbToPower(-Config.maxPredictionGainDb)
+    const swellFactor = convertDbToPower(
+      (Config.toneSwellDbPerSecond +
+        Config.noteSwellDbPerSecond * this.harmonicity.present) *
+        HOP_SECONDS
+    )
+    this.error.computePowers(powers)
+    this.updatePrediction()
+    const minOnsetRatio = interpolateLinear(
+      Config.minOnsetRatio,
+      Config.minHarmonicOnsetRatio,
+      this.harmonicity.present
+    )
     for (let bin = 0; bin < BIN_COUNT; bin++) {
-      const upperPower = computeBinPower(
-        errorSpectrum,
-        min(bin + 1, BIN_COUNT - 1)
+      const power: f32 =
+        0.5 * powers[bin] + 0.25 * (powers[abs(bin - 1)] + powers[bin + 1])
+      const meanPower = this.meanPowers[bin]
+      const unpredictedPower = this.unpredictedPowers[bin]
+      noisePowers[bin] += release * (power - noisePowers[bin])
+      const onsetPower =
+        Config.onsetWeight *
+        Mathf.max(0, unpredictedPower - minOnsetRatio * meanPower)
+      partialPowers[bin] = Mathf.min(
+        swellFactor * partialPowers[bin] + onsetPower,
+        1.5 * Mathf.max(power, meanPower)
       )
-      const voicePower =
-        errorPower +
-        NEIGHBOR_WEIGHT * (lowerPower + upperPower - 2 * errorPower)
-      const noisePower = tonalityPenalties[bin] * voicePower + MIN_BIN_POWER
-      const binWeight = getBinWeight(bin)
-      const residualPower = residualPowers[bin]
-      const precision: f32 =
-        1 / (RESIDUAL_SCALE * residualPower + NOISE_SCALE * noisePower)
-      precisions[bin] = precision
-      residualShare += binWeight * residualPower * precision
-
-      const errorReal = errorSpectrum[2 * bin]
-      const errorImag = errorSpectrum[2 * bin + 1]
-      if (residualPower > MIN_EXCITED_POWER_RATIO * voicePower) {
-        excitedWeight += binWeight
-        const trendReal = f64(trendSpectrum[2 * bin])
-        const trendImag = f64(trendSpectrum[2 * bin + 1])
-        const trendPower =
-          trendReal * trendReal + trendImag * trendImag + 1e-6 * MIN_BIN_POWER
-        trendCorrelation +=
-          binWeight *
-          f32(
-            (trendReal * errorReal + trendImag * errorImag) /
-              Math.sqrt(trendPower * (errorPower + MIN_BIN_POWER))
-          )
-      }
-
-      if (bin < EDGE_BIN) {
-        const feedbackReal = micSpectrum[2 * bin] - errorReal
-        const feedbackImag = micSpectrum[2 * bin + 1] - errorImag
-        const feedbackPower =
-          feedbackReal * feedbackReal + feedbackImag * feedbackImag
-        const weight: f32 =
-          1 / (noisePower + MIN_RELATIVE_ERROR_POWER * feedbackPower)
-        const radiansPerSample =
-          f32(bin) * ((2 * Mathf.PI) / f32(WINDOW_SAMPLES))
-        gainSum +=
-          weight * (feedbackReal * errorReal + feedbackImag * errorImag)
-        gainNorm += weight * feedbackPower
-        delaySum +=
-          weight *
-          radiansPerSample *
-          (feedbackImag * errorReal - feedbackReal * errorImag)
-        delayNorm +=
-          weight * radiansPerSample * radiansPerSample * feedbackPower
-      }
-      lowerPower = errorPower
-      errorPower = upperPower
+      const predictionGain =
+        meanPower /
+        (unpredictedPower + minUnpredictedRatio * meanPower + MIN_BIN_POWER)
+      const steadySeconds: f32 =
+        predictionGain > Config.minSteadyGain
+          ? this.steadySeconds[bin] + HOP_SECONDS
+          : 0.5 * this.steadySeconds[bin] + HOP_SECONDS
+      const age = steadySeconds / Config.agingSeconds
+      this.steadySeconds[bin] = steadySeconds
+      const harmonicity = this.harmonicity.getSustainedAt(bin)
+      const tonalNoiseRatio: f32 = this.isGrowing(bin)
+        ? 0
+        : Config.tonalNoiseRatio *
+          (1 + Config.harmonicNoiseRatio * harmonicity * harmonicity)
+      const noisePower =
+        Config.noiseRatio * Mathf.max(power, noisePowers[bin]) +
+        tonalNoiseRatio *
+          predictionGain *
+          (1 + age * age) *
+          Mathf.min(power, partialPowers[bin])
+      this.weights[bin] = 1 / (residualPowers[bin] + noisePower + MIN_BIN_POWER)
     }
-    this.trendCorrelation =
-      (tonality.aperiodicity * trendCorrelation) /
-      Mathf.max(MIN_EXCITED_WEIGHT, excitedWeight)
-    this.residualShare = RESIDUAL_SCALE * residualShare
-    this.gainError = (tonality.aperiodicity * gainSum) / gainNorm
-    this.delayErrorSamples = (tonality.aperiodicity * delaySum) / delayNorm
+  }
+
+  /** For a window that the linear model does not describe. */
+  clearWeights(): void {
+    this.weights.fill(0)
+  }
+
+  /** For the vector of bins from `bin`: 1 for noise, and near 0 for a steady partial. */
+  computeNoisiness(bin: i32): f32 {
+    const meanPower = sumLanes(loadVector(this.meanPowers, bin)) + MIN_BIN_POWER
+    return Mathf.min(
+      1,
+      (2 * sumLanes(loadVector(this.unpredictedPowers, bin))) / meanPower
+    )
+  }
+
+  /** Whether `bin` holds a tone that has grown smoothly, and that the variances do not explain. */
+  hasGrowingTone(bin: i32): bool {
+    return (
+      this.isGrowing(bin) && this.meanPowers[bin] > this.residualPowers[bin]
+    )
+  }
+
+  /** The real part of the weighted inner product, over the cancelled band. */
+  computeInnerProduct(first: Spectrum, second: Spectrum): f32 {
+    let sum = f32x4.splat(0)
+    for (let bin = 0; bin < BAND_EDGE_BIN; bin += LANE_COUNT)
+      sum = f32x4.add(sum, this.multiplyWeighted(first, second, bin))
+    return sumLanes(sum)
+  }
+
+  /** The error's correlation with `signal`, in standard deviations of what chance gives. A held note does not count. */
+  computeStandardScore(signal: Spectrum, startBin: i32, endBin: i32): f32 {
+    let sum = f32x4.splat(0)
+    let squareSum = f32x4.splat(1e-20)
+    for (let bin = startBin; bin < endBin; bin += LANE_COUNT) {
+      const term = this.multiplyWeighted(this.error, signal, bin)
+      sum = addProduct(
+        sum,
+        term,
+        f32x4.splat(1 - this.harmonicity.getSustainedAt(bin))
+      )
+      squareSum = addProduct(squareSum, term, term)
+    }
+    // The window makes neighbouring bins correlate, which doubles the sum's variance.
+    return (
+      ((1 - this.harmonicity.sustained) * sumLanes(sum)) /
+      Mathf.sqrt(2 * sumLanes(squareSum))
+    )
+  }
+
+  /** Per bin: `stepSize` · weight · conj(`reference`) · error. */
+  computeCorrelation(
+    reference: Spectrum,
+    stepSize: f32,
+    correlation: Spectrum
+  ): void {
+    const error = this.error
+    for (let bin = 0; bin < BIN_COUNT; bin += LANE_COUNT) {
+      const weight = f32x4.mul(
+        f32x4.splat(stepSize),
+        loadVector(this.weights, bin)
+      )
+      const errorReal = f32x4.mul(weight, loadVector(error.real, bin))
+      const errorImag = f32x4.mul(weight, loadVector(error.imag, bin))
+      const real = loadVector(reference.real, bin)
+      const imag = loadVector(reference.imag, bin)
+      storeVector(
+        correlation.real,
+        bin,
+        addProducts(real, errorReal, imag, errorImag)
+      )
+      storeVector(
+        correlation.imag,
+        bin,
+        subtractProducts(real, errorImag, imag, errorReal)
+      )
+    }
+  }
+
+  /** Per bin: `scale` · weight · `referencePowers`. */
+  computeInformation(
+    referencePowers: StaticArray<f32>,
+    scale: f32,
+    information: StaticArray<f32>
+  ): void {
+    addValueProducts(information.fill(0), this.weights, referencePowers)
+    scaleValues(information, scale)
+  }
+
+  private isGrowing(bin: i32): bool {
+    return (
+      this.steadySeconds[bin] > Config.minToneAgeSeconds &&
+      this.meanPowers[bin] > Config.howlGrowthRatio * this.partialPowers[bin]
+    )
+  }
+
+  @inline
+  private multiplyWeighted(first: Spectrum, second: Spectrum, bin: i32): v128 {
+    return f32x4.mul(
+      loadVector(this.weights, bin),
+      addProducts(
+        loadVector(first.real, bin),
+        loadVector(second.real, bin),
+        loadVector(first.imag, bin),
+        loadVector(second.imag, bin)
+      )
+    )
+  }
+
+  private updatePrediction(): void {
+    const coefficient = computeHopCoefficient(Config.predictionMs)
+    this.predictor.computeMissedPowers(this.error, this.missedPowers)
+    smoothValues(this.unpredictedPowers, this.missedPowers, coefficient)
+    smoothValues(this.meanPowers, this.powers, coefficient)
   }
 }

@@ -1,166 +1,350 @@
+import { clampValue } from '../primitives/math'
+import { Spectrum } from '../primitives/Spectrum'
+import { computeDotProduct } from '../primitives/vector'
+import { CouplingDetector } from './CouplingDetector'
 import {
-  BIN_COUNT,
-  createArrays,
-  createSpectrum,
+  BAND_EDGE_BIN,
+  BLOCK_SAMPLES,
+  convertDbToPower,
+  EARLY_PARTITION_COUNT,
+  EARLY_SEGMENT_COUNT,
   HOP_SAMPLES,
-  PARTITION_COUNT,
-  PARTITION_TAPS,
+  HOP_SECONDS,
   WINDOW_SAMPLES,
 } from './dimensions'
-import { KalmanPartition } from './KalmanPartition'
+import { Harmonicity } from './Harmonicity'
+import { LoudspeakerLimiter } from './LoudspeakerLimiter'
+import { MOTION_TERM_COUNT } from './MotionModel'
+import { MovingPathFilter } from './MovingPathFilter'
 import { Observation } from './Observation'
-import { PathDynamics } from './PathDynamics'
 import { PathFilter } from './PathFilter'
-import { ReferenceSignal } from './ReferenceSignal'
-import { computeWindowOverlap, WindowedTransform } from './WindowedTransform'
+import { ProcessNoise } from './ProcessNoise'
+import { computeExcessSquare, Regression, Regressor } from './Regression'
+import { ResidualModel } from './ResidualModel'
+import { WindowConvolver } from './WindowConvolver'
+import { WindowTransform } from './WindowTransform'
 
-/** A power of two that covers the filter's length in hops. */
-const CACHED_WINDOW_COUNT: i32 = 32
-/** No window ends here, because windows end on hop boundaries. */
-const INVALID_END_INDEX: i32 = 1
+/** Loop powers are means over frequency. An unprotected loop howls from about −9 dB. */
+class Config {
+  /** A loudspeaker that is nearly as loud as the canceller can hold. */
+  static readonly priorLoopDb: f32 = 8.2
+  /** Even a room with strong resonances is stable below this. */
+  static readonly maxStableLoopDb: f32 = -18
+  /** Tuned. Lets the filter find a loudspeaker that is turned up from silence. */
+  static readonly loopNoiseDbPerSecond: f32 = -26
+  /** Tuned. Prior change of the loudspeaker's gain per hop, and the standard score of a volume step. */
+  static readonly gainDeviation: f32 = 0.03
+  static readonly volumeStepScore: f32 = 6.4
+  /** Tuned. A gain error beyond this standard score counts as residual feedback, with this weight. */
+  static readonly mismatchScore: f32 = 1.6
+  static readonly mismatchWeight: f32 = 2
+  /** Tuned. A step up scales the variance too, but not beyond this multiple of the path's power. */
+  static readonly maxStepVariance: f32 = 4
+  /** Tuned. */
+  static readonly howlInflationDbPerSecond: f32 = 40
+}
 
-/** The partitioned frequency-domain Kalman filter that adapts the path filter. */
+/** 512 ms, for a hall. What is only in the side channel does not go round the loop, so less serves. */
+const MID_SEGMENT_COUNT: i32 = 8
+const SIDE_SEGMENT_COUNT: i32 = 3
+/** Everything that an analysis window depends on. */
+export const REFERENCE_SPAN_SAMPLES: i32 =
+  (MID_SEGMENT_COUNT + 1) * WINDOW_SAMPLES
+/** Of a block at −100 dBFS. */
+const MIN_SIDE_ENERGY: f32 = 1e-10 * f32(BLOCK_SAMPLES)
+
+/** The first step of each part of a hop's work. A step takes about 1% of a 128-frame block's time. */
+enum Step {
+  PredictTaps = 1,
+  PredictVariances,
+  MotionRegressors = PredictVariances + EARLY_PARTITION_COUNT / 2,
+  LimiterRegressors = MotionRegressors + MOTION_TERM_COUNT,
+  Error = LimiterRegressors + 1,
+  Weights = Error + 1,
+  Fit = Weights + 1,
+  EarlyPartitions = Fit + 1,
+  MidSegments = EarlyPartitions + EARLY_PARTITION_COUNT,
+  SideSegments = MidSegments + (MID_SEGMENT_COUNT - EARLY_SEGMENT_COUNT) / 2,
+  Publish = SideSegments + (SIDE_SEGMENT_COUNT + 1) / 2,
+  Summarize = Publish + 1,
+}
+
+/** Estimates the path from the output's mid and side channels, through the loudspeaker, to the mic. */
 export class PathEstimator {
-  readonly dynamics: PathDynamics = new PathDynamics()
-  /** Sums of the partitions' values of the same names. */
-  meanPower: f32 = 0
-  edgePower: f32 = 0
-  meanVariance: f32 = 0
-  private readonly partitions: StaticArray<KalmanPartition> =
-    new StaticArray<KalmanPartition>(PARTITION_COUNT)
-  private readonly cachedSpectra: StaticArray<StaticArray<f32>> = createArrays(
-    CACHED_WINDOW_COUNT,
-    2 * BIN_COUNT
+  readonly residual: ResidualModel
+  private readonly mid: MovingPathFilter
+  private readonly side: PathFilter
+  private readonly limiter: LoudspeakerLimiter
+  private readonly convolver: WindowConvolver
+  private readonly gainRegressor: Regressor
+  private readonly regression: Regression
+  private readonly observation: Observation
+  private readonly processNoise: ProcessNoise = new ProcessNoise()
+  private readonly samples: StaticArray<f32> = new StaticArray<f32>(
+    WINDOW_SAMPLES
   )
-  private readonly cachedEndIndices: StaticArray<i32> = new StaticArray<i32>(
-    CACHED_WINDOW_COUNT
+  private readonly slopes: StaticArray<f32> = new StaticArray<f32>(
+    WINDOW_SAMPLES
   )
-  private readonly firstSpectrum: StaticArray<f32> = createSpectrum()
-  private readonly update: StaticArray<f32> = createSpectrum()
+  private readonly trend: Spectrum = new Spectrum(WINDOW_SAMPLES)
+  private readonly micSpectrum: Spectrum = new Spectrum(WINDOW_SAMPLES)
+  private forwardPower: f32 = 1
+  private remainingSideSamples: i32 = 0
+  private segmentParity: i32 = 0
+  private hasNewTaps: bool = false
 
   constructor(
-    filter: PathFilter,
-    private readonly reference: ReferenceSignal,
-    private readonly observation: Observation,
-    private readonly transform: WindowedTransform
+    private readonly transform: WindowTransform,
+    private readonly detector: CouplingDetector
   ) {
-    for (let index = 0; index < PARTITION_COUNT; index++)
-      this.partitions[index] = new KalmanPartition(index, filter, this.dynamics)
+    const convolver = new WindowConvolver()
+    const mid = new MovingPathFilter(MID_SEGMENT_COUNT, transform, convolver)
+    const side = new PathFilter(SIDE_SEGMENT_COUNT, [], transform, convolver)
+    const limiter = new LoudspeakerLimiter(convolver)
+    const gainRegressor = new Regressor(
+      Config.gainDeviation,
+      0,
+      Config.volumeStepScore
+    )
+    this.residual = new ResidualModel(mid, side)
+    this.observation = new Observation(transform)
+    this.mid = mid
+    this.side = side
+    this.limiter = limiter
+    this.convolver = convolver
+    this.gainRegressor = gainRegressor
+    this.regression = new Regression(
+      [gainRegressor]
+        .concat(mid.listRegressors())
+        .concat(limiter.listRegressors())
+    )
   }
 
-  /** Mean power gain of the loop without cancellation. */
-  get loopPower(): f32 {
-    return this.meanPower * this.dynamics.forwardPower
+  get harmonicity(): Harmonicity {
+    return this.observation.harmonicity
   }
 
-  /** Expected mean power gain of the loop with cancellation. */
-  get residualLoopPower(): f32 {
-    return this.meanVariance * this.dynamics.forwardPower
+  private get hasSide(): bool {
+    return this.remainingSideSamples > 0
   }
 
-  /** Restarts from the filter's current taps, which are trusted up to `relativeVariance`. */
-  restart(relativeVariance: f32): void {
-    this.cachedEndIndices.fill(INVALID_END_INDEX)
-    for (let index = 0; index < PARTITION_COUNT; index++)
-      this.partitions[index].reset(relativeVariance)
-    this.sumPartitions()
+  /** The path's power at which the loop has the pessimistic prior. */
+  get priorPower(): f32 {
+    return convertDbToPower(Config.priorLoopDb) / this.forwardPower
   }
 
-  /** Assumes that the path has been replaced by one of up to `unmodeledLoopPower`. */
-  raiseVariance(unmodeledLoopPower: f32): void {
-    this.dynamics.unmodeledLoopPower = unmodeledLoopPower
-    for (let index = 0; index < PARTITION_COUNT; index++)
-      this.partitions[index].commitTaps(0.5)
-    this.sumPartitions()
+  /** @param power From the mic to the output. It converts the loop powers above to path powers. */
+  setForwardPower(power: f32): void {
+    this.forwardPower = Mathf.max(power, 0.01)
   }
 
-  /**
-   * In a short loop, the first partition's reference window overlaps the output that the observed
-   * window itself produced. The shared samples would read as feedback, so they are projected out.
-   *
-   * @param outputSpectrum The undelayed reference, simultaneous with the observed window.
-   */
-  beginWindow(
-    endIndex: i32,
-    outputSpectrum: StaticArray<f32>,
-    delaySamples: f32
+  /** Forgets the path, and assumes one of about `pathPower`. */
+  reset(pathPower: f32): void {
+    this.mid.reset(pathPower)
+    this.side.reset(0)
+    this.limiter.reset()
+    this.processNoise.reset()
+    this.residual.updateResponses()
+    this.hasNewTaps = false
+  }
+
+  /** Keeps the path, but allows for one that differs from it by at least `variance`. */
+  raiseVariance(variance: f32): void {
+    this.mid.addVariance(Mathf.max(0, variance - this.residual.filterVariance))
+    this.residual.updateResponses()
+  }
+
+  /** After a time in which the path could not be observed. */
+  assumeMotion(): void {
+    this.processNoise.setLevel(0)
+  }
+
+  shiftPath(tapCount: i32): void {
+    this.mid.shiftPath(tapCount)
+    this.side.shiftPath(tapCount)
+    this.hasNewTaps = false
+  }
+
+  findDirectTap(): i32 {
+    return this.mid.findDirectTap()
+  }
+
+  /** Takes the next block of the output after the bulk delay, and overwrites it. */
+  pushBlock(
+    mid: StaticArray<f32>,
+    side: StaticArray<f32>,
+    startIndex: i32
   ): void {
-    this.observation.residualPowers.fill(0)
-    this.observation.trendSpectrum.fill(0)
-    const delayedSpectrum = this.getDelayedSpectrum(endIndex, 0)
-    const firstSpectrum = this.firstSpectrum
-    const distanceSamples = delaySamples + f32(PARTITION_TAPS / 2)
-    const radiansPerBin: f32 =
-      (-2 * Mathf.PI * distanceSamples) / f32(WINDOW_SAMPLES)
-    const cosine = Mathf.cos(radiansPerBin)
-    const sine = Mathf.sin(radiansPerBin)
-    let overlapReal = computeWindowOverlap(distanceSamples)
-    let overlapImag: f32 = 0
-    for (let index = 0; index < 2 * BIN_COUNT; index += 2) {
-      const real = outputSpectrum[index]
-      const imag = outputSpectrum[index + 1]
-      firstSpectrum[index] =
-        delayedSpectrum[index] - (overlapReal * real - overlapImag * imag)
-      firstSpectrum[index + 1] =
-        delayedSpectrum[index + 1] - (overlapReal * imag + overlapImag * real)
-      const nextReal = overlapReal * cosine - overlapImag * sine
-      overlapImag = overlapReal * sine + overlapImag * cosine
-      overlapReal = nextReal
+    const isStereo =
+      computeDotProduct(side, 0, side, 0, BLOCK_SAMPLES) > MIN_SIDE_ENERGY
+    this.remainingSideSamples = isStereo
+      ? REFERENCE_SPAN_SAMPLES
+      : max(0, this.remainingSideSamples - BLOCK_SAMPLES)
+    this.limiter.processBlock(mid, side, startIndex)
+    this.mid.pushBlock(mid, startIndex)
+    if (this.hasSide) this.side.pushBlock(side, startIndex)
+  }
+
+  /** The feedback that the latest block causes. */
+  predictBlock(hopOffset: i32, output: StaticArray<f32>): void {
+    if (hopOffset == 0 && this.hasNewTaps) {
+      this.mid.startHop()
+      this.hasNewTaps = false
     }
+    this.mid.addPrediction(hopOffset, output.fill(0))
+    if (this.hasSide) this.side.addPrediction(hopOffset, output)
+    this.residual.updateArrival(this.hasSide)
   }
 
-  predictResidual(endIndex: i32, partitionIndex: i32): void {
-    this.partitions[partitionIndex].predictResidual(
-      this.getRegressor(endIndex, partitionIndex),
-      this.observation
-    )
+  /** Step 0 of a hop. @param endIndex Of the analysis window, in the blocks that were pushed. */
+  analyzeWindow(endIndex: i32): void {
+    this.mid.analyzeWindow(endIndex)
+    this.limiter.analyzeWindow(endIndex)
+    if (this.hasSide) this.side.analyzeWindow(endIndex)
   }
 
-  adaptPartition(endIndex: i32, partitionIndex: i32): void {
-    const partition = this.partitions[partitionIndex]
-    partition.computeUpdate(
-      this.getRegressor(endIndex, partitionIndex),
-      this.observation,
-      this.update
-    )
-    partition.applyUpdate(this.update, this.transform.fft)
-    this.sumPartitions()
-  }
-
-  private sumPartitions(): void {
-    this.meanPower = 0
-    this.edgePower = 0
-    this.meanVariance = 0
-    for (let index = 0; index < PARTITION_COUNT; index++) {
-      const partition = this.partitions[index]
-      this.meanPower += partition.meanPower
-      this.edgePower += partition.edgePower
-      this.meanVariance += partition.meanVariance
-    }
-  }
-
-  private getRegressor(endIndex: i32, partitionIndex: i32): StaticArray<f32> {
-    return partitionIndex == 0
-      ? this.firstSpectrum
-      : this.getDelayedSpectrum(endIndex, partitionIndex)
-  }
-
-  /** Each window passes through all partitions, so normally only the first one is transformed. */
-  private getDelayedSpectrum(
-    endIndex: i32,
-    partitionIndex: i32
-  ): StaticArray<f32> {
-    const delayedEndIndex =
-      endIndex - partitionIndex * PARTITION_TAPS - PARTITION_TAPS / 2
-    const slot = (delayedEndIndex / HOP_SAMPLES) & (CACHED_WINDOW_COUNT - 1)
-    if (this.cachedEndIndices[slot] != delayedEndIndex) {
-      this.cachedEndIndices[slot] = delayedEndIndex
-      this.transform.computeSpectrum(
-        this.reference.aligned,
-        delayedEndIndex,
-        this.cachedSpectra[slot]
+  /** @param isMicValid False if the window of `mic` has a gap or is saturated. */
+  runStep(step: i32, mic: StaticArray<f32>, isMicValid: bool): void {
+    const mid = this.mid
+    const hasCoupling = this.detector.hasCoupling
+    if (step == Step.PredictTaps) {
+      mid.predictTaps()
+      this.slopes.fill(0)
+      this.segmentParity ^= 1
+    } else if (step < Step.MotionRegressors) {
+      const index = 2 * (step - Step.PredictVariances)
+      mid.predictVariances(index, this.processNoise)
+      mid.predictVariances(index + 1, this.processNoise)
+    } else if (step < Step.LimiterRegressors) {
+      if (hasCoupling)
+        mid.computeMotionRegressor(step - Step.MotionRegressors, this.slopes)
+    } else if (step == Step.LimiterRegressors) {
+      if (hasCoupling) this.limiter.computeRegressors(mid)
+      mid.computeTrend(this.trend)
+    } else if (step == Step.Error) {
+      this.computeError(mic)
+    } else if (step == Step.Weights) {
+      if (!hasCoupling) this.transform.computeSpectrum(mic, this.micSpectrum)
+      mid.addWindowResidualTo(this.observation.residualPowers.fill(0))
+      if (this.hasSide)
+        this.side.addWindowResidualTo(this.observation.residualPowers)
+      this.observation.updateWeights(
+        hasCoupling ? this.observation.error : this.micSpectrum
       )
+      if (!isMicValid) this.observation.clearWeights()
+    } else if (step == Step.Fit) {
+      if (isMicValid) this.fitParameters(mic)
+      else this.processNoise.clearGrowth()
+    } else if (step < Step.MidSegments) {
+      mid.correctEarlyPartition(step - Step.EarlyPartitions, this.observation)
+    } else if (step < Step.SideSegments) {
+      this.adaptSegmentPair(
+        mid,
+        EARLY_SEGMENT_COUNT + 2 * (step - Step.MidSegments)
+      )
+    } else if (step < Step.Publish) {
+      if (this.hasSide)
+        this.adaptSegmentPair(this.side, 2 * (step - Step.SideSegments))
+    } else if (step == Step.Publish) {
+      mid.publishEarlyTaps()
+      this.hasNewTaps = true
+    } else if (step == Step.Summarize) {
+      if (hasCoupling) this.inflateHowlingBins()
+      mid.raisePriors(mid)
+      this.side.raisePriors(mid)
+      mid.addVariance(
+        (convertDbToPower(Config.loopNoiseDbPerSecond) * HOP_SECONDS) /
+          this.forwardPower
+      )
+      this.residual.updateResponses()
     }
-    return this.cachedSpectra[slot]
+  }
+
+  /** Adapts one of the two segments from `firstIndex`, in turn. */
+  private adaptSegmentPair(filter: PathFilter, firstIndex: i32): void {
+    const index = firstIndex + this.segmentParity
+    if (index < filter.segmentCount)
+      filter.adaptLateSegment(index, this.observation, this.processNoise)
+  }
+
+  /** Predicts the whole window again with the latest taps, and leaves the error in `samples`. */
+  private computeError(mic: StaticArray<f32>): void {
+    const samples = this.samples
+    const slopes = this.slopes
+    this.mid.convolveWindow()
+    if (this.hasSide) this.side.convolveWindow()
+    this.convolver.takeSum(samples)
+    this.transform.computeSpectrum(samples, this.gainRegressor.spectrum)
+    for (let index = 0; index < WINDOW_SAMPLES; index++) {
+      const hopsFromCenter = f32(index - WINDOW_SAMPLES / 2) / f32(HOP_SAMPLES)
+      samples[index] =
+        mic[index] - samples[index] - hopsFromCenter * slopes[index]
+    }
+    this.transform.computeSpectrum(samples, this.observation.error)
+  }
+
+  private fitParameters(mic: StaticArray<f32>): void {
+    const observation = this.observation
+    const prediction = this.gainRegressor.spectrum
+    const gainErrorSquare = computeExcessSquare(
+      observation.computeInnerProduct(prediction, observation.error),
+      observation.computeInnerProduct(prediction, prediction),
+      Config.mismatchScore
+    )
+    this.residual.reportMismatch(
+      Config.mismatchWeight * Mathf.min(1, gainErrorSquare)
+    )
+    // Until there is feedback, the taps are noise and only their gain can be fitted.
+    if (this.detector.hasCoupling) {
+      this.regression.fitError(observation)
+      this.mid.applyFit(this.regression)
+      this.limiter.applyFit(this.regression)
+    } else {
+      this.regression.fitError(observation, 1)
+    }
+    this.scalePath(
+      clampValue(1 + this.regression.getEstimate(this.gainRegressor), 0.3, 4)
+    )
+    this.processNoise.updateEstimate(observation, this.trend)
+    const loopPower =
+      this.forwardPower *
+      (this.residual.computePathPower() + this.residual.filterVariance / 16)
+    this.detector.analyzeWindow(
+      mic,
+      this.samples,
+      observation,
+      loopPower < convertDbToPower(Config.maxStableLoopDb)
+    )
+  }
+
+  /** A growing tone proves that its bin's variance is too low, whatever the filter believes. */
+  private inflateHowlingBins(): void {
+    const factor = convertDbToPower(
+      Config.howlInflationDbPerSecond * HOP_SECONDS
+    )
+    const maxVariance = this.priorPower
+    for (let bin = 0; bin < BAND_EDGE_BIN; bin++)
+      if (
+        this.observation.hasGrowingTone(bin) &&
+        this.residual.getResidualPower(bin) < maxVariance
+      )
+        this.mid.scaleVariances(bin, factor)
+  }
+
+  private scalePath(gain: f32): void {
+    this.mid.scaleTaps(gain)
+    this.side.scaleTaps(gain)
+    // The partitions follow smaller changes by themselves.
+    if (gain < 1.2) return
+    const powerFactor = gain * gain
+    const maxVariance =
+      Config.maxStepVariance * powerFactor * this.residual.computePathPower()
+    const varianceFactor = clampValue(
+      maxVariance / this.residual.filterVariance,
+      1,
+      powerFactor
+    )
+    this.mid.scalePartitions(powerFactor, varianceFactor)
+    this.side.scalePartitions(powerFactor, varianceFactor)
   }
 }

@@ -1,240 +1,326 @@
-import { InterleavedFft } from './InterleavedFft'
+import { copyValues, scaleValues } from '../primitives/arrays'
+import { createSpectra, Spectrum } from '../primitives/Spectrum'
+import { BAND_COUNT, BlockPredictor } from './BlockPredictor'
 import {
+  BIN_COUNT,
   BLOCK_SAMPLES,
-  createArrays,
-  FILTER_TAPS,
-  HOP_SAMPLES,
-  PARTITION_TAPS,
+  BLOCKS_PER_HOP,
+  convertDbToPower,
+  EARLY_PARTITION_COUNT,
+  EARLY_SEGMENT_COUNT,
+  HOP_SECONDS,
+  MAX_REVERBERATION_DECAY,
+  PARTITIONS_PER_SEGMENT,
   WINDOW_SAMPLES,
 } from './dimensions'
-import { SampleHistory } from './SampleHistory'
+import { Observation } from './Observation'
+import { Partition } from './Partition'
+import { ProcessNoise } from './ProcessNoise'
+import { ReferenceChannel } from './ReferenceChannel'
+import { Ring } from './Ring'
+import { SEGMENT_FFT_SIZE, WindowConvolver } from './WindowConvolver'
+import { WindowTransform } from './WindowTransform'
 
-/** Bins of the block transform, 125 Hz apart. */
-export const BAND_COUNT: i32 = BLOCK_SAMPLES + 1
+class Config {
+  /** Tuned. Above 1, because mapping a correction to taps averages it over neighbouring bins. */
+  static readonly stepSize: f32 = 2.5
+  static readonly informationScale: f32 = 1.8
+  /** Tuned. Late partitions see every second window, and those share less of their noise. */
+  static readonly lateStepSize: f32 = 2.6
+  static readonly lateInformationScale: f32 = 2.2
+  /** The prior decays like the direct sound and first reflections of a living room. */
+  static readonly priorDecayDbPerSecond: f32 = 94
+  /** Tuned. Later partitions are learnt later, so their measured decay is too steep by this factor. */
+  static readonly decayBias: f32 = 1.1
+  /** Tuned. The prior of a partition, relative to the power that its predecessor has reached. */
+  static readonly earlyPriorRatio: f32 = 0.8
+  static readonly latePriorRatio: f32 = 1.2
+}
 
-/** Enough input blocks to predict a whole analysis window again, up to one hop later. */
-export const INPUT_BLOCK_COUNT: i32 =
-  (FILTER_TAPS + WINDOW_SAMPLES + HOP_SAMPLES) / BLOCK_SAMPLES
+const FIRST_DIFFUSE_INDEX: i32 = 2
 
-const SEGMENT_COUNT: i32 = FILTER_TAPS / BLOCK_SAMPLES
-const SEGMENTS_PER_PARTITION: i32 = PARTITION_TAPS / BLOCK_SAMPLES
+/** Moves `taps` toward the start by `tapCount`, or toward the end if it is negative. */
+export function shiftTaps(taps: StaticArray<f32>, tapCount: i32): void {
+  const keptCount = taps.length - abs(tapCount)
+  copyValues(taps, max(tapCount, 0), taps, max(-tapCount, 0), keptCount)
+  if (tapCount > 0) taps.fill(0, keptCount)
+  else taps.fill(0, 0, -tapCount)
+}
 
 /**
- * The estimated loudspeaker-to-mic response, applied by overlap-save convolution in segments of one
- * block. Spectra are stored band by band, so that the inner loop reads consecutive values.
+ * The estimated response from one reference channel to the mic: a partitioned frequency-domain
+ * Kalman filter whose state is kept as taps. Its late segments adapt on every second hop.
  */
 export class PathFilter {
-  /** A change takes effect with `transformPartition`. */
-  readonly taps: StaticArray<f32> = new StaticArray<f32>(FILTER_TAPS)
-  /** Power response of the partition that was transformed last. */
-  readonly bandPowers: StaticArray<f32> = new StaticArray<f32>(BAND_COUNT)
-  /** Sample index that follows the newest input block. */
-  inputEndIndex: i32 = 0
-  private readonly fft: InterleavedFft = new InterleavedFft(2 * BLOCK_SAMPLES)
-  private readonly spectrum: StaticArray<f32> = new StaticArray<f32>(
-    2 * BAND_COUNT
+  protected readonly taps: StaticArray<f32>
+  protected readonly partitions: Partition[]
+  protected readonly reference: ReferenceChannel
+  protected readonly correlation: Spectrum = new Spectrum(WINDOW_SAMPLES)
+  protected readonly change: Spectrum = new Spectrum(WINDOW_SAMPLES)
+  protected readonly response: StaticArray<f32> = new StaticArray<f32>(
+    WINDOW_SAMPLES
   )
-  private readonly tapSpectra: StaticArray<f32> = new StaticArray<f32>(
-    2 * BAND_COUNT * SEGMENT_COUNT
+  private readonly segments: StaticArray<Spectrum>
+  private readonly predictor: BlockPredictor
+  private readonly information: StaticArray<f32> = new StaticArray<f32>(
+    BIN_COUNT
   )
-  /** Per band, a ring of blocks, newest first. It is stored twice, so that no read wraps. */
-  private readonly inputSpectra: StaticArray<f32> = new StaticArray<f32>(
-    4 * BAND_COUNT * INPUT_BLOCK_COUNT
+  private readonly bandPowers: StaticArray<f32> = new StaticArray<f32>(
+    BAND_COUNT
   )
-  private readonly hopSpectra: StaticArray<StaticArray<f32>> = createArrays(
-    4,
-    2 * BAND_COUNT
-  )
-  private newestSlot: i32 = 0
 
-  reset(): void {
+  /** @param earlyPartitions The partitions that a subclass adapts on every hop. */
+  constructor(
+    readonly segmentCount: i32,
+    earlyPartitions: Partition[],
+    protected readonly transform: WindowTransform,
+    protected readonly convolver: WindowConvolver
+  ) {
+    const partitions = earlyPartitions.slice()
+    while (partitions.length < segmentCount * PARTITIONS_PER_SEGMENT)
+      partitions.push(new Partition(0, 2))
+    this.taps = new StaticArray<f32>(segmentCount * WINDOW_SAMPLES)
+    this.partitions = partitions
+    this.reference = new ReferenceChannel(
+      partitions.length,
+      transform,
+      convolver
+    )
+    this.segments = createSpectra(segmentCount, SEGMENT_FFT_SIZE)
+    this.predictor = new BlockPredictor(
+      partitions.length,
+      earlyPartitions.length
+    )
+  }
+
+  get partitionCount(): i32 {
+    return this.partitions.length
+  }
+
+  /** Forgets the path. @param variance Its prior power. */
+  reset(variance: f32): void {
     this.taps.fill(0)
-    this.tapSpectra.fill(0)
-    this.inputSpectra.fill(0)
-    this.inputEndIndex = 0
+    for (let index = 0; index < this.partitions.length; index++)
+      this.partitions[index].reset(variance * computePriorWeight(index))
+    this.publishTaps()
   }
 
-  /** Reads the block of `input` that starts at `inputEndIndex`. */
-  pushInputBlock(input: SampleHistory): void {
-    const samples = this.fft.samples
-    const spectrum = this.spectrum
-    const inputSpectra = this.inputSpectra
-    const startIndex = this.inputEndIndex - BLOCK_SAMPLES
-    for (let offset = 0; offset < 2 * BLOCK_SAMPLES; offset++)
-      samples[offset] = input.getSample(startIndex + offset)
-    this.fft.computeSpectrum(spectrum)
-    const slot = (this.newestSlot + INPUT_BLOCK_COUNT - 1) % INPUT_BLOCK_COUNT
-    for (let ring = 0; ring < 2 * BAND_COUNT; ring++) {
-      inputSpectra[2 * (ring * INPUT_BLOCK_COUNT + slot)] = spectrum[ring & ~1]
-      inputSpectra[2 * (ring * INPUT_BLOCK_COUNT + slot) + 1] =
-        spectrum[ring | 1]
-    }
-    this.newestSlot = slot
-    this.inputEndIndex += BLOCK_SAMPLES
+  /** Keeps the path in place when the bulk delay grows by `tapCount`. */
+  shiftPath(tapCount: i32): void {
+    shiftTaps(this.taps, tapCount)
+    this.publishTaps()
   }
 
-  /** Writes the filter's output for the input block that starts at `startIndex`. */
-  predictBlock(startIndex: i32, output: SampleHistory): void {
-    const tapSpectra = this.tapSpectra
-    const inputSpectra = this.inputSpectra
-    const spectrum = this.spectrum
-    const slot = this.getSlot(startIndex)
-    for (let band = 0; band < BAND_COUNT; band++) {
-      const tapStart = 2 * band * SEGMENT_COUNT
-      const inputStart = 4 * band * INPUT_BLOCK_COUNT + 2 * slot
-      let real: f32 = 0
-      let imag: f32 = 0
-      for (let offset = 0; offset < 2 * SEGMENT_COUNT; offset += 2) {
-        const tapReal = tapSpectra[tapStart + offset]
-        const tapImag = tapSpectra[tapStart + offset + 1]
-        const inputReal = inputSpectra[inputStart + offset]
-        const inputImag = inputSpectra[inputStart + offset + 1]
-        real += tapReal * inputReal - tapImag * inputImag
-        imag += tapReal * inputImag + tapImag * inputReal
-      }
-      spectrum[2 * band] = real
-      spectrum[2 * band + 1] = imag
-    }
-    this.writeBlock(spectrum, startIndex, output)
+  pushBlock(samples: StaticArray<f32>, startIndex: i32): void {
+    const history = this.reference.history
+    for (let offset = 0; offset < BLOCK_SAMPLES; offset++)
+      history.setSample(startIndex + offset, samples[offset])
+    this.predictor.pushBlock(history, startIndex + BLOCK_SAMPLES)
+    this.reference.analyzeBlock(startIndex + BLOCK_SAMPLES)
   }
 
-  /** Equals four calls of `predictBlock`, with a quarter of their memory reads. */
-  predictHop(startIndex: i32, output: SampleHistory): void {
-    const slot = this.getSlot(startIndex + 3 * BLOCK_SAMPLES)
-    for (let band = 0; band < BAND_COUNT; band++)
-      this.convolveHopBand(band, slot)
-    for (let age = 0; age < 4; age++)
-      this.writeBlock(
-        this.hopSpectra[age],
-        startIndex + (3 - age) * BLOCK_SAMPLES,
-        output
+  startHop(): void {
+    this.predictor.startHop()
+  }
+
+  addPrediction(hopOffset: i32, output: StaticArray<f32>): void {
+    this.predictor.addPrediction(hopOffset, output)
+  }
+
+  analyzeWindow(endIndex: i32): void {
+    this.reference.analyzeWindow(endIndex)
+  }
+
+  /** Adds the feedback in the analysis window to the convolver's sum. */
+  convolveWindow(): void {
+    for (let index = 0; index < this.segmentCount; index++)
+      this.convolver.addSegment(
+        this.segments[index],
+        index,
+        this.reference.convolverInputs
       )
   }
 
-  transformPartition(partitionIndex: i32): void {
-    const taps = this.taps
-    const samples = this.fft.samples
-    const spectrum = this.spectrum
-    const tapSpectra = this.tapSpectra
-    const bandPowers = this.bandPowers
-    const firstSegment = partitionIndex * SEGMENTS_PER_PARTITION
-    bandPowers.fill(0)
-    for (
-      let segment = firstSegment;
-      segment < firstSegment + SEGMENTS_PER_PARTITION;
-      segment++
-    ) {
-      for (let offset = 0; offset < BLOCK_SAMPLES; offset++)
-        samples[offset] = taps[segment * BLOCK_SAMPLES + offset]
-      samples.fill(0, BLOCK_SAMPLES, 2 * BLOCK_SAMPLES)
-      this.fft.computeSpectrum(spectrum)
-      for (let band = 0; band < BAND_COUNT; band++) {
-        const real = spectrum[2 * band]
-        const imag = spectrum[2 * band + 1]
-        tapSpectra[2 * (band * SEGMENT_COUNT + segment)] = real
-        tapSpectra[2 * (band * SEGMENT_COUNT + segment) + 1] = imag
-        bandPowers[band] += real * real + imag * imag
-      }
-    }
+  /** The analysis window of another signal, through the early segments. */
+  computeEarlyResponse(inputs: Ring<Spectrum>, spectrum: Spectrum): void {
+    for (let index = 0; index < EARLY_SEGMENT_COUNT; index++)
+      this.convolver.addSegment(this.segments[index], index, inputs)
+    this.convolver.takeSum(this.response)
+    this.transform.computeSpectrum(this.response, spectrum)
   }
 
-  /** Energy of the taps in [`startTap`, `endTap`), which may extend beyond the filter. */
-  computeEnergy(startTap: i32, endTap: i32): f32 {
-    const taps = this.taps
-    let energy: f32 = 0
-    for (let tap = max(0, startTap); tap < min(FILTER_TAPS, endTap); tap++)
-      energy += taps[tap] * taps[tap]
-    return energy
+  addWindowResidualTo(sums: StaticArray<f32>): void {
+    for (let index = 0; index < this.partitions.length; index++)
+      this.partitions[index].addResidualTo(
+        sums,
+        this.reference.windowPowers.getItem(index)
+      )
   }
 
-  /** Share of the first partition's treble energy in its largest tap: about 0.02 by chance. */
-  measureDirectShare(): f32 {
-    const taps = this.taps
-    let energy: f32 = 0
-    let peakPower: f32 = 0
-    for (let tap = 1; tap < PARTITION_TAPS; tap++) {
-      const slope = taps[tap] - taps[tap - 1]
-      energy += slope * slope
-      if (slope * slope > peakPower) peakPower = slope * slope
-    }
-    return energy > 0 ? peakPower / energy : 0
+  /** The reference's powers that are now reaching the mic through partition `index`. */
+  getArrivalPowers(index: i32): StaticArray<f32> {
+    return this.reference.arrivalPowers.getItem(index * BLOCKS_PER_HOP)
   }
 
-  /** Moves the response `tapCount` taps toward the start, or toward the end if it is negative. */
-  shiftTaps(tapCount: i32): void {
-    const taps = this.taps
-    for (let step = 0; step < FILTER_TAPS; step++) {
-      const target = tapCount > 0 ? step : FILTER_TAPS - 1 - step
-      const source = target + tapCount
-      taps[target] = source >= 0 && source < FILTER_TAPS ? taps[source] : 0
-    }
+  addArrivingResidualTo(sums: StaticArray<f32>): void {
+    for (let index = 0; index < this.partitions.length; index++)
+      this.partitions[index].addResidualTo(sums, this.getArrivalPowers(index))
   }
 
-  private getSlot(startIndex: i32): i32 {
-    const ageBlocks = (this.inputEndIndex - startIndex) / BLOCK_SAMPLES - 1
-    return (this.newestSlot + ageBlocks) % INPUT_BLOCK_COUNT
+  addArrivingFeedbackTo(sums: StaticArray<f32>): void {
+    for (let index = 0; index < EARLY_PARTITION_COUNT; index++)
+      this.partitions[index].addFeedbackTo(sums, this.getArrivalPowers(index))
   }
 
-  /** Numeric suffixes are ages in blocks, relative to the block in `slot`. */
-  private convolveHopBand(band: i32, slot: i32): void {
-    const tapSpectra = this.tapSpectra
-    const inputSpectra = this.inputSpectra
-    const tapStart = 2 * band * SEGMENT_COUNT
-    const inputStart = 4 * band * INPUT_BLOCK_COUNT + 2 * slot
-    let inputReal0 = inputSpectra[inputStart]
-    let inputImag0 = inputSpectra[inputStart + 1]
-    let inputReal1 = inputSpectra[inputStart + 2]
-    let inputImag1 = inputSpectra[inputStart + 3]
-    let inputReal2 = inputSpectra[inputStart + 4]
-    let inputImag2 = inputSpectra[inputStart + 5]
-    let real0: f32 = 0
-    let imag0: f32 = 0
-    let real1: f32 = 0
-    let imag1: f32 = 0
-    let real2: f32 = 0
-    let imag2: f32 = 0
-    let real3: f32 = 0
-    let imag3: f32 = 0
-    for (let offset = 0; offset < 2 * SEGMENT_COUNT; offset += 2) {
-      const inputReal3 = inputSpectra[inputStart + offset + 6]
-      const inputImag3 = inputSpectra[inputStart + offset + 7]
-      const tapReal = tapSpectra[tapStart + offset]
-      const tapImag = tapSpectra[tapStart + offset + 1]
-      real0 += tapReal * inputReal0 - tapImag * inputImag0
-      imag0 += tapReal * inputImag0 + tapImag * inputReal0
-      real1 += tapReal * inputReal1 - tapImag * inputImag1
-      imag1 += tapReal * inputImag1 + tapImag * inputReal1
-      real2 += tapReal * inputReal2 - tapImag * inputImag2
-      imag2 += tapReal * inputImag2 + tapImag * inputReal2
-      real3 += tapReal * inputReal3 - tapImag * inputImag3
-      imag3 += tapReal * inputImag3 + tapImag * inputReal3
-      inputReal0 = inputReal1
-      inputImag0 = inputImag1
-      inputReal1 = inputReal2
-      inputImag1 = inputImag2
-      inputReal2 = inputReal3
-      inputImag2 = inputImag3
-    }
-    this.setHopBand(0, band, real0, imag0)
-    this.setHopBand(1, band, real1, imag1)
-    this.setHopBand(2, band, real2, imag2)
-    this.setHopBand(3, band, real3, imag3)
-  }
-
-  private setHopBand(age: i32, band: i32, real: f32, imag: f32): void {
-    const spectrum = this.hopSpectra[age]
-    spectrum[2 * band] = real
-    spectrum[2 * band + 1] = imag
-  }
-
-  private writeBlock(
-    spectrum: StaticArray<f32>,
+  /** Adds the power responses and the variances of partitions [`startIndex`, `endIndex`). */
+  sumPartitions(
     startIndex: i32,
-    output: SampleHistory
+    endIndex: i32,
+    powers: StaticArray<f32>,
+    variances: StaticArray<f32>
   ): void {
-    this.fft.computeSamples(spectrum)
-    const samples = this.fft.samples
-    for (let offset = 0; offset < BLOCK_SAMPLES; offset++)
-      output.setSample(startIndex + offset, samples[BLOCK_SAMPLES + offset])
+    for (let index = startIndex; index < endIndex; index++) {
+      this.partitions[index].addPowersTo(powers)
+      this.partitions[index].addVariancesTo(variances)
+    }
   }
+
+  /** Allows for an unknown path of power `variance` in addition to the known one. */
+  addVariance(variance: f32): void {
+    for (let index = 0; index < EARLY_PARTITION_COUNT; index++)
+      this.partitions[index].addVariance(variance * computePriorWeight(index))
+  }
+
+  scaleVariances(bin: i32, factor: f32): void {
+    for (let index = 0; index < this.partitions.length; index++)
+      this.partitions[index].scaleVariance(bin, factor)
+  }
+
+  /** Extends the prior to the reverberation that `source` has found in the same room. */
+  raisePriors(source: PathFilter): void {
+    const decay = source.estimateDecay()
+    for (let index = 0; index < this.partitions.length; index++) {
+      // The direct sound says nothing about the reflections after it.
+      const neighbor =
+        source.partitions[index < FIRST_DIFFUSE_INDEX ? index : index - 1]
+      if (index < EARLY_PARTITION_COUNT)
+        this.partitions[index].raisePrior(neighbor, Config.earlyPriorRatio, 0)
+      else
+        this.partitions[index].raisePrior(
+          neighbor,
+          Config.latePriorRatio,
+          decay
+        )
+    }
+  }
+
+  scaleTaps(gain: f32): void {
+    scaleValues(this.taps, gain)
+  }
+
+  scalePartitions(powerFactor: f32, varianceFactor: f32): void {
+    for (let index = 0; index < this.partitions.length; index++)
+      this.partitions[index].scalePath(powerFactor, varianceFactor)
+  }
+
+  adaptLateSegment(
+    segmentIndex: i32,
+    observation: Observation,
+    processNoise: ProcessNoise
+  ): void {
+    const startIndex = segmentIndex * PARTITIONS_PER_SEGMENT
+    const endIndex = startIndex + PARTITIONS_PER_SEGMENT
+    for (let index = startIndex; index < endIndex; index++) {
+      this.correctResponse(index, observation, this.taps)
+      this.reduceVariances(index, observation)
+      processNoise.addTo(this.partitions[index])
+    }
+    this.transformSegment(segmentIndex)
+    this.publishPartitions(this.taps, startIndex, endIndex)
+  }
+
+  /** Adds partition `index`'s correction to `taps`, and leaves its `correlation`. */
+  protected correctResponse(
+    index: i32,
+    observation: Observation,
+    taps: StaticArray<f32>
+  ): void {
+    const stepSize =
+      this.partitions[index].updateHops > 1
+        ? Config.lateStepSize
+        : Config.stepSize
+    observation.computeCorrelation(
+      this.reference.windowSpectra.getItem(index),
+      stepSize,
+      this.correlation
+    )
+    this.partitions[index].computeResponseChange(this.correlation, this.change)
+    this.transform.addToTaps(this.change, index, taps)
+  }
+
+  protected reduceVariances(index: i32, observation: Observation): void {
+    const scale =
+      this.partitions[index].updateHops > 1
+        ? Config.lateInformationScale
+        : Config.informationScale
+    observation.computeInformation(
+      this.reference.windowPowers.getItem(index),
+      scale,
+      this.information
+    )
+    this.partitions[index].reduceVariances(this.information)
+  }
+
+  protected transformSegment(index: i32): void {
+    this.convolver.transformSegment(this.taps, index, this.segments[index])
+  }
+
+  /** Hands partitions [`startIndex`, `endIndex`) of `taps` to the predictor. */
+  protected publishPartitions(
+    taps: StaticArray<f32>,
+    startIndex: i32,
+    endIndex: i32
+  ): void {
+    for (let index = startIndex; index < endIndex; index++) {
+      this.predictor.setPartition(taps, index, this.bandPowers)
+      this.partitions[index].updatePowers(this.bandPowers)
+    }
+  }
+
+  /** Of the early reverberation's power per partition, which is learnt long before the late. */
+  private estimateDecay(): f32 {
+    const count = (EARLY_PARTITION_COUNT - FIRST_DIFFUSE_INDEX) / 2
+    let earlierPower: f32 = 1e-10
+    let laterPower: f32 = 0
+    for (
+      let index = FIRST_DIFFUSE_INDEX;
+      index < FIRST_DIFFUSE_INDEX + count;
+      index++
+    ) {
+      earlierPower += this.partitions[index].computeMeanPower(0, BIN_COUNT / 4)
+      laterPower += this.partitions[index + count].computeMeanPower(
+        0,
+        BIN_COUNT / 4
+      )
+    }
+    return Mathf.min(
+      MAX_REVERBERATION_DECAY,
+      Config.decayBias * Mathf.pow(laterPower / earlierPower, 1 / f32(count))
+    )
+  }
+
+  /** Applies `taps` at once, to both ends of the predictor's crossfade. */
+  private publishTaps(): void {
+    for (let index = 0; index < this.segmentCount; index++)
+      this.transformSegment(index)
+    this.publishPartitions(this.taps, 0, this.partitions.length)
+    this.predictor.startHop()
+    this.publishPartitions(this.taps, 0, EARLY_PARTITION_COUNT)
+    this.predictor.startHop()
+  }
+}
+
+function computePriorWeight(partitionIndex: i32): f32 {
+  const decay = convertDbToPower(-Config.priorDecayDbPerSecond * HOP_SECONDS)
+  return (1 - decay) * Mathf.pow(decay, f32(partitionIndex))
 }

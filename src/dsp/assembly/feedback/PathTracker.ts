@@ -1,222 +1,279 @@
-import { BATCH_COUNT, DelayEstimator, LAG_SAMPLES } from './DelayEstimator'
+import { BulkDelay } from './BulkDelay'
+import { CouplingDetector } from './CouplingDetector'
+import { DelayEstimator } from './DelayEstimator'
 import {
-  createSpectrum,
+  BLOCK_SAMPLES,
+  convertDbToPower,
   HOP_SAMPLES,
-  KERNEL_TAPS,
-  PARTITION_COUNT,
-  STEP_SAMPLES,
+  HOP_SECONDS,
+  STEP_COUNT,
   WINDOW_SAMPLES,
 } from './dimensions'
-import { DominantTone } from './DominantTone'
-import { FeedbackDetector } from './FeedbackDetector'
-import { HumMask } from './HumMask'
-import { Observation } from './Observation'
-import { PathEstimator } from './PathEstimator'
-import { PathFilter } from './PathFilter'
-import { ReferenceSignal } from './ReferenceSignal'
+import { Harmonicity } from './Harmonicity'
+import { OutputHistory } from './OutputHistory'
+import { PathEstimator, REFERENCE_SPAN_SAMPLES } from './PathEstimator'
+import { ResidualModel } from './ResidualModel'
 import { SampleHistory } from './SampleHistory'
-import { TonalityTracker } from './TonalityTracker'
-import { WindowedTransform } from './WindowedTransform'
+import { SaturationDetector } from './SaturationDetector'
+import { WindowTransform } from './WindowTransform'
 
-// The first step of each stage. A hop has 32 steps.
-const MIC_STEP: i32 = WINDOW_SAMPLES / HOP_SAMPLES
-const TONALITY_STEP: i32 = MIC_STEP + 1
-const OUTPUT_STEP: i32 = TONALITY_STEP + 1
-const REFERENCE_STEP: i32 = OUTPUT_STEP + 1
-const RESIDUAL_STEP: i32 = REFERENCE_STEP + 1
-const STATISTICS_STEP: i32 = RESIDUAL_STEP + PARTITION_COUNT / 2
-const ADAPTATION_STEP: i32 = STATISTICS_STEP + 1
-/** After the first partition, the partitions alternate with the delay estimator's lighter batches. */
-const DELAY_STEP: i32 = ADAPTATION_STEP + 4
+class Config {
+  /** A loudspeaker that has been turned on gives the mic this coherence with the output. */
+  static readonly strongCoherence: f32 = 0.07
+  /** Above it, a peak may be the voice's own. */
+  static readonly maxPeakHarmonicity: f32 = 0.5
+  /** A saturated mic that has this coherence with the output is saturated by the loudspeaker. */
+  static readonly howlCoherence: f32 = 0.03
+  /** Through a weaker loop (−4 dB), even a saturated mic cannot saturate itself. */
+  static readonly minSaturatingPower: f32 = 0.4
+  /** While it may be doing so, the variance grows, from −13 dB of the path's power to 20 dB. */
+  static readonly saturationDbPerSecond: f32 = 38
+  static readonly minSaturationRatio: f32 = 0.05
+  static readonly maxSaturationDb: f32 = 20
+}
 
-/** Analyses each hop's window and adapts the path filter, a step at a time during the next hop. */
+/** Catching up after a jump is spread out, so that no block of the host pays for all of it. */
+const MAX_BLOCKS_PER_CALL: i32 = 4
+const MAX_WINDOWS_PER_STEP: i32 = 2
+
+/** Aligns the `PathEstimator` with the two streams, runs its hops, and restarts it when it is lost. */
 export class PathTracker {
-  readonly estimator: PathEstimator
-  readonly detector: FeedbackDetector = new FeedbackDetector()
-  readonly delayEstimator: DelayEstimator = new DelayEstimator()
-  readonly dominantTone: DominantTone = new DominantTone()
-  private readonly tonality: TonalityTracker = new TonalityTracker()
-  private readonly humMask: HumMask = new HumMask()
-  private readonly transform: WindowedTransform
-  private readonly observation: Observation
-  private readonly micHistory: SampleHistory = new SampleHistory(
-    2 * WINDOW_SAMPLES
+  private readonly estimator: PathEstimator
+  private readonly detector: CouplingDetector
+  private readonly delayEstimator: DelayEstimator
+  private readonly delay: BulkDelay
+  private readonly midBlock: StaticArray<f32> = new StaticArray<f32>(
+    BLOCK_SAMPLES
   )
-  private readonly priorErrors: SampleHistory = new SampleHistory(
-    2 * WINDOW_SAMPLES
+  private readonly sideBlock: StaticArray<f32> = new StaticArray<f32>(
+    BLOCK_SAMPLES
   )
-  private readonly errors: SampleHistory = new SampleHistory(WINDOW_SAMPLES)
-  private readonly outputSpectrum: StaticArray<f32> = createSpectrum()
-  private validSampleCount: i32 = 0
-  private isWindowValid: bool = false
+  private readonly micWindow: StaticArray<f32> = new StaticArray<f32>(
+    WINDOW_SAMPLES
+  )
+  /** In the output: the end of the latest block and window that the estimator has received. */
+  private blockEndIndex: i32 = 0
+  private windowEndIndex: i32 = 0
+  /** In the mic. */
+  private micEndIndex: i32 = 0
+  private remainingInvalidHops: i32 = 0
+  private slipSamples: i32 = 0
+  private step: i32 = STEP_COUNT
+  private forwardPower: f32 = 1
 
   constructor(
-    private readonly filter: PathFilter,
-    private readonly reference: ReferenceSignal
+    factor: i32,
+    private readonly mic: SampleHistory,
+    private readonly output: OutputHistory,
+    private readonly saturation: SaturationDetector
   ) {
-    const transform = new WindowedTransform()
-    const observation = new Observation()
-    this.transform = transform
-    this.observation = observation
-    this.estimator = new PathEstimator(
-      filter,
-      reference,
-      observation,
-      transform
+    const transform = new WindowTransform()
+    const detector = new CouplingDetector(transform)
+    this.detector = detector
+    this.estimator = new PathEstimator(transform, detector)
+    this.delayEstimator = new DelayEstimator(transform, mic, output.mid)
+    this.delay = new BulkDelay(factor)
+  }
+
+  get residual(): ResidualModel {
+    return this.estimator.residual
+  }
+
+  get hasCoupling(): bool {
+    return this.detector.hasCoupling
+  }
+
+  /** The mic is saturated, and the loop may be strong enough to be the cause. */
+  get isHowling(): bool {
+    if (!this.saturation.isSaturated || !this.hasCoupling) return false
+    const maxPathPower =
+      this.residual.computePathPower() + this.residual.filterVariance
+    return (
+      maxPathPower * Mathf.min(1, this.forwardPower) > Config.minSaturatingPower
     )
   }
 
-  /** Can be true before the filter has learnt enough to be applied. */
-  get hearsLoudspeaker(): bool {
-    return this.detector.hasFeedback || this.delayEstimator.hasPeak
+  get harmonicity(): Harmonicity {
+    return this.estimator.harmonicity
   }
 
-  reset(): void {
-    this.micHistory.reset()
-    this.priorErrors.reset()
-    this.tonality.reset()
-    this.humMask.reset()
-    this.dominantTone.reset()
-    this.detector.reset()
+  get measuredDelaySamples(): i32 {
+    return this.delay.measuredSamples
+  }
+
+  setForwardPower(power: f32): void {
+    this.forwardPower = power
+    this.estimator.setForwardPower(power)
+  }
+
+  setReportedDelay(samples: i32): void {
+    this.delay.setReportedDelay(samples)
+  }
+
+  /** The mic has a gap here. @param slipSamples Dropped minus inserted samples, since the start. */
+  reportGap(slipSamples: i32): void {
+    this.slipSamples = slipSamples
+    this.delay.setSlip(slipSamples)
     this.delayEstimator.reset()
-    this.estimator.dynamics.reset()
-    this.estimator.restart(0)
-    this.validSampleCount = WINDOW_SAMPLES
-    this.isWindowValid = false
+    this.remainingInvalidHops = WINDOW_SAMPLES / HOP_SAMPLES + 1
   }
 
-  /** After a howl: applies the filter, and relearns a path of up to `unmodeledLoopPower`. */
-  assumeNewPath(unmodeledLoopPower: f32): void {
-    this.detector.confirmFeedback()
-    this.estimator.raiseVariance(unmodeledLoopPower)
-    // The step sizes of the current hop were computed from the old variances.
-    this.isWindowValid = false
+  assumeMotion(): void {
+    this.estimator.assumeMotion()
   }
 
-  /** Excludes every window that holds an earlier sample or one of the next `sampleCount`. */
-  invalidateSamples(sampleCount: i32): void {
-    this.validSampleCount = min(
-      this.validSampleCount,
-      -sampleCount - KERNEL_TAPS
+  /** Writes the feedback in the mic's block from `micIndex`. Returns false if it must be called again. */
+  predictBlock(micIndex: i32, prediction: StaticArray<f32>): bool {
+    if (this.delay.isInvalid) {
+      this.delay.reset()
+      this.delayEstimator.reset()
+      this.restartEstimator(false)
+    }
+    const endIndex = micIndex + BLOCK_SAMPLES - this.delay.lagSamples
+    if (u32(endIndex - this.blockEndIndex) > u32(2 * REFERENCE_SPAN_SAMPLES))
+      this.blockEndIndex = endIndex - REFERENCE_SPAN_SAMPLES
+    for (let count = 0; this.blockEndIndex != endIndex; count++) {
+      if (count == MAX_BLOCKS_PER_CALL) return false
+      this.blockEndIndex += BLOCK_SAMPLES
+      this.output.mid.readSamples(this.blockEndIndex, this.midBlock)
+      this.output.side.readSamples(this.blockEndIndex, this.sideBlock)
+      this.estimator.pushBlock(
+        this.midBlock,
+        this.sideBlock,
+        this.blockEndIndex - BLOCK_SAMPLES
+      )
+    }
+    this.estimator.predictBlock(micIndex & (HOP_SAMPLES - 1), prediction)
+    return true
+  }
+
+  /** Has no effect while the previous hop is still catching up. */
+  startHop(micEndIndex: i32): void {
+    if (this.step < STEP_COUNT) return
+    this.step = 0
+    if (micEndIndex - this.micEndIndex != HOP_SAMPLES)
+      this.delayEstimator.reset()
+    this.micEndIndex = micEndIndex
+    this.mic.readSamples(micEndIndex, this.micWindow)
+    this.saturation.finishHop()
+    this.remainingInvalidHops = max(0, this.remainingInvalidHops - 1)
+  }
+
+  runStep(): void {
+    const step = this.step
+    if (step == STEP_COUNT) return
+    if (step == 0) {
+      if (this.analyzeWindows()) this.step++
+      return
+    }
+    this.estimator.runStep(
+      step,
+      this.micWindow,
+      this.remainingInvalidHops == 0 && !this.saturation.isSaturated
     )
-    this.isWindowValid = false
+    if (this.isCancelling) this.delayEstimator.reset()
+    else
+      this.delayEstimator.runStep(
+        step,
+        this.micEndIndex,
+        this.micEndIndex - this.slipSamples,
+        this.delay.expectedSamples
+      )
+    if (++this.step < STEP_COUNT) return
+    this.followDelay()
+    this.allowForUnknownPath()
   }
 
-  @inline
-  pushSample(sampleIndex: i32, micSample: f32, predictedSample: f32): void {
-    this.micHistory.setSample(sampleIndex, micSample)
-    this.priorErrors.setSample(sampleIndex, micSample - predictedSample)
-    if (this.validSampleCount < WINDOW_SAMPLES) this.validSampleCount++
+  private get isCancelling(): bool {
+    return this.detector.isCancelling && !this.saturation.isSaturated
   }
 
-  /**
-   * Call it every `STEP_SAMPLES`. Returns whether the delay estimator has a new result.
-   *
-   * @param slipSamples How far the mic stream's index is ahead of the reference's.
-   */
-  runStep(sampleIndex: i32, slipSamples: i32): bool {
-    const endIndex = sampleIndex & ~(HOP_SAMPLES - 1)
-    const step = (sampleIndex - endIndex) / STEP_SAMPLES
-    if (step == 0) this.isWindowValid = this.validSampleCount >= WINDOW_SAMPLES
-    if (step >= DELAY_STEP && (step - DELAY_STEP) % 2 == 0)
-      return this.runDelayStep(endIndex, (step - DELAY_STEP) / 2)
-
-    // The delay estimator needs these spectra for every window, also one that the filter skips.
-    const observation = this.observation
-    if (step == MIC_STEP) {
-      this.transform.computeSpectrum(
-        this.micHistory,
-        endIndex,
-        observation.micSpectrum
-      )
-    } else if (step == TONALITY_STEP) {
-      this.transform.computeSpectrum(
-        this.priorErrors,
-        endIndex,
-        observation.priorErrorSpectrum
-      )
-      this.tonality.analyzeSpectrum(
-        this.detector.hasFeedback
-          ? observation.priorErrorSpectrum
-          : observation.micSpectrum
-      )
-      this.humMask.applyMask(observation.micSpectrum, this.tonality)
-      this.dominantTone.analyzeHop(
-        this.tonality.powers,
-        this.estimator.dynamics.trendCorrelation
-      )
-    } else if (step == OUTPUT_STEP) {
-      this.transform.computeSpectrum(
-        this.reference.undelayed,
-        endIndex - slipSamples,
-        this.outputSpectrum
-      )
+  /** Returns whether it has reached this hop's window, after any that a jump has skipped. */
+  private analyzeWindows(): bool {
+    const endIndex = this.micEndIndex - this.delay.lagSamples
+    const distance = endIndex - this.windowEndIndex
+    const maxDistance = REFERENCE_SPAN_SAMPLES - WINDOW_SAMPLES
+    if (distance <= 0 || distance > maxDistance || distance % HOP_SAMPLES != 0)
+      this.windowEndIndex = endIndex - maxDistance
+    for (
+      let count = 0;
+      count < MAX_WINDOWS_PER_STEP && this.windowEndIndex != endIndex;
+      count++
+    ) {
+      this.windowEndIndex += HOP_SAMPLES
+      this.estimator.analyzeWindow(this.windowEndIndex)
     }
-    if (this.isWindowValid) this.runAdaptationStep(endIndex, step, slipSamples)
-    return false
+    return this.windowEndIndex == endIndex
   }
 
-  private runAdaptationStep(endIndex: i32, step: i32, slipSamples: i32): void {
+  /** @param isSameLoudspeaker It is then about as loud as before, and the protection stays on. */
+  private restartEstimator(isSameLoudspeaker: bool): void {
+    const residual = this.estimator.residual
+    this.estimator.reset(
+      isSameLoudspeaker
+        ? residual.computePathPower() + residual.filterVariance
+        : this.estimator.priorPower
+    )
+    this.detector.reset()
+    if (isSameLoudspeaker) this.detector.assumeCoupling()
+    this.step = STEP_COUNT
+  }
+
+  private followDelay(): void {
+    const delay = this.delay
+    const previousLag = delay.lagSamples
+    let hasJumped: bool = false
+    if (this.isCancelling) delay.followDirectTap(this.estimator.findDirectTap())
+    else if (this.delayEstimator.hasPeak)
+      hasJumped = delay.followPeak(this.delayEstimator.delaySamples)
+    else if (!this.hasCoupling) hasJumped = delay.advanceTimeout()
+    if (hasJumped) this.restartEstimator(this.hasCoupling)
+    else if (delay.lagSamples != previousLag)
+      this.estimator.shiftPath(delay.lagSamples - previousLag)
+  }
+
+  /** Raises the variance on signs of feedback that do not depend on the filter's own estimate. */
+  private allowForUnknownPath(): void {
     const estimator = this.estimator
-    const observation = this.observation
-    if (step < MIC_STEP) {
-      this.recomputeErrors(endIndex - WINDOW_SAMPLES + step * HOP_SAMPLES)
-    } else if (step == MIC_STEP) {
-      this.transform.computeSpectrum(
-        this.errors,
-        endIndex,
-        observation.errorSpectrum
-      )
-    } else if (step == OUTPUT_STEP) {
-      this.detector.analyzeHop(
-        observation.measureCancellation(this.tonality),
-        estimator.loopPower,
-        this.delayEstimator.hasPeak || this.dominantTone.isGrowing
-          ? 1
-          : this.filter.measureDirectShare()
-      )
-    } else if (step == REFERENCE_STEP) {
-      estimator.beginWindow(
-        endIndex,
-        this.outputSpectrum,
-        f32(this.reference.lagSamples - f64(slipSamples))
-      )
-    } else if (step >= RESIDUAL_STEP && step < STATISTICS_STEP) {
-      estimator.predictResidual(endIndex, 2 * (step - RESIDUAL_STEP))
-      estimator.predictResidual(endIndex, 2 * (step - RESIDUAL_STEP) + 1)
-    } else if (step == STATISTICS_STEP) {
-      observation.computeStatistics(this.tonality)
-      estimator.dynamics.analyzeObservation(
-        observation,
-        this.detector.hasFeedback
-      )
-    } else if (step == ADAPTATION_STEP || (step - ADAPTATION_STEP) % 2 == 1) {
-      estimator.adaptPartition(endIndex, (step - ADAPTATION_STEP + 1) / 2)
+    // A voice that starts or clips can pass the delay estimator's own test.
+    const coherence: f32 =
+      Mathf.max(this.harmonicity.present, this.harmonicity.sustained) <
+      Config.maxPeakHarmonicity
+        ? this.delayEstimator.coherence
+        : 0
+    const isImmediate =
+      coherence > 0 &&
+      this.delayEstimator.isPeakImmediate &&
+      this.delay.measuredSamples == 0
+    if (
+      !this.hasCoupling &&
+      (isImmediate || coherence > Config.strongCoherence)
+    ) {
+      estimator.raiseVariance(estimator.priorPower)
+      if (isImmediate) this.detector.assumeCoupling()
     }
-  }
 
-  /** The filter has changed since these samples arrived, and stale errors would be corrected twice. */
-  private recomputeErrors(startIndex: i32): void {
-    const errors = this.errors
-    const micHistory = this.micHistory
-    this.filter.predictHop(startIndex, errors)
-    for (let index = startIndex; index != startIndex + HOP_SAMPLES; index++)
-      errors.setSample(
-        index,
-        micHistory.getSample(index) - errors.getSample(index)
+    const pathPower = estimator.residual.computePathPower()
+    const variance = estimator.residual.filterVariance
+    // The comparison also catches NaN.
+    if (!(pathPower + variance < 1e8)) this.restartEstimator(false)
+    if (!this.saturation.isSaturated) return
+    if (this.isHowling) {
+      const grownVariance = Mathf.max(
+        variance * convertDbToPower(Config.saturationDbPerSecond * HOP_SECONDS),
+        Config.minSaturationRatio * pathPower
       )
-  }
-
-  /** One pass of the delay estimator spans two hops. */
-  private runDelayStep(endIndex: i32, stepOffset: i32): bool {
-    const batchIndex =
-      stepOffset + (endIndex % LAG_SAMPLES == 0 ? 0 : BATCH_COUNT / 2)
-    if (batchIndex == 0)
-      this.delayEstimator.pushWindows(
-        this.observation.micSpectrum,
-        this.outputSpectrum,
-        this.tonality.penalties
+      estimator.raiseVariance(
+        Mathf.min(
+          grownVariance,
+          convertDbToPower(Config.maxSaturationDb) / this.forwardPower
+        )
       )
-    return this.delayEstimator.correlateBatch(batchIndex)
+    } else if (this.saturation.isHowling || coherence > Config.howlCoherence) {
+      estimator.raiseVariance(
+        Mathf.max(estimator.priorPower, 2 * Config.minSaturatingPower)
+      )
+      this.detector.assumeCoupling()
+    }
   }
 }

@@ -6,7 +6,6 @@ import {
   LOOP_SAMPLE_RATE,
   MAX_LEVEL_ERROR_DB,
   measureFidelity,
-  MIN_SDR_DB,
   type LoopOptions,
 } from '../../../../tests/support/room'
 import { simulateLoop } from '../../../../tests/dsp-probes/simulateLoop'
@@ -26,6 +25,7 @@ import {
 } from '../../../../tests/support/signals'
 
 const sampleRate = LOOP_SAMPLE_RATE
+const MIN_SDR_DB = 6
 const SETTLING_SECONDS = 4.5
 const speech = createTestVoice(SETTLING_SECONDS + 2)
 
@@ -204,7 +204,7 @@ test("the app's music is 15 dB weaker in the voice than in the mic", async () =>
     seed: 7,
   })
   const { mic, output } = await runLoop({
-    music,
+    music: [music, music],
     loopDelayMs: 200,
     getGainDb: () => 0,
   })

@@ -1,65 +1,63 @@
 // The canceller runs at a decimated rate. In this directory "frames" count the host's rate, and
-// "samples" and "taps" count the decimated rate. Durations in comments assume 16 kHz.
+// "samples" and "taps" count the decimated rate. Times and frequencies hold at `NOMINAL_RATE`, and
+// scale with the decimated rate.
+import { convertDbToGain } from '../primitives/math'
 
-const MAX_DECIMATED_RATE: f32 = 16000
+export const NOMINAL_RATE: f32 = 16000
 
-/** Length of the resampling and fractional-delay kernels. They are flat up to `BAND_EDGE`. */
-export const KERNEL_TAPS: i32 = 24
-
-/** Highest cancelled frequency, as a fraction of the decimated rate (6.9 kHz). */
-export const BAND_EDGE: f32 = 0.43
+/** Length of the resampling kernels. They are flat up to `BAND_EDGE_BIN`. */
+export const KERNEL_TAPS: i32 = 32
 
 /** Feedback is predicted one block (4 ms) at a time, which bounds the shortest loop delay. */
 export const BLOCK_SAMPLES: i32 = 64
 
 /** The analysis window (64 ms) resolves the harmonics of a low voice. */
 export const WINDOW_SAMPLES: i32 = 1024
-export const BIN_COUNT: i32 = WINDOW_SAMPLES / 2 + 1
+export const BIN_COUNT: i32 = WINDOW_SAMPLES / 2
 
-/** The filter adapts once per hop (16 ms). */
+/** Broadband statistics start here (250 Hz), above hum and handling noise. */
+export const LOW_EDGE_BIN: i32 = 16
+/** End of the cancelled band (6.75 kHz). */
+export const BAND_EDGE_BIN: i32 = 432
+
+/** The filter adapts once per hop (16 ms), in partitions of the same length. */
 export const HOP_SAMPLES: i32 = 256
+export const HOP_SECONDS: f32 = f32(HOP_SAMPLES) / NOMINAL_RATE
+export const BLOCKS_PER_HOP: i32 = HOP_SAMPLES / BLOCK_SAMPLES
 
 /** The work of one hop is divided into steps of this length, which evens out the CPU load. */
 export const STEP_SAMPLES: i32 = 8
+export const STEP_COUNT: i32 = HOP_SAMPLES / STEP_SAMPLES
 
-/** The filter (320 ms) adapts in partitions, each with its own uncertainty per bin. */
-export const PARTITION_TAPS: i32 = 512
-export const PARTITION_COUNT: i32 = 10
-export const FILTER_TAPS: i32 = PARTITION_COUNT * PARTITION_TAPS
+/** The analysis window is convolved with the filter in segments that are one window long. */
+export const PARTITIONS_PER_SEGMENT: i32 = WINDOW_SAMPLES / HOP_SAMPLES
+
+/** The early part of the filter (128 ms) follows the phone's motion. */
+export const EARLY_SEGMENT_COUNT: i32 = 2
+export const EARLY_PARTITION_COUNT: i32 =
+  EARLY_SEGMENT_COUNT * PARTITIONS_PER_SEGMENT
+export const EARLY_TAPS: i32 = EARLY_SEGMENT_COUNT * WINDOW_SAMPLES
+
+/** The bulk delay keeps the direct sound near this tap (3 ms). */
+export const DIRECT_TAP: i32 = 48
+/** Centre of the first partition, between the direct sound and the first reflections. */
+export const PARTITION_CENTER_TAP: i32 = 96
+
+/** Power ratio from one partition to the next, for a reverberation time of 3 s. */
+export const MAX_REVERBERATION_DECAY: f32 = 0.93
 
 /** Bin power of white noise at −115 dBFS. Weaker signals count as silence. */
 export const MIN_BIN_POWER: f32 = 1e-9
 
 export function getDecimationFactor(sampleRate: f32): i32 {
-  return i32(Mathf.ceil(sampleRate / MAX_DECIMATED_RATE))
+  return i32(Mathf.ceil(sampleRate / NOMINAL_RATE))
 }
 
-export function getDecimatedRate(sampleRate: f32): f32 {
-  return sampleRate / f32(getDecimationFactor(sampleRate))
+/** Coefficient of a one-pole average that is updated once per hop. */
+export function computeHopCoefficient(timeConstantMs: f32): f32 {
+  return 1 / (1 + timeConstantMs / (1000 * HOP_SECONDS))
 }
 
-/** Interleaved real and imaginary parts of `BIN_COUNT` bins. */
-export function createSpectrum(): StaticArray<f32> {
-  return new StaticArray<f32>(2 * BIN_COUNT)
-}
-
-export function computeBinPower(spectrum: StaticArray<f32>, bin: i32): f32 {
-  const real = spectrum[2 * bin]
-  const imag = spectrum[2 * bin + 1]
-  return real * real + imag * imag
-}
-
-/** Weight of a bin in averages over frequency. Voices excite the low bins more reliably. */
-export function getBinWeight(bin: i32): f32 {
-  return 0.786 / f32(bin + 200)
-}
-
-export function createArrays(
-  arrayCount: i32,
-  length: i32
-): StaticArray<StaticArray<f32>> {
-  const arrays = new StaticArray<StaticArray<f32>>(arrayCount)
-  for (let index = 0; index < arrayCount; index++)
-    arrays[index] = new StaticArray<f32>(length)
-  return arrays
+export function convertDbToPower(decibels: f32): f32 {
+  return convertDbToGain(2 * decibels)
 }

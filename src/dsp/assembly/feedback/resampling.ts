@@ -1,96 +1,97 @@
-import { roundUpToPowerOfTwo } from '../primitives/math'
+import { copyValues } from '../primitives/arrays'
 import { NoiseGenerator } from '../primitives/NoiseGenerator'
-import { KERNEL_TAPS } from './dimensions'
-import { SampleHistory } from './SampleHistory'
+import { computeDotProduct } from '../primitives/vector'
+import { BLOCK_SAMPLES, KERNEL_TAPS } from './dimensions'
 
-/** Gives 54 dB of stop-band attenuation and 0.2% of ripple. */
-const KAISER_BETA: f32 = 5
+/** Delay of the decimator, and look-ahead of the interpolator, in samples. */
+export const KERNEL_DELAY: i32 = KERNEL_TAPS / 2
 
-/** −160 dBFS. Keeps every recursion of the adaptive filter above the denormal range in silence. */
+/** Relative to half the decimated rate. */
+const CUTOFF_RATIO: f64 = 0.97
+/** −165 dBFS. Keeps every power that derives from digital silence out of the denormal range. */
 const DITHER_AMPLITUDE: f32 = 1e-8
 
-function computeBesselI0(squaredArgument: f32): f32 {
-  let sum: f32 = 1
-  for (let order: f32 = 9; order > 0; order--)
-    sum = 1 + (sum * squaredArgument) / (4 * order * order)
-  return sum
+/** Hamming-windowed sinc at `offset` samples from its centre: aliases are 53 dB down. */
+function computeKernel(offset: f64): f32 {
+  if (Math.abs(offset) >= KERNEL_DELAY) return 0
+  const angle = Math.PI * offset
+  const sinc =
+    offset == 0 ? CUTOFF_RATIO : Math.sin(CUTOFF_RATIO * angle) / angle
+  return f32(sinc * (0.54 + 0.46 * Math.cos(angle / KERNEL_DELAY)))
 }
 
-/** Kaiser-windowed sinc at `offset` samples from its centre, within ±`KERNEL_TAPS` / 2. */
-export function evaluateKernel(offset: f32): f32 {
-  const angle = Mathf.PI * offset
-  if (Mathf.abs(angle) < 1e-4) return 1
-  const position = offset / f32(KERNEL_TAPS / 2)
-  const squaredBeta = KAISER_BETA * KAISER_BETA
-  const weight =
-    computeBesselI0(squaredBeta * (1 - position * position)) /
-    computeBesselI0(squaredBeta)
-  return (weight * Mathf.sin(angle)) / angle
-}
-
-function evaluateFrameKernel(frameIndex: i32, factor: i32): f32 {
-  return evaluateKernel(
-    (f32(frameIndex) + 0.5) / f32(factor) - f32(KERNEL_TAPS / 2)
-  )
-}
-
-/** Linear-phase anti-aliasing filter. The caller reads one sample after every `factor` frames. */
 export class Decimator {
   private readonly kernel: StaticArray<f32>
-  private readonly frames: SampleHistory
+  /** A ring that is stored twice, so that no read wraps. */
+  private readonly frames: StaticArray<f32>
   private readonly dither: NoiseGenerator
-  private frameCount: i32 = 0
+  private readonly length: i32
+  private oldestIndex: i32 = 0
 
   constructor(factor: i32, ditherSeed: u32) {
-    const kernel = new StaticArray<f32>(KERNEL_TAPS * factor)
+    const kernel = new StaticArray<f32>(factor * KERNEL_TAPS)
     for (let index = 0; index < kernel.length; index++)
-      kernel[index] = evaluateFrameKernel(index, factor) / f32(factor)
+      kernel[index] =
+        computeKernel(f64(index) / factor - KERNEL_DELAY) / f32(factor)
     this.kernel = kernel
-    this.frames = new SampleHistory(roundUpToPowerOfTwo(kernel.length))
+    this.frames = new StaticArray<f32>(2 * kernel.length)
     this.dither = new NoiseGenerator(ditherSeed)
-  }
-
-  reset(): void {
-    this.frames.reset()
-    this.dither.reset()
+    this.length = kernel.length
   }
 
   @inline
   pushFrame(frame: f32): void {
-    this.frames.setSample(this.frameCount++, frame)
+    const index = this.oldestIndex
+    this.frames[index] = frame
+    this.frames[index + this.length] = frame
+    this.oldestIndex = index + 1 < this.length ? index + 1 : 0
   }
 
+  /** The sample that is `KERNEL_DELAY` samples before the next frame. */
   computeSample(): f32 {
     return (
-      this.frames.applyKernel(
+      computeDotProduct(
         this.kernel,
-        this.frameCount - this.kernel.length
+        0,
+        this.frames,
+        this.oldestIndex,
+        this.length
       ) +
       DITHER_AMPLITUDE * this.dither.generateSample()
     )
   }
 }
 
-/** Polyphase inverse of `Decimator`. It reads ahead by the delay of both filters. */
 export class Interpolator {
-  private readonly kernels: StaticArray<StaticArray<f32>>
+  /** One kernel for each frame of a sample. */
+  private readonly kernels: StaticArray<f32>
+  private readonly samples: StaticArray<f32> = new StaticArray<f32>(
+    KERNEL_TAPS + BLOCK_SAMPLES
+  )
 
   constructor(factor: i32) {
-    this.kernels = new StaticArray<StaticArray<f32>>(factor)
-    for (let phase = 0; phase < factor; phase++) {
-      const kernel = new StaticArray<f32>(KERNEL_TAPS)
-      for (let tap = 0; tap < KERNEL_TAPS; tap++)
-        kernel[KERNEL_TAPS - 1 - tap] = evaluateFrameKernel(
-          tap * factor + phase,
-          factor
-        )
-      this.kernels[phase] = kernel
-    }
+    const kernels = new StaticArray<f32>(factor * KERNEL_TAPS)
+    for (let index = 0; index < kernels.length; index++)
+      kernels[index] = computeKernel(
+        f64((index % KERNEL_TAPS) + 1 - KERNEL_DELAY) -
+          f64(index / KERNEL_TAPS) / factor
+      )
+    this.kernels = kernels
   }
 
-  /** Returns frame `sampleIndex * factor + phase`, from `KERNEL_TAPS` samples at `sampleIndex`. */
-  @inline
-  computeFrame(samples: SampleHistory, sampleIndex: i32, phase: i32): f32 {
-    return samples.applyKernel(this.kernels[phase], sampleIndex)
+  pushBlock(block: StaticArray<f32>): void {
+    copyValues(this.samples, BLOCK_SAMPLES, this.samples, 0, KERNEL_TAPS)
+    copyValues(block, 0, this.samples, KERNEL_TAPS, BLOCK_SAMPLES)
+  }
+
+  /** Frame `phase` of the sample that is `KERNEL_DELAY` before `blockOffset` of the latest block. */
+  computeFrame(blockOffset: i32, phase: i32): f32 {
+    return computeDotProduct(
+      this.kernels,
+      phase * KERNEL_TAPS,
+      this.samples,
+      blockOffset + 1,
+      KERNEL_TAPS
+    )
   }
 }

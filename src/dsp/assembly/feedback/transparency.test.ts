@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest'
 import { createOfflineMixer } from '../../../../dev/offline/createOfflineProcessor'
 import {
+  computePeak,
   computeRmsDb,
   concatenateSignals,
+  convertDbToGain,
   createNoise,
   createSine,
   createSinging,
@@ -12,6 +14,11 @@ import {
 
 const sampleRate = 48000
 const clip = { sampleRate, durationSeconds: 2.5 }
+
+function overdriveMic(samples: Float32Array) {
+  const gain = convertDbToGain(15) / computePeak(samples)
+  return samples.map((sample) => Math.max(-1, Math.min(1, gain * sample)))
+}
 
 async function renderMic(
   samples: Float32Array,
@@ -38,6 +45,18 @@ test.each([
   [
     'a full-scale sine',
     () => createSine({ ...clip, frequencyHz: 1000, rmsDb: -3.02 }),
+  ],
+  [
+    'singing that overdrives the mic by 15 dB',
+    () => overdriveMic(createSinging({ ...clip, f0Hz: 300 })),
+  ],
+  [
+    'a high note that overdrives the mic by 15 dB',
+    () => overdriveMic(createVowel({ ...clip, f0Hz: 880 })),
+  ],
+  [
+    'a rumble that overdrives the mic by 15 dB',
+    () => overdriveMic(createNoise({ ...clip, cutoffHz: 80 })),
   ],
   ['white noise', () => createNoise({ ...clip, rmsDb: -12 })],
 ])('with no feedback, %s passes sample for sample', async (_, createSignal) => {

@@ -83,13 +83,17 @@ export class EffectHost {
       outgoingSlot.updateControl(speechLevel, restoringGain)
   }
 
+  /** Call once before each `processBlock`, with its samples, or with the mic while those are silent. */
+  analyzeVoice(samples: StaticArray<f32>, frameCount: i32): void {
+    this.pitchContext.analyzer.analyzeBlock(samples, frameCount)
+  }
+
   /** Adds the processed `drySamples` to `output`. */
   processBlock(
     drySamples: StaticArray<f32>,
     output: StereoBuffer,
     frameCount: i32
   ): void {
-    this.pitchContext.analyzer.analyzeBlock(drySamples, frameCount)
     this.activeSlot!.mixBlock(drySamples, output, frameCount)
     const outgoingSlot = this.outgoingSlot
     if (outgoingSlot != null)

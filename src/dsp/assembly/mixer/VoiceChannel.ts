@@ -3,15 +3,16 @@ import {
   MeasurementId,
   MIC_FADE_MS,
   ParameterId,
-  PhraseStateId,
 } from '../../src/abi'
 import { convertMicGainToGain } from '../../src/gainTaper'
 import { VoiceCleanup } from '../cleanup/VoiceCleanup'
 import { CONTROL_BLOCK_FRAMES, GAIN_RAMP_MS } from '../constants'
 import { FeedbackControl } from '../feedback/FeedbackControl'
+import { SlowStart } from '../feedback/SlowStart'
 import { PhraseBuffer } from '../phrase/PhraseBuffer'
 import { createControlBlock } from '../primitives/ControlClock'
 import { clampValue } from '../primitives/math'
+import { OnePole } from '../primitives/OnePole'
 import { Ramp } from '../primitives/Ramp'
 import { MinimumPhaseFilter } from '../spectral/MinimumPhaseFilter'
 import { SpectralGrid } from '../spectral/SpectralGrid'
@@ -23,11 +24,12 @@ import { StereoBuffer } from './StereoBuffer'
 
 /** The fade starts at a control-block boundary and passes the limiter, within `MIC_FADE_MS`. */
 const FADE_MARGIN_MS: f32 = 4
+const DC_CUTOFF_HZ: f32 = 5
 
 /**
  * mic → feedback control → cleanup → phrase buffer → effect → mic gain, mute and fade.
  * The meter reads the voice before cleanup's leveller.
- * While the mic is closed the channel does no work, and it reopens with no earlier tail.
+ * While the mic is closed the channel only stores the output, and it reopens with no earlier tail.
  */
 export class VoiceChannel {
   /** The latest chunk. */
@@ -38,6 +40,8 @@ export class VoiceChannel {
   private readonly samples: StaticArray<f32> = createControlBlock()
   private readonly micInput: MicInput
   private readonly feedbackControl: FeedbackControl
+  private readonly slowStart: SlowStart
+  private readonly dcFilter: OnePole
   private readonly cleanup: VoiceCleanup
   private readonly analyzer: SpectrumAnalyzer
   private readonly spectralGains: StaticArray<f32>
@@ -47,32 +51,37 @@ export class VoiceChannel {
   private isMicOpen: bool = false
   private isFeedbackControlEnabled: bool = true
   private reportedLatencyMs: f32 = 0
+  private isDucking: bool = false
   private isRunning: bool = false
-  private wasDucking: bool = false
-  private isFeedbackControlRunning: bool = false
 
   constructor(
     sampleRate: f32,
-    private readonly phraseBuffer: PhraseBuffer = new PhraseBuffer(sampleRate)
+    private readonly phraseBuffer: PhraseBuffer
   ) {
     this.effectHost = new EffectHost(sampleRate)
     this.micGain = new Ramp(sampleRate, GAIN_RAMP_MS, 1)
     this.muteGain = new Ramp(sampleRate, GAIN_RAMP_MS, 1)
     this.micInput = new MicInput(sampleRate)
-    this.feedbackControl = new FeedbackControl(sampleRate)
     const grid = new SpectralGrid(sampleRate)
+    this.feedbackControl = new FeedbackControl(grid)
+    this.slowStart = new SlowStart(sampleRate)
+    this.dcFilter = new OnePole(sampleRate)
     this.cleanup = new VoiceCleanup(grid)
     this.analyzer = new SpectrumAnalyzer(grid)
     this.spectralGains = grid.createBinArray()
     this.spectralFilter = new MinimumPhaseFilter(grid)
     this.meter = new LevelMeter(sampleRate)
     this.fadeGain = new Ramp(sampleRate, f32(MIC_FADE_MS) - FADE_MARGIN_MS, 0)
+    this.dcFilter.setCutoff(DC_CUTOFF_HZ)
   }
 
   /** From the mixer's output, through the room, to this channel's output. */
   get roundTripMs(): f32 {
+    const measuredMs = this.feedbackControl.measuredRoundTripMs
     return (
-      this.reportedLatencyMs + this.cleanup.delayMs + this.effectHost.delayMs
+      (measuredMs > 0 ? measuredMs : this.reportedLatencyMs) +
+      this.cleanup.delayMs +
+      this.effectHost.delayMs
     )
   }
 
@@ -92,7 +101,7 @@ export class VoiceChannel {
           0,
           f32(MAX_ROUND_TRIP_LATENCY_MS)
         )
-        this.feedbackControl.setRoundTripLatencyMs(this.reportedLatencyMs)
+        this.feedbackControl.setReportedLatencyMs(this.reportedLatencyMs)
         break
       case ParameterId.IsMicOpen:
         this.isMicOpen = value != 0
@@ -118,8 +127,7 @@ export class VoiceChannel {
   }
 
   reportDiscontinuity(frameCount: i32): void {
-    if (this.isFeedbackControlRunning)
-      this.feedbackControl.shiftReference(frameCount)
+    if (this.isRunning) this.feedbackControl.reportDiscontinuity(frameCount)
   }
 
   getMeasurement(id: i32): f32 {
@@ -132,11 +140,13 @@ export class VoiceChannel {
       case MeasurementId.IsClipping:
         return this.micInput.isClipping ? 1 : 0
       case MeasurementId.IsHowling:
-        return this.isFeedbackControlRunning && this.feedbackControl.isHowling
-          ? 1
-          : 0
+        return this.isLoopClosed && this.feedbackControl.isHowling ? 1 : 0
       case MeasurementId.ZeroInputMs:
         return this.micInput.zeroInputMs
+      case MeasurementId.MeasuredRoundTripMs:
+        return this.feedbackControl.measuredRoundTripMs
+      case MeasurementId.FeedbackMargin:
+        return f32(this.feedbackControl.margin)
       default:
         return 0
     }
@@ -145,31 +155,28 @@ export class VoiceChannel {
   /** Stages start and stop only here, which keeps their own frame counts on the control grid. */
   updateControl(masterGain: f32): void {
     const shouldRun = this.isMicOpen || this.fadeGain.value > 0
-    const shouldRunFeedbackControl = shouldRun && this.isFeedbackControlEnabled
-    if (shouldRun && !this.isRunning) {
-      this.micInput.reset()
-      this.cleanup.reset()
-      this.analyzer.reset()
-      this.spectralFilter.reset()
-      this.meter.reset()
+    if (shouldRun && !this.isRunning) this.startStages()
+    this.isRunning = shouldRun
+    if (!shouldRun) return
+    // An echo or reverb would repeat a howl, so the effect is faded out and cleared.
+    const isOverloaded = this.isLoopClosed && this.feedbackControl.isOverloaded
+    if (isOverloaded) this.isDucking = true
+    else if (this.isDucking && this.fadeGain.value == 0) {
+      this.isDucking = false
       this.effectHost.reset()
     }
-    if (shouldRunFeedbackControl && !this.isFeedbackControlRunning)
-      this.feedbackControl.reset()
-    this.isRunning = shouldRun
-    this.isFeedbackControlRunning = shouldRunFeedbackControl
-    if (!shouldRun) return
-    // An echo or reverb would repeat a howl, so a duck also fades the effect out and clears it.
-    const isDucking = shouldRunFeedbackControl && this.feedbackControl.isDucking
-    if (this.wasDucking && !isDucking) this.effectHost.reset()
-    this.wasDucking = isDucking
-    this.fadeGain.setTarget(this.isMicOpen && !isDucking ? 1 : 0)
-    this.feedbackControl.setForwardGain(this.micGain.value * masterGain)
+    this.fadeGain.setTarget(
+      this.isMicOpen && !this.isDucking ? this.slowStart.advanceGain() : 0
+    )
+    this.feedbackControl.setForwardGain(
+      this.micGain.value * masterGain,
+      this.cleanup.levellerGain
+    )
     if (this.analyzer.updatePowers()) this.updateSpectralFilter()
     this.meter.updateControl(this.micGain.value)
     this.cleanup.updateControl(
-      i32(this.phraseBuffer.getMeasurement(MeasurementId.PhraseState)) ==
-        PhraseStateId.Playing
+      this.phraseBuffer.isPlaybackAudible ||
+        (this.isLoopClosed && this.feedbackControl.isResidualDominant)
     )
     this.effectHost.updateControl(this.cleanup.outputLevel)
   }
@@ -179,24 +186,11 @@ export class VoiceChannel {
     offset: i32,
     frameCount: i32
   ): void {
-    const samples = this.samples
     const output = this.output
     output.clearSamples()
-    if (this.isRunning) {
-      for (let index = 0; index < frameCount; index++) {
-        samples[index] = this.micInput.processSample(micSamples[offset + index])
-      }
-      if (this.isFeedbackControlRunning)
-        this.feedbackControl.processMicBlock(samples, frameCount)
-      this.analyzer.pushBlock(samples, frameCount)
-      this.cleanup.processInput(samples, frameCount)
-      this.spectralFilter.processBlock(samples, frameCount)
-      this.meter.analyzeBlock(samples, frameCount)
-      this.cleanup.applyGain(samples, frameCount)
-      this.phraseBuffer.processBlock(samples, frameCount)
-      this.cleanup.outputLevel.analyzeBlock(samples, frameCount)
-      this.effectHost.processBlock(samples, output, frameCount)
-    }
+    if (this.isRunning) this.runStages(micSamples, offset, frameCount)
+    else if (this.isFeedbackControlEnabled)
+      this.feedbackControl.skipMicBlock(frameCount)
     for (let index = 0; index < frameCount; index++) {
       const gain =
         this.micGain.advanceValue() *
@@ -207,24 +201,79 @@ export class VoiceChannel {
     }
   }
 
-  private updateSpectralFilter(): void {
-    const gains = this.spectralGains.fill(1)
-    this.cleanup.multiplySpectralGains(this.analyzer.powers, gains)
-    this.spectralFilter.startHop(gains)
-  }
-
   /** Gives the feedback canceller what the loudspeaker will play for the chunk just processed. */
   pushFeedbackReference(
     finalOutput: StereoBuffer,
     offset: i32,
     frameCount: i32
   ): void {
-    if (!this.isFeedbackControlRunning) return
-    for (let index = 0; index < frameCount; index++) {
-      this.samples[index] =
-        0.5 *
-        (finalOutput.left[offset + index] + finalOutput.right[offset + index])
-    }
-    this.feedbackControl.pushOutputBlock(this.samples, frameCount)
+    if (this.isFeedbackControlEnabled)
+      this.feedbackControl.pushOutputBlock(
+        finalOutput.left,
+        finalOutput.right,
+        offset,
+        frameCount
+      )
+  }
+
+  /** Whether the voice can come back to the mic and go round again, under feedback control. */
+  private get isLoopClosed(): bool {
+    return this.isFeedbackControlEnabled && this.phraseBuffer.isPassingThrough
+  }
+
+  private startStages(): void {
+    this.micInput.reset()
+    this.feedbackControl.reopenMic()
+    this.dcFilter.reset()
+    this.cleanup.reset()
+    this.analyzer.reset()
+    this.spectralFilter.reset()
+    this.meter.reset()
+    this.effectHost.reset()
+    this.slowStart.reset(
+      this.phraseBuffer.isPassingThrough ? this.reportedLatencyMs : 0
+    )
+  }
+
+  private runStages(
+    micSamples: StaticArray<f32>,
+    offset: i32,
+    frameCount: i32
+  ): void {
+    const samples = this.samples
+    for (let index = 0; index < frameCount; index++)
+      samples[index] = this.micInput.processSample(micSamples[offset + index])
+    if (this.isFeedbackControlEnabled)
+      this.feedbackControl.processMicBlock(samples, frameCount)
+    for (let index = 0; index < frameCount; index++)
+      samples[index] = this.dcFilter.processHighpass(samples[index])
+    this.analyzer.pushBlock(samples, frameCount)
+    this.cleanup.processInput(samples, frameCount)
+    this.spectralFilter.processBlock(samples, frameCount)
+    this.meter.analyzeBlock(samples, frameCount)
+    this.cleanup.applyGain(samples, frameCount)
+    // The effects learn the talker while a phrase is stored, so its first replay fits them.
+    const isReplaying = this.phraseBuffer.isPlaybackAudible
+    if (!isReplaying) this.effectHost.analyzeVoice(samples, frameCount)
+    this.phraseBuffer.processBlock(samples, frameCount)
+    if (isReplaying) this.effectHost.analyzeVoice(samples, frameCount)
+    this.cleanup.outputLevel.analyzeBlock(samples, frameCount)
+    this.effectHost.processBlock(samples, this.output, frameCount)
+    if (this.isFeedbackControlEnabled)
+      this.feedbackControl.pushVoiceBlock(this.output.left, frameCount)
+  }
+
+  private updateSpectralFilter(): void {
+    const feedbackControl = this.feedbackControl
+    const isLoopClosed = this.isLoopClosed
+    const gains = this.spectralGains.fill(1)
+    this.cleanup.setMaxBoost(isLoopClosed ? feedbackControl.maxBoost : Infinity)
+    this.cleanup.setSuppressionDepth(
+      isLoopClosed ? feedbackControl.maxSuppressionDepth : 1
+    )
+    this.cleanup.multiplySpectralGains(this.analyzer.powers, gains)
+    if (isLoopClosed)
+      feedbackControl.multiplySpectralGains(this.analyzer.powers, gains)
+    this.spectralFilter.startHop(gains)
   }
 }

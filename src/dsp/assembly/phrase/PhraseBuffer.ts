@@ -1,4 +1,4 @@
-import { MAX_PHRASE_MS, MeasurementId, PhraseStateId } from '../../src/abi'
+import { MAX_PHRASE_MS } from '../../src/abi'
 import {
   applySmoothstep,
   clampValue,
@@ -45,12 +45,6 @@ export class PhraseBuffer {
 
   get isPlaying(): bool {
     return this.remainingFrames > 0
-  }
-
-  getMeasurement(id: i32): f32 {
-    return id == MeasurementId.PhraseState && this.isPlaybackAudible
-      ? f32(PhraseStateId.Playing)
-      : 0
   }
 
   /** Keeps the `frameCount` frames that began `ageFrames` ago. Not allowed during playback. */

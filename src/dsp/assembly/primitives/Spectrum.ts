@@ -1,3 +1,4 @@
+import { addScaledValues } from './arrays'
 import {
   addProducts,
   LANE_COUNT,
@@ -19,6 +20,11 @@ export class Spectrum {
   clearBins(): void {
     this.real.fill(0)
     this.imag.fill(0)
+  }
+
+  addScaled(other: Spectrum, factor: f32): void {
+    addScaledValues(this.real, other.real, factor)
+    addScaledValues(this.imag, other.imag, factor)
   }
 
   /** Adds the product of `first` and `second`, which convolves their signals. */
@@ -59,4 +65,14 @@ export class Spectrum {
       storeVector(powers, bin, addProducts(real, real, imag, imag))
     }
   }
+}
+
+export function createSpectra(
+  spectrumCount: i32,
+  fftSize: i32
+): StaticArray<Spectrum> {
+  const spectra = new StaticArray<Spectrum>(spectrumCount)
+  for (let index = 0; index < spectrumCount; index++)
+    spectra[index] = new Spectrum(fftSize)
+  return spectra
 }

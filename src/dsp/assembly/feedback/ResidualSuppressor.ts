@@ -1,0 +1,153 @@
+import { scaleValues } from '../primitives/arrays'
+import { interpolateLinear } from '../primitives/math'
+import { SpectralGrid } from '../spectral/SpectralGrid'
+import {
+  BAND_EDGE_BIN,
+  convertDbToPower,
+  getDecimationFactor,
+  WINDOW_SAMPLES,
+} from './dimensions'
+import { Harmonicity } from './Harmonicity'
+import { ResidualModel } from './ResidualModel'
+
+class Config {
+  /** Tuned. The limit holds the power of the residual loop near the reciprocal of this weight. */
+  static readonly limitWeight: f32 = 0.75
+  /** Tuned. The estimate of a strong loop is poor, so it gets more margin from about this power. */
+  static readonly extraMarginDb: f32 = 3.5
+  static readonly extraMarginPower: f32 = 20
+  /** Tuned. Spectral subtraction of the residual that is predicted for the present. */
+  static readonly subtractionWeight: f32 = 1.2
+  static readonly maxSubtractionDb: f32 = 15
+  /** Tuned. What is left of a held note is the same note, and subtracting it only lowers the voice. */
+  static readonly harmonicDiscount: f32 = 0.9
+  /** Nothing is cancelled above the band edge, and a room's peaks are this far above its mean. */
+  static readonly treblePeakDb: f32 = 6
+  /** Tuned. A bin up to this multiple of its expected residual counts as residual. */
+  static readonly residualPeakRatio: f32 = 3
+  static readonly minResidualFraction: f32 = 0.6
+  /** Louder feedback would clip the mic. */
+  static readonly maxFeedbackDbfs: f32 = -5
+  static readonly ceilingReleaseMs: f32 = 200
+}
+
+/** From 5 kHz: the part of the cancelled band that stands for everything above it. */
+const TREBLE_SAMPLE_BIN: i32 = 320
+
+/** Bins of the canceller per bin of `grid`. */
+function computeBinRatio(grid: SpectralGrid): f32 {
+  return (
+    f32(getDecimationFactor(grid.sampleRate) * WINDOW_SAMPLES) /
+    f32(grid.fftSize)
+  )
+}
+
+/** The first bin of `grid` above the cancelled band. */
+export function computeTrebleBin(grid: SpectralGrid): i32 {
+  return i32(f32(BAND_EDGE_BIN) / computeBinRatio(grid))
+}
+
+/** A power gain of 1 for a weak loop. The stronger the loop, the further below 1 it is brought. */
+function limitLoop(loopPower: f32, maxMargin: f32): f32 {
+  const margin = interpolateLinear(
+    1,
+    maxMargin * maxMargin,
+    loopPower / (loopPower + Config.extraMarginPower)
+  )
+  return 1 / Mathf.sqrt(1 + loopPower * loopPower * margin)
+}
+
+/** Lowers each bin as far as the feedback that the canceller leaves in it requires. */
+export class ResidualSuppressor {
+  private readonly binRatio: f32
+  private readonly trebleBin: i32
+  private readonly releaseCoefficient: f32
+  private isMostlyResidual: bool = false
+  private ceilingPower: f32 = 1
+
+  constructor(
+    grid: SpectralGrid,
+    private readonly residual: ResidualModel
+  ) {
+    this.binRatio = computeBinRatio(grid)
+    this.trebleBin = computeTrebleBin(grid)
+    this.releaseCoefficient =
+      1000 / (Config.ceilingReleaseMs * grid.hopsPerSecond)
+  }
+
+  /** In the latest spectrum, residual feedback outweighs the voice. */
+  get isResidualDominant(): bool {
+    return this.isMostlyResidual
+  }
+
+  /**
+   * @param powers The voice's spectrum, after the canceller.
+   * @param forwardPowers Per bin, the power gain from `gains` to the output.
+   */
+  multiplyGains(
+    powers: StaticArray<f32>,
+    forwardPowers: StaticArray<f32>,
+    harmonicity: Harmonicity,
+    gains: StaticArray<f32>
+  ): void {
+    const residual = this.residual
+    const minPowerGain = convertDbToPower(-Config.maxSubtractionDb)
+    const maxMargin = convertDbToPower(Config.extraMarginDb)
+    let totalPower: f32 = 0
+    let explainedPower: f32 = 0
+    let feedbackPower: f32 = 1e-20
+    for (let bin = 0; bin < this.trebleBin; bin++) {
+      const lowBin = i32(f32(bin) * this.binRatio + 0.25)
+      const highBin = i32(f32(bin) * this.binRatio + 0.75)
+      const residualPower: f32 =
+        0.5 *
+        (residual.getResidualPower(lowBin) + residual.getResidualPower(highBin))
+      const arrivingPower: f32 =
+        0.5 *
+        this.binRatio *
+        (residual.getArrivingPower(lowBin) + residual.getArrivingPower(highBin))
+      const power: f32 =
+        0.5 * powers[bin] +
+        0.25 * (powers[abs(bin - 1)] + powers[bin + 1]) +
+        1e-20
+      const subtractionWeight =
+        Config.subtractionWeight *
+        (1 - Config.harmonicDiscount * harmonicity.getSustainedAt(lowBin))
+      const powerGain =
+        limitLoop(
+          Config.limitWeight * residualPower * forwardPowers[bin],
+          maxMargin
+        ) *
+        Mathf.max(minPowerGain, 1 - (subtractionWeight * arrivingPower) / power)
+      gains[bin] *= Mathf.sqrt(powerGain)
+      totalPower += power
+      explainedPower += Mathf.min(
+        power,
+        Config.residualPeakRatio * arrivingPower
+      )
+      feedbackPower +=
+        powerGain *
+        powers[bin] *
+        forwardPowers[bin] *
+        (residual.getPathPower(lowBin) + residualPower)
+    }
+    this.isMostlyResidual =
+      explainedPower > Config.minResidualFraction * totalPower
+
+    const treblePower =
+      convertDbToPower(Config.treblePeakDb) *
+        residual.computePathPower(TREBLE_SAMPLE_BIN) +
+      Config.limitWeight * residual.computeResidualPower(TREBLE_SAMPLE_BIN)
+    const trebleGain = Mathf.sqrt(
+      limitLoop(treblePower * forwardPowers[this.trebleBin], maxMargin)
+    )
+    for (let bin = this.trebleBin; bin < gains.length; bin++)
+      gains[bin] *= trebleGain
+
+    this.ceilingPower = Mathf.min(
+      this.ceilingPower + this.releaseCoefficient * (1 - this.ceilingPower),
+      convertDbToPower(Config.maxFeedbackDbfs) / feedbackPower
+    )
+    scaleValues(gains, Mathf.sqrt(this.ceilingPower))
+  }
+}
