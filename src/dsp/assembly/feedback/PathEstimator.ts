@@ -59,8 +59,8 @@ enum Step {
   PredictVariances,
   MotionRegressors = PredictVariances + EARLY_PARTITION_COUNT / 2,
   LimiterRegressors = MotionRegressors + MOTION_TERM_COUNT,
-  Error = LimiterRegressors + 1,
-  Weights = Error + 1,
+  ErrorSpectrum = LimiterRegressors + 1,
+  Weights = ErrorSpectrum + 1,
   Fit = Weights + 1,
   EarlyPartitions = Fit + 1,
   MidSegments = EarlyPartitions + EARLY_PARTITION_COUNT,
@@ -221,7 +221,7 @@ export class PathEstimator {
     } else if (step == Step.LimiterRegressors) {
       if (hasCoupling) this.limiter.computeRegressors(mid)
       mid.computeTrend(this.trend)
-    } else if (step == Step.Error) {
+    } else if (step == Step.ErrorSpectrum) {
       this.computeError(mic)
     } else if (step == Step.Weights) {
       if (!hasCoupling) this.transform.computeSpectrum(mic, this.micSpectrum)
