@@ -123,7 +123,7 @@ export class FeedbackControl {
       samples[index] = this.canceller.processMicFrame(samples[index])
   }
 
-  /** The voice after the effect, and before the gains of `setForwardGain`. */
+  /** Every chunk of the voice after the effect, and before the gains of `setForwardGain`. */
   pushVoiceBlock(samples: StaticArray<f32>, frameCount: i32): void {
     this.forwardResponse.pushOutputBlock(samples, frameCount)
   }

@@ -259,8 +259,7 @@ export class VoiceChannel {
     if (isReplaying) this.effectHost.analyzeVoice(samples, frameCount)
     this.cleanup.outputLevel.analyzeBlock(samples, frameCount)
     this.effectHost.processBlock(samples, this.output, frameCount)
-    if (this.isFeedbackControlEnabled)
-      this.feedbackControl.pushVoiceBlock(this.output.left, frameCount)
+    this.feedbackControl.pushVoiceBlock(this.output.left, frameCount)
   }
 
   private updateSpectralFilter(): void {

@@ -164,6 +164,7 @@ test.each(EFFECT_IDS)(
       }
     )
     fc.assert(property, {
+      endOnFailure: true,
       seed: SEED + EFFECT_IDS.indexOf(effectId),
       numRuns: 2,
     })
@@ -186,7 +187,7 @@ test('values that bypass the TypeScript validation cannot break the module', () 
       expect(computePeak(output[0])).toBeLessThan(CEILING)
     }
   })
-  fc.assert(property, { seed: SEED, numRuns: 10 })
+  fc.assert(property, { endOnFailure: true, seed: SEED, numRuns: 10 })
 })
 
 // The limiter writes 0 for NaN, so only a voice that returns proves that no state became NaN.
@@ -206,10 +207,10 @@ test('after any scenario, the voice passes again', async () => {
     frameCount: speech.length,
     discontinuityFrames: 0,
   }
-  // The howl suppressor ducks for longest on a route with 2.4 s of latency.
-  const maxDuckSeconds = 6
+  // Feedback control recovers slowest on a route with 2.4 s of latency.
+  const maxRecoverySeconds = 6
   const property = fc.property(sampleRate, steps, (rate, scenario) => {
-    const stepCount = Math.ceil((maxDuckSeconds * rate) / speech.length)
+    const stepCount = Math.ceil((maxRecoverySeconds * rate) / speech.length)
     const { samples } = runSteps(releaseModule, rate, [
       lastStep,
       ...scenario,
@@ -217,7 +218,7 @@ test('after any scenario, the voice passes again', async () => {
     ])
     expect(computePeak(samples.subarray(-speech.length))).toBeGreaterThan(0.001)
   })
-  fc.assert(property, { seed: SEED, numRuns: 12 })
+  fc.assert(property, { endOnFailure: true, seed: SEED, numRuns: 12 })
 })
 
 test.each(['repeat', 'speaker-test'] as const)(
