@@ -70,11 +70,13 @@ test('SIGTERM to npm, even twice, stops the server after the request in progress
   await lockClient.query('BEGIN; LOCK TABLE events')
 
   const response = postEvents(url, [createEvent()])
+  // The deletion of expired events at startup can also be waiting for the lock.
   await expect
     .poll(
       () =>
         database.queryRows(
-          `SELECT 1 FROM pg_locks WHERE relation = 'events'::regclass AND NOT granted`
+          `SELECT 1 FROM pg_stat_activity WHERE datname = current_database()
+           AND wait_event_type = 'Lock' AND query LIKE '%INSERT INTO events%'`
         ),
       POLL_OPTIONS
     )
