@@ -3,9 +3,18 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { chromium, type Browser } from '@playwright/test'
 import { build, preview, type InlineConfig } from 'vite'
-import { beforeAll } from 'vitest'
+import { beforeAll, expect, test } from 'vitest'
+import {
+  createOfflineMixer,
+  resolveParameters,
+} from '../../dev/offline/createOfflineProcessor'
+import {
+  FEEDBACK_DELAY_MS,
+  processWithFeedback,
+} from '../dsp-probes/processWithFeedback'
 import { connectRpc } from '../support/connectRpc'
 import { CHROMIUM_LAUNCH_OPTIONS } from '../support/drivers/chromiumLaunchOptions'
+import { createSpeech } from '../support/signals'
 import { encodeWav } from '../support/wav'
 import type { getPageServices } from './browser-page/main'
 import type { TestDevice } from './createContractTest'
@@ -62,7 +71,7 @@ async function serveFile(content: string | Uint8Array) {
   return pageUrl + fileName
 }
 
-async function createDevice(): Promise<TestDevice> {
+async function openPage() {
   const page = await browser.newPage()
   const rpc = connectRpc((text) => {
     page
@@ -72,8 +81,11 @@ async function createDevice(): Promise<TestDevice> {
   page.on('pageerror', rpc.close)
   await page.exposeFunction('sendMessage', rpc.receiveText)
   await page.goto(pageUrl)
-  const { controls, resetServices, ...services } =
-    await rpc.callEntryFunction<typeof getPageServices>()
+  return rpc.callEntryFunction<typeof getPageServices>()
+}
+
+async function createDevice(): Promise<TestDevice> {
+  const { controls, resetServices, ...services } = await openPage()
   const writeContent = async (path: string, content: string | Uint8Array) =>
     services.fileSystem.copyPickedFile(
       { uri: await serveFile(content), name: path, sizeBytes: null },
@@ -101,4 +113,39 @@ async function createDevice(): Promise<TestDevice> {
 describeContracts({
   openDevice: async () => idleDevices.pop() ?? createDevice(),
   hasSamples: true,
+})
+
+test("the app's DSP chain has the same samples in Chromium as in Node", async () => {
+  const { processSignal } = await openPage()
+  const sampleRate = MIC_SAMPLE_RATE
+  const voice = createSpeech({ sampleRate, durationSeconds: 2, rmsDb: -33 })
+  for (const [effectId, pitchMode] of [
+    ['girl', 'adaptive'],
+    ['robot', 'in-key'],
+  ] as const) {
+    const options = {
+      sampleRate,
+      effectId,
+      pitchMode,
+      feedbackControlEnabled: true,
+      voiceCleanupEnabled: true,
+      roundTripLatencyMs: FEEDBACK_DELAY_MS,
+    }
+    const mixer = await createOfflineMixer(options)
+    const { micSamples, output: expected } = processWithFeedback(
+      mixer,
+      sampleRate,
+      voice
+    )
+    expect(mixer.getStatus().measuredRoundTripMs).toBeCloseTo(
+      FEEDBACK_DELAY_MS,
+      -1
+    )
+
+    const [left] = await processSignal(resolveParameters(options), micSamples)
+    expect(
+      expected[0].findIndex((sample, index) => sample !== left[index]),
+      effectId
+    ).toBe(-1)
+  }
 })

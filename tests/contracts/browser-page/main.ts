@@ -1,7 +1,10 @@
 // The browser's audio services without the app, which would make calls of its own.
+import type { DspHostParameters } from '@belter/dsp'
+import dspModuleUrl from '@belter/dsp/dsp.wasm?url'
 import type { AudioCodec, PcmWriter } from '@/services/AudioCodec'
 import { createBrowserAudioServices } from '../../../dev/browser/audio/createBrowserAudioServices'
 import { createBrowserFileServices } from '../../../dev/browser/files/createBrowserFileServices'
+import { OfflineMixer } from '../../../dev/offline/OfflineMixer'
 import { connectRpc } from '../../support/connectRpc'
 import { measureGains, MIC_SAMPLE_RATE } from '../testSignals'
 
@@ -51,6 +54,17 @@ async function resetServices() {
     await root.removeEntry(name, { recursive: true })
 }
 
+/** The output of the DSP module on the browser's WebAssembly engine. */
+async function processSignal(
+  parameters: Partial<DspHostParameters>,
+  micSamples: Float32Array
+) {
+  const module = await WebAssembly.compileStreaming(fetch(dspModuleUrl))
+  const mixer = new OfflineMixer(module, MIC_SAMPLE_RATE)
+  mixer.setParameters(parameters)
+  return mixer.processSignal(micSamples).output
+}
+
 export async function getPageServices() {
   const file = await (await fetch('mic.wav')).blob()
   await controls.setMicSource({ type: 'file', file })
@@ -59,6 +73,7 @@ export async function getPageServices() {
     audioCodec,
     fileSystem: files.fileSystem,
     resetServices,
+    processSignal,
     fillStorage: () => files.controls.setFreeBytes(0),
     waitForAudio: async (durationMs: number) =>
       void (await controls.captureOutput(durationMs)),
