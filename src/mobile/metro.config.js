@@ -18,6 +18,13 @@ function assertReleaseEntry(entryPath) {
 module.exports = mergeConfig(defaultConfig, {
   // npm hoists node_modules to the workspace root.
   watchFolders: [WORKSPACE_DIRECTORY],
+  resolver: {
+    // Metro crashes if CMake deletes a temporary directory just before Metro watches it.
+    blockList: [
+      defaultConfig.resolver.blockList,
+      /\/(tests\/phone-engine\/build|\.cache\/linux-engine)\//,
+    ],
+  },
   // Cached modules hold the inlined values.
   cacheVersion: inlinedVariableNames.map((name) => process.env[name]).join(),
   server: {
