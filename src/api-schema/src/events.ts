@@ -93,4 +93,3 @@ export const eventBatchSchema = z.strictObject({
     .max(MAX_BATCH_EVENT_COUNT)
     .pipe(z.array(analyticsEventSchema)),
 })
-export type EventBatch = z.infer<typeof eventBatchSchema>

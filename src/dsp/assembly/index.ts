@@ -1,11 +1,5 @@
 // The module's ABI. A host calls `initialize` once, off the audio thread; nothing allocates after it.
-import {
-  MAX_BLOCK_FRAMES,
-  MAX_SAMPLE_RATE,
-  MEASUREMENT_COUNT,
-  MIN_SAMPLE_RATE,
-  PARAMETER_COUNT,
-} from '../src/abi'
+import { MAX_BLOCK_FRAMES, MAX_SAMPLE_RATE, MIN_SAMPLE_RATE } from '../src/abi'
 import { Mixer } from './mixer/Mixer'
 import { StereoBuffer } from './mixer/StereoBuffer'
 
@@ -24,19 +18,7 @@ export function initialize(sampleRate: f32): void {
   mixer = new Mixer(sampleRate)
 }
 
-/** Length, in f32 samples, of the buffer behind each pointer. */
-export function getMaxBlockFrames(): i32 {
-  return MAX_BLOCK_FRAMES
-}
-
-export function getParameterCount(): i32 {
-  return PARAMETER_COUNT
-}
-
-export function getMeasurementCount(): i32 {
-  return MEASUREMENT_COUNT
-}
-
+/** This buffer, like each of the others, holds `MAX_BLOCK_FRAMES` f32 samples. */
 export function getMicPointer(): usize {
   return changetype<usize>(mixer!.micInput)
 }

@@ -26,7 +26,7 @@ export class SpectralMinimum {
       this.subwindows.push(grid.createBinArray())
   }
 
-  /** @param windowFraction The share of the window that `values` take up. */
+  /** @param windowFraction The fraction of the window that `values` take up. */
   pushValues(values: StaticArray<f32>, windowFraction: f32): void {
     this.subwindowProgress += f32(SUBWINDOW_COUNT) * windowFraction
     if (this.subwindowProgress >= 1) this.startSubwindow()

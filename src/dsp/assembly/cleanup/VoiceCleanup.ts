@@ -64,11 +64,6 @@ export class VoiceCleanup {
     return this.appliedLevellerGain
   }
 
-  /** RMS of active speech before the leveller. */
-  get inputSpeechRms(): f32 {
-    return this.levelEstimator.speechRms
-  }
-
   setEnabled(isEnabled: bool): void {
     this.amount.setTarget(isEnabled ? 1 : 0)
   }
@@ -113,14 +108,14 @@ export class VoiceCleanup {
     )
   }
 
-  /** @param isReplaying The mic hears a replayed phrase, whose level estimate must stay as it is. */
-  updateControl(isReplaying: bool): void {
+  /** @param isLevelHeld True while the input is a replayed phrase or residual feedback. */
+  updateControl(isLevelHeld: bool): void {
     const levelEstimator = this.levelEstimator
     const voicing = this.voicingDetector.voicing
     const amount = this.amount.value
     const depth = this.suppressionDepth.advanceValue()
     this.isRunning = amount > 0 || this.amount.target > 0
-    if (isReplaying) levelEstimator.holdEstimate()
+    if (isLevelHeld) levelEstimator.holdEstimate()
     else levelEstimator.updateEstimate(this.noiseEstimator.rms, voicing)
     this.leveller.updateControl(levelEstimator, voicing)
     if (this.isRunning) {

@@ -23,7 +23,7 @@ const FIT_TIME_CONSTANT_MS: f32 = 2000
 const RECENT_TIME_CONSTANT_MS: f32 = 150
 /** The output is given this decay, which is that of a room with 1 s of reverberation. */
 const DECAY_DB_PER_SECOND: f32 = 60
-/** −30 dB: the share of the output that the loudspeaker's distortion spreads over all bins. */
+/** −30 dB: the fraction of the output that the loudspeaker's distortion spreads over all bins. */
 const DISTORTION_POWER_RATIO: f32 = 0.001
 /** Keeps the fitted gain at 0 for an output under about −100 dBFS. */
 const REGULARIZATION_POWER: f32 = 1e-8

@@ -4,7 +4,7 @@ import { EchoPredictor } from './EchoPredictor'
 import { SILENCE_DB } from './PhraseSegmenter'
 import { WeightedSpectrum } from './WeightedSpectrum'
 
-/** A step is an echo if no more than this share of its power is unexplained. */
+/** A step is an echo if no more than this fraction of its power is unexplained. */
 const MAX_ECHO_RESIDUAL_RATIO: f32 = 0.15
 /** Reverberation only decays, so an echo's tail lasts until the level rises by this much. */
 const TAIL_END_RISE_DB: f32 = 6

@@ -15,7 +15,7 @@ export class AntiAliasFilter extends BiquadCascade {
     super(sampleRate, POLE_QS.length)
   }
 
-  /** @param normalizedFrequency Start of the stopband, as a share of the sample rate. */
+  /** @param normalizedFrequency Start of the stopband, as a fraction of the sample rate. */
   setStopband(normalizedFrequency: f32): void {
     const warpedCutoff =
       Mathf.tan(

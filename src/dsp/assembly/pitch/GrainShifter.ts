@@ -10,20 +10,20 @@ import { VoiceAnalyzer } from './VoiceAnalyzer'
 const UNVOICED_HOP_MS: f32 = 3
 /**
  * The long grains of a lowered voice soften an onset, which makes it sound late. Unvoiced sound,
- * and with it the first pulse of each syllable, then gets only this share of the delay.
+ * and with it the first pulse of each syllable, then gets only this fraction of the delay.
  */
-const LOWERED_UNVOICED_DELAY_SHARE: f32 = 0.65
+const LOWERED_UNVOICED_DELAY_FRACTION: f32 = 0.65
 /** Of the period measurement. Its jitter reaches every grain, so it is longer than for a splice. */
 const WINDOW_PERIODS: f32 = 3
-/** Share of its distance to the glottal pulse that the window moves per grain. */
+/** Fraction of its distance to the glottal pulse that the window moves per grain. */
 const ALIGNMENT_RATE: f32 = 0.5
 /** A distance that is left uncorrected, so that the window rests during a steady vowel. */
 const ALIGNMENT_TOLERANCE_PERIODS: f32 = 0.04
-/** Largest move of the window per grain, as a share of the hop. */
+/** Largest move of the window per grain, as a fraction of the hop. */
 const MAX_ALIGNMENT_STEP: f32 = 0.25
 /**
  * The input has no energy below its own pitch, so a lowered voice would be thin. Its fundamental is
- * reinforced by this share of the input's, times 1 − `pitchRatio`.
+ * reinforced by this fraction of the input's, times 1 − `pitchRatio`.
  */
 const FUNDAMENTAL_GAIN: f32 = 0.67
 /** A windowed grain has a mean, which the sequence of grains turns into a varying offset. */
@@ -116,12 +116,12 @@ export class GrainShifter {
   private positionUnvoicedGrain(grain: Grain): f32 {
     const hopFrames =
       this.meanUnvoicedHopFrames * (1 + this.noise.generateSample() / 2)
-    const delayShare: f32 =
-      this.formantRatio < 1 ? LOWERED_UNVOICED_DELAY_SHARE : 1
+    const delayFraction: f32 =
+      this.formantRatio < 1 ? LOWERED_UNVOICED_DELAY_FRACTION : 1
     this.gapFrames = 0
     grain.elapsedFrames = -hopFrames
     grain.centerDelayFrames = Mathf.max(
-      delayShare * this.targetDelayFrames,
+      delayFraction * this.targetDelayFrames,
       this.computeMinDelay(hopFrames)
     )
     return hopFrames

@@ -11,7 +11,7 @@ const MAX_GLIDE_SEMITONES: f32 = 0.5
 
 /** Finds, once per period, the pitch ratio that pulls a voice to the nearest equal-tempered semitone. */
 export class PitchCorrector {
-  /** Share of the error that is corrected. */
+  /** Fraction of the error that is corrected. */
   depth: f32 = 1
   retuneMs: f32 = 1
   /** In a glide, each note is held this long, within `MAX_HELD_SEMITONES`: shorter steps blur. */

@@ -33,7 +33,7 @@ const RANGE_OCTAVES: f32 = 0.4
 const RANGE_APERIODICITY: f32 = 0.15
 /** Per octave between the lags of successive hops, up to one octave. */
 const TRANSITION_COST: f32 = 0.6
-/** Share of a path's cost that is carried into the next hop. */
+/** Fraction of a path's cost that is carried into the next hop. */
 const PATH_DECAY: f32 = 0.87
 
 const MEAN_MIN_CORRELATION: f32 = 0.85

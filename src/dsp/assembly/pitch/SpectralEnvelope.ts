@@ -12,8 +12,8 @@ const FFT_SIZE: i32 = 512
 const BIN_COUNT: i32 = FFT_SIZE / 2
 const WINDOW_PERIODS: f32 = 2.2
 const MIN_WINDOW_SECONDS: f32 = 0.01
-/** Share of the window that lies after its peak. Below 0.5, it weights the newest samples. */
-const WINDOW_DECAY_SHARE: f32 = 0.35
+/** Fraction of the window that lies after its peak. Below 0.5, it weights the newest samples. */
+const WINDOW_DECAY_FRACTION: f32 = 0.35
 
 /**
  * Power spectrum of the last few periods, from which a band as wide as the harmonic spacing reads
@@ -54,9 +54,9 @@ export class SpectralEnvelope {
     for (let index = 0; index < length; index++) {
       const position = f32(index) / f32(length)
       const weight = applySmoothstep(
-        position < WINDOW_DECAY_SHARE
-          ? position / WINDOW_DECAY_SHARE
-          : (1 - position) / (1 - WINDOW_DECAY_SHARE)
+        position < WINDOW_DECAY_FRACTION
+          ? position / WINDOW_DECAY_FRACTION
+          : (1 - position) / (1 - WINDOW_DECAY_FRACTION)
       )
       samples[index] = weight * this.history.readSample(index * this.stride)
     }

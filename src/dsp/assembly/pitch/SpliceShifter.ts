@@ -9,7 +9,7 @@ import { JumpCorrection } from './JumpCorrection'
 import { MIN_READ_DELAY_FRAMES, ResamplingBuffer } from './ResamplingBuffer'
 import { VoiceAnalyzer } from './VoiceAnalyzer'
 
-/** Shortest crossfade, as a share of the time between splices. */
+/** Shortest crossfade, as a fraction of the time between splices. */
 const MIN_OVERLAP: f32 = 0.3
 const MAX_CROSSFADE_MS: f32 = 20
 /** Unvoiced jumps vary by ±50% around this length, because equal jumps would give noise a pitch. */

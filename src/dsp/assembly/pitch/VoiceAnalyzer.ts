@@ -13,7 +13,7 @@ const LOWPASS_HZ: f32 = 2500
 const SUMMATION_RATE_HZ: f32 = 16000
 const POWER_WINDOW_MS: f32 = 4
 /** With less of the power in the low band, the sound is a fricative over reverberation or hum. */
-const MIN_LOW_BAND_SHARE: f32 = 0.015
+const MIN_LOW_BAND_FRACTION: f32 = 0.015
 /** The correlation window of a higher voice is sized for this period. */
 const MIN_WINDOW_PERIOD_MS: f32 = 4.5
 /** Largest relative correction of the tracker's period. */
@@ -80,7 +80,8 @@ export class VoiceAnalyzer {
     this.periodicity = tracker.periodicity
     this.power = this.meanSquare.value
     this.isVoiced =
-      tracker.isVoiced && tracker.lowBandPower > MIN_LOW_BAND_SHARE * this.power
+      tracker.isVoiced &&
+      tracker.lowBandPower > MIN_LOW_BAND_FRACTION * this.power
     this.originFrames = 0
   }
 

@@ -51,15 +51,6 @@ export class Biquad {
     this.setMix(1, damping * (rootGain * rootGain - 1), 0)
   }
 
-  setLowShelf(frequencyHz: f32, q: f32, gainDb: f32): void {
-    const rootGain = convertDbToGain(gainDb / 2)
-    this.setPoles(
-      this.prewarpFrequency(frequencyHz) / Mathf.sqrt(rootGain),
-      1 / q
-    )
-    this.setMix(1, (rootGain - 1) / q, rootGain * rootGain - 1)
-  }
-
   setHighShelf(frequencyHz: f32, q: f32, gainDb: f32): void {
     const rootGain = convertDbToGain(gainDb / 2)
     const gain = rootGain * rootGain
