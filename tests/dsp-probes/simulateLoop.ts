@@ -3,12 +3,15 @@ import {
   type OfflineProcessorOptions,
 } from '../../dev/offline/createOfflineProcessor'
 import {
+  createScenarioLoop,
+  createTestVoice,
   LOOP_SAMPLE_RATE,
   measureFidelity,
   runLoop,
+  SCENARIOS,
   type LoopOptions,
 } from '../support/room'
-import { computeRmsDb } from '../support/signals'
+import { computeRmsDb, createSinging, createSpeech } from '../support/signals'
 
 export type SimulationOptions = LoopOptions & Partial<OfflineProcessorOptions>
 
@@ -71,4 +74,19 @@ export async function prepareTrial(loop: Omit<SimulationOptions, 'getGainDb'>) {
       ),
     }
   }
+}
+
+const SYNTHESIZERS = { speech: createSpeech, singing: createSinging }
+
+/** `prepareTrial` for one of `SCENARIOS`, with a synthetic voice. */
+export function prepareScenario(
+  name: keyof typeof SCENARIOS,
+  durationSeconds: number,
+  overrides: Partial<SimulationOptions> = {}
+) {
+  const scenario = SCENARIOS[name]
+  const voice = createTestVoice(durationSeconds, {
+    synthesize: SYNTHESIZERS[scenario.voiceType],
+  })
+  return prepareTrial({ ...createScenarioLoop(scenario, voice), ...overrides })
 }

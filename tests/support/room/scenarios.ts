@@ -97,7 +97,6 @@ export function createScenarioLoop(
             createCrowd({
               sampleRate: LOOP_SAMPLE_RATE,
               durationSeconds,
-              seed,
               rmsDb: LOOP_VOICE_RMS_DB + crowdDb,
             })
           ),

@@ -78,8 +78,8 @@ export class SpeechLevelEstimator {
     this.speechWeight = 0
   }
 
-  updateEstimate(noiseRms: f32, voicing: f32): void {
-    const rms = this.detector.rms
+  updateEstimate(noiseRms: f32, voicing: f32, voiceFraction: f32): void {
+    const rms = this.detector.rms * Mathf.sqrt(voiceFraction)
     this.noiseCeilingRms = NOISE_MARGIN * Mathf.max(noiseRms, MIN_FLOOR_RMS)
     const soundWeight = applySoftThreshold(rms, this.noiseCeilingRms)
     if (this.pauseProgress >= 1 || rms > JUMP_RATIO * this.phraseRms)

@@ -108,15 +108,20 @@ export class VoiceCleanup {
     )
   }
 
-  /** @param isLevelHeld True while the input is a replayed phrase or residual feedback. */
-  updateControl(isLevelHeld: bool): void {
+  /** @param voiceFraction The talker's part of the input's power. At 0, the level estimate is held. */
+  updateControl(voiceFraction: f32): void {
     const levelEstimator = this.levelEstimator
     const voicing = this.voicingDetector.voicing
     const amount = this.amount.value
     const depth = this.suppressionDepth.advanceValue()
     this.isRunning = amount > 0 || this.amount.target > 0
-    if (isLevelHeld) levelEstimator.holdEstimate()
-    else levelEstimator.updateEstimate(this.noiseEstimator.rms, voicing)
+    if (voiceFraction == 0) levelEstimator.holdEstimate()
+    else
+      levelEstimator.updateEstimate(
+        this.noiseEstimator.rms,
+        voicing,
+        voiceFraction
+      )
     this.leveller.updateControl(levelEstimator, voicing)
     if (this.isRunning) {
       this.lowCut.updateControl(levelEstimator.speechRms)

@@ -64,9 +64,9 @@ export class FeedbackControl {
     )
   }
 
-  /** What the canceller leaves is mostly feedback, and says nothing of the talker's level. */
-  get isResidualDominant(): bool {
-    return this.canceller.hasCoupling && this.suppressor.isResidualDominant
+  /** The talker's part of the power that the canceller leaves. */
+  get voiceFraction(): f32 {
+    return this.canceller.hasCoupling ? this.suppressor.voiceFraction : 1
   }
 
   /** A `FeedbackMarginId`. */

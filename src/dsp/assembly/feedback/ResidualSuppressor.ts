@@ -12,20 +12,17 @@ import { ResidualModel } from './ResidualModel'
 
 class Config {
   /** Tuned. The limit holds the power of the residual loop near the reciprocal of this weight. */
-  static readonly limitWeight: f32 = 0.75
+  static readonly limitWeight: f32 = 0.7
   /** Tuned. The estimate of a strong loop is poor, so it gets more margin from about this power. */
   static readonly extraMarginDb: f32 = 3.5
   static readonly extraMarginPower: f32 = 20
   /** Tuned. Spectral subtraction of the residual that is predicted for the present. */
-  static readonly subtractionWeight: f32 = 1.2
+  static readonly subtractionWeight: f32 = 1.5
   static readonly maxSubtractionDb: f32 = 15
   /** Tuned. What is left of a held note is the same note, and subtracting it only lowers the voice. */
   static readonly harmonicDiscount: f32 = 0.9
   /** Nothing is cancelled above the band edge, and a room's peaks are this far above its mean. */
   static readonly treblePeakDb: f32 = 6
-  /** Tuned. A bin up to this multiple of its expected residual counts as residual. */
-  static readonly residualPeakRatio: f32 = 3
-  static readonly minResidualFraction: f32 = 0.6
   /** Louder feedback would clip the mic. */
   static readonly maxFeedbackDbfs: f32 = -5
   static readonly ceilingReleaseMs: f32 = 200
@@ -62,7 +59,7 @@ export class ResidualSuppressor {
   private readonly binRatio: f32
   private readonly trebleBin: i32
   private readonly releaseCoefficient: f32
-  private isMostlyResidual: bool = false
+  private residualFraction: f32 = 0
   private ceilingPower: f32 = 1
 
   constructor(
@@ -75,9 +72,9 @@ export class ResidualSuppressor {
       1000 / (Config.ceilingReleaseMs * grid.hopsPerSecond)
   }
 
-  /** In the latest spectrum, residual feedback outweighs the voice. */
-  get isResidualDominant(): bool {
-    return this.isMostlyResidual
+  /** The part of the latest spectrum's power that is not residual feedback. */
+  get voiceFraction(): f32 {
+    return 1 - this.residualFraction
   }
 
   /**
@@ -121,18 +118,14 @@ export class ResidualSuppressor {
         Mathf.max(minPowerGain, 1 - (subtractionWeight * arrivingPower) / power)
       gains[bin] *= Mathf.sqrt(powerGain)
       totalPower += power
-      explainedPower += Mathf.min(
-        power,
-        Config.residualPeakRatio * arrivingPower
-      )
+      explainedPower += Mathf.min(power, arrivingPower)
       feedbackPower +=
         powerGain *
         powers[bin] *
         forwardPowers[bin] *
         (residual.getPathPower(lowBin) + residualPower)
     }
-    this.isMostlyResidual =
-      explainedPower > Config.minResidualFraction * totalPower
+    this.residualFraction = explainedPower / totalPower
 
     const treblePower =
       convertDbToPower(Config.treblePeakDb) *

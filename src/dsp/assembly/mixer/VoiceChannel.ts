@@ -174,10 +174,7 @@ export class VoiceChannel {
     )
     if (this.analyzer.updatePowers()) this.updateSpectralFilter()
     this.meter.updateControl(this.micGain.value)
-    this.cleanup.updateControl(
-      this.phraseBuffer.isPlaybackAudible ||
-        (this.isLoopClosed && this.feedbackControl.isResidualDominant)
-    )
+    this.cleanup.updateControl(this.voiceFraction)
     this.effectHost.updateControl(this.cleanup.outputLevel)
   }
 
@@ -219,6 +216,12 @@ export class VoiceChannel {
   /** Whether the voice can come back to the mic and go round again, under feedback control. */
   private get isLoopClosed(): bool {
     return this.isFeedbackControlEnabled && this.phraseBuffer.isPassingThrough
+  }
+
+  /** The talker's part of the mic's power. A replayed phrase is not the talker. */
+  private get voiceFraction(): f32 {
+    if (this.phraseBuffer.isPlaybackAudible) return 0
+    return this.isLoopClosed ? this.feedbackControl.voiceFraction : 1
   }
 
   private startStages(): void {
