@@ -2,7 +2,7 @@ import { execFile, spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { mkdtemp, readFile, rm } from 'node:fs/promises'
 import { createServer } from 'node:net'
-import { tmpdir } from 'node:os'
+import { availableParallelism, tmpdir } from 'node:os'
 import path from 'node:path'
 import { promisify } from 'node:util'
 import { expect, onTestFinished, test } from 'vitest'
@@ -23,6 +23,8 @@ const HERMES_BYTECODE_MAGIC = 'c61fbc03c103191f'
 const HERMESC_PATH = resolvePackagePath(
   `hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`
 )
+/** On two cores Metro would use one, and so does Vitest. */
+const WORKER_ARGUMENT = `--max-workers=${availableParallelism()}`
 
 const runProgram = promisify(execFile)
 const isDevelopmentModule = (modulePath: string) =>
@@ -42,6 +44,7 @@ async function buildBundle(platform: string, entryFile: string) {
       `--entry-file=${entryFile}`,
       '--dev=false',
       '--minify=false',
+      WORKER_ARGUMENT,
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
       `--assets-dest=${outputDirectory}`,
@@ -114,11 +117,12 @@ async function startMetro() {
       '--host=127.0.0.1',
       `--port=${port}`,
       '--no-interactive',
+      WORKER_ARGUMENT,
     ],
     {
       cwd: MOBILE_DIRECTORY,
       env: { ...process.env, NODE_ENV: 'development' },
-      stdio: 'ignore',
+      stdio: ['ignore', 'ignore', 'inherit'],
     }
   )
   onTestFinished(() => void metro.kill())
@@ -129,12 +133,13 @@ async function startMetro() {
   return url
 }
 
-test('the debug bundles contain the modules that are imported lazily', async () => {
-  const url = await startMetro()
-  for (const [platform, entry] of [
-    ['ios', 'index'],
-    ['android', '[metro-watchFolders]/1/dev/phone/index'],
-  ]) {
+test.each([
+  ['ios', 'index'],
+  ['android', '[metro-watchFolders]/1/dev/phone/index'],
+])(
+  'the %s debug bundle contains the modules that are imported lazily',
+  async (platform, entry) => {
+    const url = await startMetro()
     // As a debug build requests it. The multipart response starts at once, with progress reports.
     const response = await fetch(
       `${url}/${entry}.bundle?platform=${platform}&dev=true&lazy=true&minify=false`,
@@ -152,4 +157,4 @@ test('the debug bundles contain the modules that are imported lazily', async () 
       )
     }
   }
-})
+)
