@@ -15,6 +15,7 @@ import {
   measureStems,
   startTestPhone,
   VOICE,
+  VOICE_DURATION_MS,
   waitUntil,
 } from './testPhone'
 
@@ -37,11 +38,11 @@ test('phone acceptance 2: the voice is heard, the meter moves and the lock scree
   const { left, right } = await phone.captureOutput(1000)
   const voiceLoop = concatenateSignals(VOICE, VOICE)
   const offset = findExcerptOffset(voiceLoop, left)
-  const difference = left.map(
-    (sample, index) => sample - voiceLoop[offset + index]
-  )
-  expect(Math.abs(computeRmsDb(left) - computeRmsDb(VOICE))).toBeLessThan(1.5)
-  expect(computeRmsDb(difference)).toBeLessThan(computeRmsDb(VOICE) - 6)
+  const expected = voiceLoop.subarray(offset, offset + left.length)
+  const expectedDb = computeRmsDb(expected)
+  const difference = left.map((sample, index) => sample - expected[index])
+  expect(Math.abs(computeRmsDb(left) - expectedDb)).toBeLessThan(1.5)
+  expect(computeRmsDb(difference)).toBeLessThan(expectedDb - 6)
   expect(right).toEqual(left)
 
   const levels: number[] = []
@@ -70,10 +71,10 @@ test('phone acceptance 3: Reverb is heard at once, and the session does not stop
   await app.session.store.subscribe(({ state }) => void states.add(state))
 
   // Only the reverberation is stereo, so it is the side signal.
-  const dry = measureStems(await phone.captureOutput(1000))
+  const dry = measureStems(await phone.captureOutput(VOICE_DURATION_MS))
   await app.effects.selectEffect('reverb')
   const [onset, wet] = await Promise.all(
-    [400, 1000].map((durationMs) =>
+    [400, VOICE_DURATION_MS].map((durationMs) =>
       phone.captureOutput(durationMs).then(measureStems)
     )
   )

@@ -1,11 +1,22 @@
 import { join } from 'node:path'
 import { expect, onTestFinished, vi } from 'vitest'
 import { separateMix } from '../support/drivers/analyzeMix'
-import { computeRmsDb, createNoise, createSpeech } from '../support/signals'
+import {
+  computeRmsDb,
+  concatenateSignals,
+  createNoise,
+  createSpeech,
+} from '../support/signals'
 import { writeWav } from '../support/wav'
 import { startPhoneHost, type PhoneHost } from './startPhoneHost'
 
-export const VOICE = createSpeech({ sampleRate: 48_000, durationSeconds: 1 })
+/** Above `MAX_ROUND_TRIP_LATENCY_MS`, or feedback control would cancel the mic's repetitions. */
+export const VOICE_DURATION_MS = 5000
+export const VOICE = concatenateSignals(
+  ...Array.from({ length: VOICE_DURATION_MS / 1000 }, (_, index) =>
+    createSpeech({ sampleRate: 48_000, durationSeconds: 1, seed: index + 1 })
+  )
+)
 
 export const waitUntil = (assert: () => unknown) =>
   vi.waitFor(assert, { timeout: 30_000 })
