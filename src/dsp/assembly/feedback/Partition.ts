@@ -121,14 +121,19 @@ export class Partition {
       )
   }
 
-  /** Reverberation decays smoothly, so the prior is at least these multiples of a neighbour's power and prior. */
-  raisePrior(neighbor: Partition, powerRatio: f32, priorRatio: f32): void {
+  /** Reverberation decays smoothly, so the prior is at least these multiples of a neighbour's power and (up to `maxPrior`) prior. */
+  raisePrior(
+    neighbor: Partition,
+    powerRatio: f32,
+    priorRatio: f32,
+    maxPrior: f32
+  ): void {
     for (let band = 0; band < this.priorVariances.length; band++) {
       const startBin = band * PRIOR_BAND_BINS
       const endBin = startBin + PRIOR_BAND_BINS
       const prior = Mathf.max(
         powerRatio * computeMean(neighbor.powers, startBin, endBin),
-        priorRatio * neighbor.priorVariances[band]
+        priorRatio * Mathf.min(neighbor.priorVariances[band], maxPrior)
       )
       const increase = prior - this.priorVariances[band]
       if (increase <= 0) continue

@@ -28,9 +28,6 @@ import { WindowTransform } from './WindowTransform'
 class Config {
   /** A loudspeaker that is nearly as loud as the canceller can hold. */
   static readonly priorLoopDb: f32 = 8.2
-  /** Tuned. A prior that proves too high falls, as far as this multiple of the path's power. */
-  static readonly priorReleaseDbPerSecond: f32 = 10
-  static readonly lostPathVariance: f32 = 1.5
   /** Even a room with strong resonances is stable below this. */
   static readonly maxStableLoopDb: f32 = -18
   /** Tuned. Lets the filter find a loudspeaker that is turned up from silence. */
@@ -253,7 +250,12 @@ export class PathEstimator {
       this.hasNewTaps = true
     } else if (step == Step.Summarize) {
       if (hasCoupling) this.inflateHowlingBins()
-      if (hasCoupling && isMicValid) this.revisePriors()
+      // Taps that cancel nothing are mostly noise, and a prior drawn from them would feed on itself.
+      if (this.detector.isCancelling) {
+        const pathPower = this.residual.computePathPower()
+        mid.raisePriors(mid, pathPower)
+        this.side.raisePriors(mid, pathPower)
+      }
       mid.addVariance(
         (convertDbToPower(Config.loopNoiseDbPerSecond) * HOP_SECONDS) /
           this.forwardPower
@@ -317,24 +319,6 @@ export class PathEstimator {
       observation,
       loopPower < convertDbToPower(Config.maxStableLoopDb)
     )
-  }
-
-  /**
-   * Taps that cancel nothing are mostly noise, and a prior drawn from them would feed on itself.
-   * They also show that the loop is weaker than was assumed.
-   */
-  private revisePriors(): void {
-    if (this.detector.isCancelling) {
-      this.mid.raisePriors(this.mid)
-      this.side.raisePriors(this.mid)
-    } else if (
-      this.residual.filterVariance >
-      Config.lostPathVariance * this.residual.computePathPower()
-    )
-      this.mid.scalePartitions(
-        1,
-        convertDbToPower(-Config.priorReleaseDbPerSecond * HOP_SECONDS)
-      )
   }
 
   /** A growing tone proves that its bin's variance is too low, whatever the filter believes. */

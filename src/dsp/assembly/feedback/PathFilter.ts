@@ -35,6 +35,8 @@ class Config {
   /** Tuned. The prior of a partition, relative to the power that its predecessor has reached. */
   static readonly earlyPriorRatio: f32 = 0.8
   static readonly latePriorRatio: f32 = 1.2
+  /** Tuned. The most that a late partition inherits of the pessimistic start, relative to the whole path. */
+  static readonly maxPriorRatio: f32 = 0.12
 }
 
 const FIRST_DIFFUSE_INDEX: i32 = 2
@@ -197,19 +199,25 @@ export class PathFilter {
   }
 
   /** Extends the prior to the reverberation that `source` has found in the same room. */
-  raisePriors(source: PathFilter): void {
+  raisePriors(source: PathFilter, pathPower: f32): void {
     const decay = source.estimateDecay()
     for (let index = 0; index < this.partitions.length; index++) {
       // The direct sound says nothing about the reflections after it.
       const neighbor =
         source.partitions[index < FIRST_DIFFUSE_INDEX ? index : index - 1]
       if (index < EARLY_PARTITION_COUNT)
-        this.partitions[index].raisePrior(neighbor, Config.earlyPriorRatio, 0)
+        this.partitions[index].raisePrior(
+          neighbor,
+          Config.earlyPriorRatio,
+          0,
+          0
+        )
       else
         this.partitions[index].raisePrior(
           neighbor,
           Config.latePriorRatio,
-          decay
+          decay,
+          Config.maxPriorRatio * pathPower
         )
     }
   }
