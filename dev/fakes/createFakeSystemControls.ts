@@ -1,5 +1,4 @@
 import { createNanoEvents } from 'nanoevents'
-import uuid from 'react-native-uuid'
 import { createStore } from 'zustand'
 import type {
   SystemCommand,
@@ -20,6 +19,7 @@ export function createFakeSystemControls(closeMic: () => void) {
     foregroundRequestCount: 0,
   }))
   const commands: SystemCommand[] = []
+  let commandCount = 0
 
   const systemControls: SystemControls = {
     events,
@@ -45,7 +45,7 @@ export function createFakeSystemControls(closeMic: () => void) {
         store.setState({ published: IDLE_STATE, level: 0 })
       }
       commands.push({
-        id: uuid.v4(),
+        id: `command-${++commandCount}`,
         action,
         issuedAtMs: Date.now(),
         ...overrides,
