@@ -128,7 +128,7 @@ test('a streaming track is found, played and kept in a playlist', async ({
 test('songs at −8 and −24 LUFS are equally loud at the output', async ({
   app,
 }) => {
-  const sampleRate = 16_000
+  const sampleRate = 44_100
   const levelsLufs = [-8, -24]
   // A 1 kHz sine on both channels has the loudness of its peak level.
   const createSongFile = (levelLufs: number) => ({
@@ -136,7 +136,7 @@ test('songs at −8 and −24 LUFS are equally loud at the output', async ({
     buffer: encodeWav(
       [
         Float32Array.from(
-          { length: 30 * sampleRate },
+          { length: 15 * sampleRate },
           (_, index) =>
             10 ** (levelLufs / 20) *
             Math.sin((2 * Math.PI * 1000 * index) / sampleRate)

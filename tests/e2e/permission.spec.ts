@@ -11,8 +11,12 @@ test.use({
   },
 })
 
-test('a denied microphone disables only the mic button', async ({ app }) => {
-  await app.launch()
+test('a denied microphone disables only the mic button', async ({
+  app,
+  page,
+}) => {
+  await page.goto('/')
+  await app.tapButtons('Skip')
   await expect(app.getButton('Go live')).toBeDisabled()
   await expect(app.getButton('Open Settings')).toBeVisible()
   await app.tapButtons('Music: Off')

@@ -7,7 +7,10 @@ import {
 } from '../../support/signals'
 import { analyzeVowels, measurePauseEnvelopeDb } from './analyzeLoop'
 import { separateMix } from '../../support/drivers/analyzeMix'
-import { SONG_RMS_DB, UNITY_GAINS } from '../../support/drivers/AudioDriver'
+import {
+  PLAYED_SONG_RMS_DB,
+  UNITY_GAINS,
+} from '../../support/drivers/AudioDriver'
 import {
   LOOP_MS,
   NOMINAL_TONE,
@@ -106,7 +109,11 @@ test('a sample-rate change keeps the voice, the music and the recording', async 
   app,
   audio,
 }) => {
-  await app.launch({ isPro: true, settings: UNITY_GAINS })
+  // Position 75 is −10 dB, which keeps the mix below the limiter's threshold.
+  await app.launch({
+    isPro: true,
+    settings: { ...UNITY_GAINS, musicVolume: 75 },
+  })
   await audio.playAntiphaseSong()
   await app.goLive()
   const watcher = await audio.watchSession()
@@ -123,7 +130,9 @@ test('a sample-rate change keeps the voice, the music and the recording', async 
     expect(
       Math.abs(computeRmsDb(voice) - computeRmsDb(capture.mic))
     ).toBeLessThan(1)
-    expect(Math.abs(computeRmsDb(music) - SONG_RMS_DB)).toBeLessThan(1)
+    expect(
+      Math.abs(computeRmsDb(music) - (PLAYED_SONG_RMS_DB - 10))
+    ).toBeLessThan(1)
   }
 
   // A wrong rate anywhere between the mic and the file would detune this tone.

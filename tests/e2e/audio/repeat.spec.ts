@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test'
+import type { Locator, Page } from '@playwright/test'
 import {
   computeCents,
   computeEnvelopeDb,
@@ -37,6 +37,24 @@ async function setMicPhrase(page: Page, pauseSeconds: number) {
 const measureShiftCents = (samples: Float32Array, sampleRate: number) =>
   computeCents(estimateF0(samples, sampleRate), VOICE_HZ)
 
+function expectShift(
+  samples: Float32Array,
+  sampleRate: number,
+  expectedCents: number
+) {
+  expect(
+    Math.abs(measureShiftCents(samples, sampleRate) - expectedCents)
+  ).toBeLessThan(30)
+}
+
+/** Taps and captures in one task, so that a loaded machine cannot miss a sound that plays once. */
+function captureAfterTap(button: Locator, durationMs: number) {
+  return button.evaluate((element: HTMLElement, duration) => {
+    element.click()
+    return window.services.audioControls.captureOutput(duration)
+  }, durationMs)
+}
+
 test("a new user with only the phone's speaker hears a phrase in an effect, once and within 10 s", async ({
   app,
   page,
@@ -52,12 +70,10 @@ test("a new user with only the phone's speaker hears a phrase in an effect, once
 
   await app.selectEffect('Baby Voice')
   await app.tapButtons('Go live')
-  const { left, sampleRate } = await app
-    .getButton('Use Repeat after me')
-    .evaluate((button: HTMLElement) => {
-      button.click()
-      return window.services.audioControls.captureOutput(4000)
-    })
+  const { left, sampleRate } = await captureAfterTap(
+    app.getButton('Use Repeat after me'),
+    4000
+  )
   const tapCount = 3
 
   const isAudible = computeEnvelopeDb(left, sampleRate / 10).map(
@@ -73,7 +89,6 @@ test("a new user with only the phone's speaker hears a phrase in an effect, once
 
 test("a free user's preview has the paid effect and their live mic does not, until they buy it", async ({
   app,
-  audio,
   page,
 }) => {
   async function expectNextShift(expectedCents: number) {
@@ -90,9 +105,7 @@ test("a free user's preview has the paid effect and their live mic does not, unt
         if (ends.every(isAudible)) return capture
       }
     })
-    expect(
-      Math.abs(measureShiftCents(left, sampleRate) - expectedCents)
-    ).toBeLessThan(30)
+    expectShift(left, sampleRate, expectedCents)
   }
 
   await app.launch()
@@ -102,9 +115,20 @@ test("a free user's preview has the paid effect and their live mic does not, unt
   await expect(app.getText('Hear yourself as Robot')).toBeVisible()
   await app.selectEffect('Chipmunk')
   await expectNextShift(0)
-  await app.tapButtons('Say something')
-  await audio.waitForSilence()
-  await expectNextShift(CHIPMUNK_CENTS)
+
+  const { left, sampleRate } = await captureAfterTap(
+    app.getButton('Say something'),
+    5000
+  )
+  const hopFrames = sampleRate / 20
+  const envelopeDb = computeEnvelopeDb(left, hopFrames)
+  const endIndex = envelopeDb.findLastIndex((levelDb) => levelDb > -45)
+  const startIndex = envelopeDb
+    .slice(0, endIndex + 1)
+    .findLastIndex((levelDb) => levelDb < -80)
+  expect(startIndex, 'silence before the preview').toBeGreaterThan(0)
+  const preview = left.subarray(startIndex * hopFrames, endIndex * hopFrames)
+  expectShift(preview, sampleRate, CHIPMUNK_CENTS)
   await app.tapButtons('Close')
   await app.expectLive()
   await expectNextShift(0)

@@ -4,6 +4,9 @@ import { installTapClock } from './installTapClock'
 
 const DOUBLE_TAP_INTERVAL_MS = 300
 
+/** What the app stored after the first onboarding of this process. Later launches need one page load. */
+let onboardedSettings: SettingsState | undefined
+
 export interface LaunchOptions {
   isPro?: boolean
   settings?: Partial<SettingsState>
@@ -36,33 +39,33 @@ export class AppDriver {
   /** Opens Mic with onboarding done. A later reload keeps what the app stored. */
   async launch({ isPro, settings, storedData }: LaunchOptions = {}) {
     await this.installTapClock()
+    onboardedSettings ??= await this.skipOnboarding()
+    const storageScript = await this.page.addInitScript(
+      (entries) => {
+        for (const [key, data] of entries)
+          localStorage.setItem(key, JSON.stringify({ version: 1, data }))
+      },
+      Object.entries({
+        settings: { ...onboardedSettings, ...settings },
+        ...storedData,
+      })
+    )
     await this.page.goto('/')
-    await this.tapButtons('Skip')
-    await expect(this.getButton('Go live')).toBeVisible()
-    if (isPro) {
-      await this.page.evaluate(() =>
-        window.services.billing.setOwnedProduct('lifetime')
-      )
-    }
-    if (settings || storedData) {
-      await this.storeData({ settings, ...storedData })
-      await this.page.reload()
-    }
-    await expect(this.getButton('Go live')).toBeVisible()
-    if (isPro) await expect(this.getButton('Upgrade')).toBeHidden()
+    await this.getButton('Go live').waitFor()
+    await storageScript.dispose()
+    if (!isPro) return
+    await this.page.evaluate(() =>
+      window.services.billing.setOwnedProduct('lifetime')
+    )
+    await expect(this.getButton('Upgrade')).toBeHidden()
   }
 
-  /** Merges fields into the stored values. The app reads them at its next launch. */
-  async storeData(fieldsByKey: Record<string, object | undefined>) {
-    await this.page.evaluate((entries) => {
-      for (const [key, fields] of entries) {
-        const { data } = JSON.parse(localStorage.getItem(key) ?? '{}')
-        localStorage.setItem(
-          key,
-          JSON.stringify({ version: 1, data: { ...data, ...fields } })
-        )
-      }
-    }, Object.entries(fieldsByKey))
+  /** Resolves to the settings that the app then stores. */
+  private async skipOnboarding(): Promise<SettingsState> {
+    await this.page.goto('/')
+    await this.tapButtons('Skip')
+    await this.getButton('Go live').waitFor()
+    return this.page.evaluate(() => JSON.parse(localStorage.settings).data)
   }
 
   getButton(name: string | RegExp): Locator {

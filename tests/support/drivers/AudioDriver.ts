@@ -14,7 +14,9 @@ export const UNITY_GAINS = {
   voiceCleanup: false,
 }
 
-export const SONG_RMS_DB = -26
+/** −10 LUFS, which the app assumes if its measurement times out, so the gain is −6 dB under any load. */
+const SONG_RMS_DB = -11.8
+export const PLAYED_SONG_RMS_DB = SONG_RMS_DB - 6
 
 /** The audio side of the app: what reaches the speakers, and what it saves. */
 export class AudioDriver {
@@ -60,7 +62,11 @@ export class AudioDriver {
       rmsDb: SONG_RMS_DB,
       seed: 2,
     })
-    const buffer = encodeWav([left, left.map((sample) => -sample)], sampleRate)
+    const buffer = encodeWav(
+      [left, left.map((sample) => -sample)],
+      sampleRate,
+      '32f'
+    )
     await this.app.tapButtons(/^Music: /)
     await this.app.importFiles([{ name: 'Antiphase.wav', buffer }])
     await this.playSong('Antiphase')
