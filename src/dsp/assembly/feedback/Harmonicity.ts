@@ -14,9 +14,9 @@ import { computeOverlapCompensation, WindowTransform } from './WindowTransform'
 
 class Config {
   /** Tuned. Noise reaches a correlation of about 0.2 by chance. */
-  static readonly minCorrelation: f32 = 0.35
-  static readonly maxCorrelation: f32 = 0.7
-  static readonly sustainMs: f32 = 120
+  static readonly minCorrelation: f32 = 0.42
+  static readonly maxCorrelation: f32 = 0.6
+  static readonly sustainMs: f32 = 70
   /** Tuned. */
   static readonly strongPartialHz: f32 = 700
   /** Above it, vibrato smears the harmonics. */

@@ -203,25 +203,30 @@ test("the app's music is 15 dB weaker in the voice than in the mic", async () =>
     cutoffHz: 1000,
     seed: 7,
   })
-  const { mic, output } = await runLoop({
-    music: [music, music],
-    loopDelayMs: 200,
-    getGainDb: () => 0,
-  })
-  const [openLoopOutput] = (
+  const [musicOutput] = (
     await createOfflineMixer({ sampleRate, effectId: 'none' })
-  ).processSignal(speech, { music: [music, music] }).output
-  const measureExcessDb = (actual: Float32Array, expected: Float32Array) =>
-    computeRmsDb(
-      sliceSeconds(
-        actual.map((sample, index) => sample - expected[index]),
-        sampleRate,
-        SETTLING_SECONDS
-      )
+  ).processSignal(new Float32Array(music.length), {
+    music: [music, music],
+  }).output
+  const [positive, negative] = await Promise.all(
+    [music, music.map((sample) => -sample)].map((channel) =>
+      runLoop({
+        music: [channel, channel],
+        loopDelayMs: 200,
+        getGainDb: () => 0,
+      })
     )
-  expect(measureExcessDb(output, openLoopOutput)).toBeLessThan(
-    measureExcessDb(mic, speech) - 15
   )
+  // The music's part of a signal is what changes sign with it.
+  const extractMusic = (name: 'mic' | 'output') =>
+    positive[name].map((sample, index) => (sample - negative[name][index]) / 2)
+  const [micDb, voiceDb] = [
+    extractMusic('mic'),
+    extractMusic('output').map((sample, index) => sample - musicOutput[index]),
+  ].map((samples) =>
+    computeRmsDb(sliceSeconds(samples, sampleRate, SETTLING_SECONDS))
+  )
+  expect(voiceDb).toBeLessThan(micDb - 15)
 })
 
 test.each([1, 441, 4096])(
