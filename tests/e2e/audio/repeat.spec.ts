@@ -1,7 +1,8 @@
-import type { Locator, Page } from '@playwright/test'
+import type { Page } from '@playwright/test'
 import {
   computeCents,
   computeEnvelopeDb,
+  computeRmsDb,
   concatenateSignals,
   createSilence,
   createVowel,
@@ -37,24 +38,6 @@ async function setMicPhrase(page: Page, pauseSeconds: number) {
 const measureShiftCents = (samples: Float32Array, sampleRate: number) =>
   computeCents(estimateF0(samples, sampleRate), VOICE_HZ)
 
-function expectShift(
-  samples: Float32Array,
-  sampleRate: number,
-  expectedCents: number
-) {
-  expect(
-    Math.abs(measureShiftCents(samples, sampleRate) - expectedCents)
-  ).toBeLessThan(30)
-}
-
-/** Taps and captures in one task, so that a loaded machine cannot miss a sound that plays once. */
-function captureAfterTap(button: Locator, durationMs: number) {
-  return button.evaluate((element: HTMLElement, duration) => {
-    element.click()
-    return window.services.audioControls.captureOutput(duration)
-  }, durationMs)
-}
-
 test("a new user with only the phone's speaker hears a phrase in an effect, once and within 10 s", async ({
   app,
   page,
@@ -70,10 +53,12 @@ test("a new user with only the phone's speaker hears a phrase in an effect, once
 
   await app.selectEffect('Baby Voice')
   await app.tapButtons('Go live')
-  const { left, sampleRate } = await captureAfterTap(
-    app.getButton('Use Repeat after me'),
-    4000
-  )
+  const { left, sampleRate } = await app
+    .getButton('Use Repeat after me')
+    .evaluate((button: HTMLElement) => {
+      button.click()
+      return window.services.audioControls.captureOutput(4000)
+    })
   const tapCount = 3
 
   const isAudible = computeEnvelopeDb(left, sampleRate / 10).map(
@@ -89,6 +74,7 @@ test("a new user with only the phone's speaker hears a phrase in an effect, once
 
 test("a free user's preview has the paid effect and their live mic does not, until they buy it", async ({
   app,
+  audio,
   page,
 }) => {
   async function expectNextShift(expectedCents: number) {
@@ -105,7 +91,9 @@ test("a free user's preview has the paid effect and their live mic does not, unt
         if (ends.every(isAudible)) return capture
       }
     })
-    expectShift(left, sampleRate, expectedCents)
+    expect(
+      Math.abs(measureShiftCents(left, sampleRate) - expectedCents)
+    ).toBeLessThan(30)
   }
 
   await app.launch()
@@ -116,19 +104,21 @@ test("a free user's preview has the paid effect and their live mic does not, unt
   await app.selectEffect('Chipmunk')
   await expectNextShift(0)
 
-  const { left, sampleRate } = await captureAfterTap(
-    app.getButton('Say something'),
-    5000
-  )
-  const hopFrames = sampleRate / 20
-  const envelopeDb = computeEnvelopeDb(left, hopFrames)
-  const endIndex = envelopeDb.findLastIndex((levelDb) => levelDb > -45)
-  const startIndex = envelopeDb
-    .slice(0, endIndex + 1)
-    .findLastIndex((levelDb) => levelDb < -80)
-  expect(startIndex, 'silence before the preview').toBeGreaterThan(0)
-  const preview = left.subarray(startIndex * hopFrames, endIndex * hopFrames)
-  expectShift(preview, sampleRate, CHIPMUNK_CENTS)
+  // The phrase starts after the tap and inside the capture, so that neither can cut it short.
+  await app.tapPanelButton('silence')
+  await app.tapButtons('Say something')
+  await expect(app.getButton(/^Go ahead/)).toBeVisible()
+  const [{ mic, left, sampleRate }] = await Promise.all([
+    audio.captureOutput(4500),
+    setMicPhrase(page, 6),
+  ])
+  const phraseEndIndex = mic.findLastIndex((sample) => sample > 0.01)
+  expect(computeRmsDb(left.subarray(0, phraseEndIndex))).toBeLessThan(-80)
+  expect(
+    Math.abs(measureShiftCents(left, sampleRate) - CHIPMUNK_CENTS)
+  ).toBeLessThan(30)
+
+  await setMicPhrase(page, 0.8)
   await app.tapButtons('Close')
   await app.expectLive()
   await expectNextShift(0)
