@@ -10,6 +10,8 @@ import {
 class Config {
   /** The filter starts at this part of the reported latency, which can be too long. */
   static readonly reportedRatio: f32 = 0.85
+  /** A much shorter delay can be the spacing of two reflections, so it must first be confirmed. */
+  static readonly minPlausibleRatio: f32 = 0.5
   /** A reported latency that changes by more than this belongs to another route. */
   static readonly reportTolerance: f32 = 0.25
   /** Outside these taps (0.75 and 25 ms), the direct sound belongs to a path that the filter lacks. */
@@ -108,6 +110,13 @@ export class BulkDelay {
 
   /** Returns whether the filter has jumped to the peak. */
   followPeak(delaySamples: i32): bool {
+    if (
+      !this.isMeasured &&
+      f32(delaySamples) < Config.minPlausibleRatio * f32(this.reportedSamples)
+    ) {
+      this.confirmLag(delaySamples + this.slipSamples)
+      return false
+    }
     const tap = delaySamples + this.slipSamples - this.lag
     const lag = this.computeTargetLag(tap)
     const isJump =

@@ -1,5 +1,6 @@
 import { addScaledValues } from '../primitives/arrays'
 import { Spectrum } from '../primitives/Spectrum'
+import { computeDotProduct } from '../primitives/vector'
 import { CorrectionTrend } from './CorrectionTrend'
 import {
   EARLY_PARTITION_COUNT,
@@ -19,9 +20,14 @@ import { WindowTransform } from './WindowTransform'
 class Config {
   /** A version is fully in use four hops after its window's centre. Less, because rates decay. */
   static readonly extrapolationHops: f32 = 3.5
-  /** The direct sound is the first tap that is this close to the largest (−4.4 dB). */
-  static readonly directRatio: f32 = 0.6
+  /** Tuned. The direct sound is the first tap within 10 dB of the largest, which can be a reflection. */
+  static readonly directRatio: f32 = 0.3
+  /** Tuned. The response starts in the first window with this part of the strongest one's energy. */
+  static readonly onsetRatio: f32 = 0.7
 }
+
+/** 8 ms, over which the noise of the taps averages out. */
+const ONSET_TAPS: i32 = 128
 
 function createEarlyPartitions(): Partition[] {
   const partitions: Partition[] = []
@@ -70,10 +76,11 @@ export class MovingPathFilter extends PathFilter {
 
   findDirectTap(): i32 {
     const taps = this.taps
+    const startTap = max(0, this.findOnsetTap() - ONSET_TAPS)
     let peak: f32 = 0
-    for (let tap = 0; tap < 2 * HOP_SAMPLES; tap++)
+    for (let tap = startTap; tap < startTap + 2 * HOP_SAMPLES; tap++)
       if (Mathf.abs(taps[tap]) > peak) peak = Mathf.abs(taps[tap])
-    let directTap = 0
+    let directTap = startTap
     while (Mathf.abs(taps[directTap]) < Config.directRatio * peak) directTap++
     return directTap
   }
@@ -142,5 +149,26 @@ export class MovingPathFilter extends PathFilter {
     this.convolver.addFilter(taps, this.reference.convolverInputs)
     this.convolver.takeSum(this.response)
     this.transform.computeSpectrum(this.response, spectrum)
+  }
+
+  /** Far from the loudspeaker, no single tap stands out, but the energy still rises in a step. */
+  private findOnsetTap(): i32 {
+    let maxEnergy: f32 = 0
+    for (let tap = 0; tap < EARLY_TAPS; tap += ONSET_TAPS)
+      maxEnergy = Mathf.max(maxEnergy, this.computeWindowEnergy(tap))
+    let onsetTap = 0
+    while (this.computeWindowEnergy(onsetTap) < Config.onsetRatio * maxEnergy)
+      onsetTap += ONSET_TAPS
+    return onsetTap
+  }
+
+  private computeWindowEnergy(startTap: i32): f32 {
+    return computeDotProduct(
+      this.taps,
+      startTap,
+      this.taps,
+      startTap,
+      ONSET_TAPS
+    )
   }
 }

@@ -39,6 +39,19 @@ test.each([
   }
 )
 
+test('the round trip is measured where reflections hide the direct sound', async () => {
+  const { statuses } = await simulateLoop({
+    voice,
+    room: { distanceMs: DISTANCE_MS, directToReverberantDb: -30 },
+    getGainDb: () => 15,
+    loopDelayMs: 200,
+    roundTripLatencyMs: 180,
+  })
+  expect(
+    Math.abs(statuses.at(-1).measuredRoundTripMs - 200 - DISTANCE_MS)
+  ).toBeLessThan(MAX_ROUND_TRIP_ERROR_MS)
+})
+
 test('on headphones, the round trip stays unknown and the margin becomes ample', async () => {
   const { statuses } = await simulateLoop({
     ...LOOP,
