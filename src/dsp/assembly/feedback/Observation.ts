@@ -35,7 +35,7 @@ class Config {
   /** More noise for a steady partial, per unit of its prediction gain. */
   static readonly tonalNoiseRatio: f32 = 0.56
   /** And more again in a held note. */
-  static readonly harmonicNoiseRatio: f32 = 16
+  static readonly harmonicNoiseRatio: f32 = 8
   static readonly maxPredictionGainDb: f32 = 23
   /** The discount also grows with the square of a partial's age, which bounds the bias from hum. */
   static readonly minSteadyGain: f32 = 5

@@ -19,8 +19,8 @@ class Config {
   /** Tuned. Spectral subtraction of the residual that is predicted for the present. */
   static readonly subtractionWeight: f32 = 1.5
   static readonly maxSubtractionDb: f32 = 15
-  /** Tuned. What is left of a held note is the same note, and subtracting it only lowers the voice. */
-  static readonly harmonicDiscount: f32 = 0.9
+  /** Tuned. With more residual than this, the rest is too uncertain to give the talker's level. */
+  static readonly maxResidualFraction: f32 = 0.35
   /** Nothing is cancelled above the band edge, and a room's peaks are this far above its mean. */
   static readonly treblePeakDb: f32 = 6
   /** Louder feedback would clip the mic. */
@@ -72,9 +72,11 @@ export class ResidualSuppressor {
       1000 / (Config.ceilingReleaseMs * grid.hopsPerSecond)
   }
 
-  /** The part of the latest spectrum's power that is not residual feedback. */
+  /** The part of the latest spectrum's power that is not residual feedback, or 0 if that is uncertain. */
   get voiceFraction(): f32 {
-    return 1 - this.residualFraction
+    return this.residualFraction > Config.maxResidualFraction
+      ? 0
+      : 1 - this.residualFraction
   }
 
   /**
@@ -107,9 +109,9 @@ export class ResidualSuppressor {
         0.5 * powers[bin] +
         0.25 * (powers[abs(bin - 1)] + powers[bin + 1]) +
         1e-20
+      // What is left of a held note is the same note, and subtracting it only lowers the voice.
       const subtractionWeight =
-        Config.subtractionWeight *
-        (1 - Config.harmonicDiscount * harmonicity.getSustainedAt(lowBin))
+        Config.subtractionWeight * (1 - harmonicity.getSustainedAt(lowBin))
       const powerGain =
         limitLoop(
           Config.limitWeight * residualPower * forwardPowers[bin],
