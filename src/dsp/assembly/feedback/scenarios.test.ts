@@ -50,7 +50,7 @@ test('in a quiet hall at a low gain, the first words are clear', async () => {
 })
 
 test.each(EFFECT_IDS)('in talk at 12 dB, %s is usable', async (effectId) => {
-  const runTrial = await prepareScenario('talk', 6, { effectId })
+  const runTrial = await prepareScenario('talk', 8, { effectId })
   expect((await runTrial(12, 4)).fidelity).toSatisfy(isUsable)
 })
 
