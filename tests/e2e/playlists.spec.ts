@@ -112,6 +112,11 @@ test('a row of a long playlist lands where it is dropped', async ({
   await expect
     .poll(async () => `${await listNumbers()}`)
     .toContain('13,15,16,14,17')
+  // After a drop, the list resets its drag state in an idle callback, which would cancel a new drag.
+  await expect(list).toHaveCSS('overflow-y', 'auto')
+  await page.evaluate(
+    () => new Promise((resolve) => requestIdleCallback(resolve))
+  )
 
   // From the top edge, held at the bottom edge until its index is outside the render window.
   const { x, y, width, height } = await list.boundingBox()
