@@ -255,45 +255,57 @@ export class RealFft {
         let real = f32x4.add(evenDifferenceReal, oddDifferenceImag)
         let imag = f32x4.sub(evenDifferenceImag, oddDifferenceReal)
         targetIndex += step
-        storeVector(
+        this.storeRotated(
           targetReal,
-          targetIndex,
-          subtractProducts(real, cosine1, imag, sine1)
-        )
-        storeVector(
           targetImag,
           targetIndex,
-          addProducts(real, sine1, imag, cosine1)
+          real,
+          imag,
+          cosine1,
+          sine1
         )
         real = f32x4.sub(evenSumReal, oddSumReal)
         imag = f32x4.sub(evenSumImag, oddSumImag)
         targetIndex += step
-        storeVector(
+        this.storeRotated(
           targetReal,
-          targetIndex,
-          subtractProducts(real, cosine2, imag, sine2)
-        )
-        storeVector(
           targetImag,
           targetIndex,
-          addProducts(real, sine2, imag, cosine2)
+          real,
+          imag,
+          cosine2,
+          sine2
         )
         real = f32x4.sub(evenDifferenceReal, oddDifferenceImag)
         imag = f32x4.add(evenDifferenceImag, oddDifferenceReal)
         targetIndex += step
-        storeVector(
+        this.storeRotated(
           targetReal,
-          targetIndex,
-          subtractProducts(real, cosine3, imag, sine3)
-        )
-        storeVector(
           targetImag,
           targetIndex,
-          addProducts(real, sine3, imag, cosine3)
+          real,
+          imag,
+          cosine3,
+          sine3
         )
       }
     }
     return twiddleIndex
+  }
+
+  /** Stores (`real` + i·`imag`) · (`cosine` + i·`sine`) at `index`. */
+  @inline
+  private storeRotated(
+    targetReal: StaticArray<f32>,
+    targetImag: StaticArray<f32>,
+    index: i32,
+    real: v128,
+    imag: v128,
+    cosine: v128,
+    sine: v128
+  ): void {
+    storeVector(targetReal, index, subtractProducts(real, cosine, imag, sine))
+    storeVector(targetImag, index, addProducts(real, sine, imag, cosine))
   }
 }
 
