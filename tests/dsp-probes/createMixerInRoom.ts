@@ -3,31 +3,37 @@ import {
   createOfflineMixer,
   type OfflineProcessorOptions,
 } from '../../dev/offline/createOfflineProcessor'
-import { BlockConvolver } from '../support/room/BlockConvolver'
-import { convertDbToGain } from '../support/signals'
+import type { RoomOptions } from '../support/room'
+import { AcousticPath } from '../support/room/AcousticPath'
 
 const BLOCK_FRAMES = 256
 
-export interface AcousticPath {
-  response: Float32Array
-  /** At least one block. */
+interface Route {
+  room?: RoomOptions
+  /** More than one block. */
   delayMs: number
   /** Can change between calls of `processSignal`. */
   gainDb: number
 }
 
-/** A mixer whose output returns to its mic along `path`, or with no `path` plays on headphones. */
+const HEADPHONES: Route = { delayMs: 100, gainDb: -Infinity }
+
+/** A mixer whose output returns to its mic along `route`, across several signals. */
 export async function createMixerInRoom(
   options: OfflineProcessorOptions,
   parameters: Partial<DspParameters>,
-  path?: AcousticPath
+  route = HEADPHONES
 ) {
   const mixer = await createOfflineMixer(options)
   mixer.setParameters(parameters)
-  const convolver = path && new BlockConvolver([path.response], BLOCK_FRAMES)
-  const echo = new Float32Array(
-    path ? Math.round((path.delayMs * options.sampleRate) / 1000) : BLOCK_FRAMES
-  )
+  const path = new AcousticPath({
+    sampleRate: options.sampleRate,
+    blockFrames: BLOCK_FRAMES,
+    room: route.room,
+    getGainDb: () => route.gainDb,
+  })
+  const delayFrames = Math.round((route.delayMs * options.sampleRate) / 1000)
+  let elapsedFrames = 0
 
   /** Processes the whole blocks of `sound`, which is all that the mic picks up but the output. */
   function processSignal(sound: Float32Array, music?: Float32Array) {
@@ -38,20 +44,15 @@ export async function createMixerInRoom(
     for (let end = BLOCK_FRAMES; end <= sound.length; end += BLOCK_FRAMES) {
       const start = end - BLOCK_FRAMES
       const musicBlock = music?.subarray(start, end)
+      const echo = path.readBlock(elapsedFrames, () => delayFrames)
       const buses = mixer.processSignal(
         sound.subarray(start, end).map((sample, index) => sample + echo[index]),
         { music: musicBlock && [musicBlock, musicBlock] }
       )
       output.set(buses.output[0], start)
       recording.set(buses.recording[0], start)
-      if (convolver) {
-        const echoBlock = convolver.processBlock(buses.output[0], [
-          convertDbToGain(path.gainDb),
-        ])
-        echo
-          .copyWithin(0, BLOCK_FRAMES)
-          .set(echoBlock, echo.length - BLOCK_FRAMES)
-      }
+      path.pushBlock(elapsedFrames, buses.output)
+      elapsedFrames += BLOCK_FRAMES
       const seconds = end / options.sampleRate
       const isPlaying = mixer.getStatus().phraseState === 'playing'
       if (isPlaying && !wasPlaying)

@@ -94,7 +94,6 @@ export function runLoop(mixer: LoopMixer, options: LoopOptions): LoopResult {
     ...options,
     sampleRate,
     blockFrames,
-    frameCount: voice.length,
   })
   const [mic, output, recording] = [0, 1, 2].map(
     () => new Float32Array(voice.length + blockFrames)

@@ -1,6 +1,5 @@
 import { describe, expect, test } from 'vitest'
 import { createMixerInRoom } from '../../../../tests/dsp-probes/createMixerInRoom'
-import { createRoomResponse } from '../../../../tests/support/room/createRoomResponse'
 import {
   computeEnvelopeDb,
   computePeak,
@@ -20,11 +19,8 @@ import {
 const sampleRate = 16000
 const APP_CHAIN = { feedbackControlEnabled: true, voiceCleanupEnabled: true }
 const ROOMS = {
-  home: createRoomResponse(sampleRate),
-  hall: createRoomResponse(sampleRate, {
-    reverberationSeconds: 1.5,
-    directToReverberantDb: -6,
-  }),
+  home: {},
+  hall: { reverberationSeconds: 1.5, directToReverberantDb: -6 },
 }
 
 const createPause = (durationSeconds) =>
@@ -52,11 +48,11 @@ function createEnsemble(createVoice, voiceCount, rmsDb) {
   return scaleToRmsDb(mixSignals(first, ...others), rmsDb)
 }
 
-const createRepeater = (options = {}, path?) =>
+const createRepeater = (options = {}, route?) =>
   createMixerInRoom(
     { sampleRate, effectId: 'none', ...options },
     { micUsage: 'repeat' },
-    path
+    route
   )
 
 describe('detection', () => {
@@ -192,7 +188,7 @@ describe('self-triggering', () => {
     async (effectId, room, delayMs, roundTripLatencyMs, gainDb) => {
       const { processSignal } = await createRepeater(
         { ...APP_CHAIN, effectId, intensity: 100, roundTripLatencyMs },
-        { response: ROOMS[room], delayMs, gainDb }
+        { room: ROOMS[room], delayMs, gainDb }
       )
       expect(
         processSignal(addSound(createRoomNoise(8), 0.3, createPhrase(0.7)))
@@ -216,11 +212,11 @@ describe('self-triggering', () => {
 
   test.each([
     ['headphones', undefined],
-    ['a loud speaker', { response: ROOMS.home, delayMs: 24, gainDb: 15 }],
+    ['a loud speaker', { delayMs: 24, gainDb: 15 }],
   ])(
     'on %s, takes a new phrase 0.6 s after the playback',
-    async (_name, path) => {
-      const { processSignal } = await createRepeater({}, path)
+    async (_name, route) => {
+      const { processSignal } = await createRepeater({}, route)
       const sound = addSound(
         addSound(createRoomNoise(6), 0.3, createPhrase(1)),
         3.7,
@@ -234,11 +230,11 @@ describe('self-triggering', () => {
     'music that is %i ms late is no phrase, nor is a jump of its volume, but a voice over it is',
     async (delayMs) => {
       const music = createEnsemble(createSinging, 3, -20)
-      const path = { response: ROOMS.home, delayMs, gainDb: -20 }
-      const { processSignal } = await createRepeater({}, path)
+      const route = { delayMs, gainDb: -20 }
+      const { processSignal } = await createRepeater({}, route)
       processSignal(createRoomNoise(1))
       expect(processSignal(createRoomNoise(9), music).playbacks).toEqual([])
-      path.gainDb = -6
+      route.gainDb = -6
       expect(processSignal(createRoomNoise(9), music).playbacks).toEqual([])
       expect(
         processSignal(addSound(createRoomNoise(4), 1, createPhrase(1)), music)

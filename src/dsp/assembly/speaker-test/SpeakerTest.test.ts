@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest'
 import { createMixerInRoom } from '../../../../tests/dsp-probes/createMixerInRoom'
-import { createRoomResponse } from '../../../../tests/support/room/createRoomResponse'
 import {
   computePeak,
   convertGainToDb,
@@ -12,11 +11,11 @@ import {
 
 const DISTANCE_MS = 5
 
-const createTester = (sampleRate, path?) =>
+const createTester = (sampleRate, route?) =>
   createMixerInRoom(
     { sampleRate, effectId: 'none' },
     { micUsage: 'speaker-test', masterVolume: 75, micGain: 100 },
-    path
+    route
   )
 
 /** About as loud as the probe at the mic. */
@@ -36,14 +35,14 @@ test.each([
 ])(
   'finds a delay of %i ms and the peak gain in a noisy, reverberant room at %i Hz',
   async (delayMs, sampleRate) => {
-    const response = createRoomResponse(sampleRate, {
+    const room = {
       seed: delayMs,
       reverberationSeconds: 0.7,
       directToReverberantDb: -8,
       distanceMs: DISTANCE_MS,
-    })
+    }
     const { mixer, processSignal } = await createTester(sampleRate, {
-      response,
+      room,
       delayMs: delayMs - DISTANCE_MS,
       gainDb: 6,
     })
@@ -77,16 +76,12 @@ test.each([
 
 test('a second test waits for the unmute and keeps nothing of the first', async () => {
   const sampleRate = 16000
-  const path = {
-    response: createRoomResponse(sampleRate),
-    delayMs: 100,
-    gainDb: 0,
-  }
-  const { mixer, processSignal } = await createTester(sampleRate, path)
+  const route = { delayMs: 100, gainDb: 0 }
+  const { mixer, processSignal } = await createTester(sampleRate, route)
   const states = [false, true, false].map((isMuted) => {
     mixer.setParameters({ isMuted })
     processSignal(createSilence({ sampleRate, durationSeconds: 5 }))
-    path.gainDb = -Infinity
+    route.gainDb = -Infinity
     return mixer.getStatus().speakerTestState
   })
   expect(states).toEqual(['detected', 'idle', 'undetected'])
