@@ -48,7 +48,8 @@ function writeIfChanged(fileName: string, content: string) {
 
 /**
  * Keeps every bounds check, but against the module's fixed memory size, which the C compiler would
- * otherwise reload after each store. Forced reads serve only guard pages, which are not in use.
+ * otherwise reload after each store, and with the access's size on that constant side. Forced reads
+ * serve only guard pages, which are not in use.
  */
 function optimizeMemoryAccess(source: string): string {
   const pageCount = source.match(
@@ -57,6 +58,7 @@ function optimizeMemoryAccess(source: string): string {
   if (!pageCount)
     throw new Error(`the memory of ${wasmPath} must have a fixed size`)
   return source
+    .replaceAll(/a \+ (\(uint64_t\)sizeof\(t\)) > (mem->size)/g, 'a > $2 - $1')
     .replaceAll(/> (\(mem\)|mem)->size/g, `> ${pageCount} * 65536u`)
     .replaceAll(/^(#define \w*FORCE_READ\w*\(var\)).*$/gm, '$1')
 }
