@@ -10,6 +10,7 @@ import {
   createNoise,
   createSine,
   createSpeech,
+  createVowel,
   mixSignals,
 } from '../../../../tests/support/signals'
 
@@ -52,6 +53,21 @@ test('finds the first talker in a noisy room', async () => {
     createNoise({ sampleRate, durationSeconds, rmsDb: -35, cutoffHz: 800 })
   const voice = mixSignals(createTalker(-22, 1), createRoomNoise(1))
   expect(await measureLevelErrorDb([createRoomNoise(3)], voice)).toBeLessThan(3)
+})
+
+test('finds a singer who swells out of a distant voice', async () => {
+  const note = { sampleRate, durationSeconds: 1.1, rmsDb: -24 }
+  const swell = createVowel(note).map(
+    (sample, index) =>
+      sample *
+      Math.min(1, Math.max(0.17, 0.17 + 4 * (index / sampleRate - 0.6)))
+  )
+  const voice = createVowel({ ...note, durationSeconds: 1 })
+  const history = [createVowel(note)]
+  expect(
+    (await measureLevelErrorDb([swell], voice)) -
+      (await measureLevelErrorDb(history, voice))
+  ).toBeLessThan(1.3)
 })
 
 test('is frozen during 10 s of room noise', async () => {

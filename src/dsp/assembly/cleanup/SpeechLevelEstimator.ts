@@ -23,6 +23,9 @@ const MAX_AVERAGING_SECONDS: f32 = 3
 /** Settles the mean within a second, so that it leaves a stressed word to the effects' compressors. */
 const AVERAGING_GROWTH_PER_SECOND: f32 = 0.5
 
+/** Until then, the mean can be that of a crowd which the first voice rises out of. */
+const SETTLING_SECONDS: f32 = 0.8
+
 /** Longer than a gap between words, and shorter than handing over a phone. */
 const PAUSE_SECONDS: f32 = 0.6
 /** −7 dB, which nearly every syllable of a phrase reaches. Sound below it is a soft passage. */
@@ -141,12 +144,18 @@ export class SpeechLevelEstimator {
       MAX_AVERAGING_SECONDS
     )
     const limitedRms = Mathf.min(rms, MAX_PEAK_RATIO * this.phraseRms)
-    this.phraseSeconds = phraseSeconds
+    const previousRms = this.phraseRms
     this.phraseRms = interpolateLinear(
       this.phraseRms,
       limitedRms,
       seconds / averagingSeconds
     )
+    // A far weaker start counts only by its energy.
+    const retention: f32 =
+      rms > limitedRms && this.talkerSeconds < SETTLING_SECONDS
+        ? previousRms / this.phraseRms
+        : 1
+    this.phraseSeconds = phraseSeconds * retention * retention
   }
 
   private updateTalkerLevel(): void {
