@@ -27,12 +27,19 @@ export async function simulateLoop(options: SimulationOptions) {
   return runLoop(mixer, options)
 }
 
-/** No sound returns to the mic, so the room needs no detail. */
-const OPEN_LOOP = {
-  feedbackControlEnabled: false,
-  getGainDb: () => -Infinity,
-  swayMetres: 0,
-  room: { reverberationSeconds: 0.01 },
+/** The output with no feedback and no feedback control. */
+export async function renderOpenLoop(
+  options: Omit<SimulationOptions, 'getGainDb'>
+): Promise<Float32Array> {
+  const { output } = await simulateLoop({
+    ...options,
+    feedbackControlEnabled: false,
+    getGainDb: () => -Infinity,
+    // No sound returns to the mic, so the room needs no detail.
+    swayMetres: 0,
+    room: { reverberationSeconds: 0.01 },
+  })
+  return output
 }
 
 /**
@@ -41,17 +48,20 @@ const OPEN_LOOP = {
  */
 export async function prepareTrial(loop: Omit<SimulationOptions, 'getGainDb'>) {
   const options = { voiceCleanupEnabled: true, ...loop }
-  const renderOpenLoop = async (overrides: Partial<SimulationOptions> = {}) =>
-    (await simulateLoop({ ...options, ...OPEN_LOOP, ...overrides })).output
   const music =
     options.music &&
-    (await renderOpenLoop({ voice: new Float32Array(options.voice.length) }))
+    (await renderOpenLoop({
+      ...options,
+      voice: new Float32Array(options.voice.length),
+    }))
   const subtractMusic = (output: Float32Array) =>
     music ? output.map((sample, index) => sample - music[index]) : output
-  const expected = subtractMusic(await renderOpenLoop())
+  const expected = subtractMusic(await renderOpenLoop(options))
   const dry =
     options.effectId || options.events
-      ? subtractMusic(await renderOpenLoop({ effectId: 'none', events: [] }))
+      ? subtractMusic(
+          await renderOpenLoop({ ...options, effectId: 'none', events: [] })
+        )
       : expected
   const levellerGainDb = computeRmsDb(dry) - computeRmsDb(options.voice)
 

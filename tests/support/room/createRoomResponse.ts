@@ -23,7 +23,10 @@ export interface RoomOptions {
 const LENGTH_PER_REVERBERATION_TIME = 0.75
 const PEAK_SEARCH_FFT_SIZE = 2 ** 17
 
-function applyOnePoleLowpass(samples: Float32Array, normalizedCutoff: number) {
+export function applyOnePoleLowpass(
+  samples: Float32Array,
+  normalizedCutoff: number
+) {
   const pole = Math.exp(-2 * Math.PI * normalizedCutoff)
   let state = 0
   return samples.map((sample) => (state = sample + pole * (state - sample)))

@@ -5,6 +5,7 @@ import {
   mixSignals,
 } from '../signals'
 import { createAccompaniment } from '../signals/addAccompaniment'
+import { applyOnePoleLowpass } from './createRoomResponse'
 import { LOOP_VOICE_RMS_DB } from './createTestVoice'
 import { LOOP_SAMPLE_RATE, type LoopOptions } from './runLoop'
 
@@ -15,6 +16,8 @@ export interface Scenario extends Omit<LoopOptions, 'voice' | 'getGainDb'> {
   crowdDb?: number
 }
 
+/** Keeps the music's treble near the synthetic singer's, as it is in recorded songs. */
+const DRUM_CUTOFF_HZ = 250
 const HAND = { swayMetres: 0.03 }
 
 /** @param headroomDb From the voice's RMS to the limiter's threshold. */
@@ -60,7 +63,7 @@ export const SCENARIOS = {
   },
 } satisfies Record<string, Scenario>
 
-/** Chords on the left and in the centre, and a shaker on the right, about as loud as the voice. */
+/** Chords on the left and in the centre, and a drum on the right, about as loud as the voice. */
 export function createStereoMusic(
   durationSeconds: number
 ): [Float32Array, Float32Array] {
@@ -71,11 +74,17 @@ export function createStereoMusic(
   }
   const chords = createAccompaniment(options)
   const strokeFrames = LOOP_SAMPLE_RATE / 4
-  const shaker = createNoise({ ...options, seed: 5, cutoffHz: 1000 }).map(
+  const noise = createNoise({ ...options, seed: 5, cutoffHz: DRUM_CUTOFF_HZ })
+  const drum = applyOnePoleLowpass(
+    noise,
+    DRUM_CUTOFF_HZ / LOOP_SAMPLE_RATE
+  ).map(
     (sample, index) =>
-      sample * Math.exp((-6 * (index % strokeFrames)) / strokeFrames)
+      Math.SQRT2 *
+      sample *
+      Math.exp((-6 * (index % strokeFrames)) / strokeFrames)
   )
-  return [chords, shaker.map((sample, index) => sample + 0.3 * chords[index])]
+  return [chords, drum.map((sample, index) => sample + 0.3 * chords[index])]
 }
 
 /** The loop of `scenario` for a `voice` at `LOOP_VOICE_RMS_DB`, without its gain. */

@@ -10,12 +10,12 @@ import {
 class Config {
   /** The filter starts at this part of the reported latency, which can be too long. */
   static readonly reportedRatio: f32 = 0.85
-  /** A much shorter delay can be the spacing of two reflections, so it must first be confirmed. */
+  /** A much shorter delay can be the spacing of two reflections or of a song's notes, so it must first be confirmed. */
   static readonly minPlausibleRatio: f32 = 0.5
   /** A reported latency that changes by more than this belongs to another route. */
   static readonly reportTolerance: f32 = 0.25
-  /** Outside these taps (0.75 and 25 ms), the direct sound belongs to a path that the filter lacks. */
-  static readonly minDirectTap: i32 = 12
+  /** Outside these taps (−8 and 25 ms), the direct sound belongs to a path that the filter lacks. */
+  static readonly minDirectTap: i32 = -128
   static readonly maxDirectTap: i32 = 400
   /** Half a block, and some hysteresis. */
   static readonly maxTapError: i32 = 36
@@ -111,8 +111,8 @@ export class BulkDelay {
   /** Returns whether the filter has jumped to the peak. */
   followPeak(delaySamples: i32): bool {
     if (
-      !this.isMeasured &&
-      f32(delaySamples) < Config.minPlausibleRatio * f32(this.reportedSamples)
+      f32(delaySamples) <
+      Config.minPlausibleRatio * f32(this.expectedSamples)
     ) {
       this.confirmLag(delaySamples + this.slipSamples)
       return false

@@ -3,7 +3,7 @@ import { computeHopCoefficient, EARLY_TAPS } from './dimensions'
 
 class Config {
   /** Tuned. */
-  static readonly decayMs: f32 = 28
+  static readonly decayMs: f32 = 22
 }
 
 /**

@@ -15,10 +15,14 @@ import { createHannWindow, WindowTransform } from './WindowTransform'
 
 class Config {
   /** Less cancellation than this counts as evidence against feedback. */
-  static readonly neutralDb: f32 = 0.05
+  static readonly neutralDb: f32 = 0.15
   /** Twice the most that speech and singing reached with no feedback. */
   static readonly minEvidenceDbSeconds: f32 = 0.064
   static readonly maxEvidenceDbSeconds: f32 = 0.2
+  /** Tuned. Coherence with the output counts as this much cancellation, which noisy taps can hide. */
+  static readonly dbPerCoherence: f32 = 50
+  /** Measured. Vibrato can account for this much, and a note that circles the loop gives more. */
+  static readonly maxNoteDb: f32 = 2
   /** From this mean cancellation on, the filter's own taps locate the direct sound. */
   static readonly minCancellingDb: f32 = 0.7
   static readonly cancellationMs: f32 = 90
@@ -41,6 +45,7 @@ export class CouplingDetector {
   )
   private evidenceDbSeconds: f32 = 0
   private cancellationDb: f32 = 0
+  private coherence: f32 = 0
   private isCoupled: bool = false
 
   constructor(private readonly transform: WindowTransform) {}
@@ -57,6 +62,11 @@ export class CouplingDetector {
   assumeCoupling(): void {
     this.isCoupled = true
     this.evidenceDbSeconds = Config.minEvidenceDbSeconds
+  }
+
+  /** @param coherence At the delay estimator's peak, or 0 if it has none. */
+  setCoherence(coherence: f32): void {
+    this.coherence = coherence
   }
 
   reset(): void {
@@ -88,17 +98,27 @@ export class CouplingDetector {
     this.cancellationDb +=
       computeHopCoefficient(Config.cancellationMs) *
       (cancellationDb - this.cancellationDb)
+    const evidenceDb = this.computeEvidenceDb(
+      cancellationDb,
+      observation.harmonicity.purity
+    )
     this.evidenceDbSeconds = clampValue(
-      this.evidenceDbSeconds +
-        HOP_SECONDS *
-          ((1 - observation.harmonicity.present) * cancellationDb -
-            Config.neutralDb),
+      this.evidenceDbSeconds + HOP_SECONDS * (evidenceDb - Config.neutralDb),
       0,
       Config.maxEvidenceDbSeconds
     )
     if (this.evidenceDbSeconds > Config.minEvidenceDbSeconds)
       this.isCoupled = true
     else if (this.evidenceDbSeconds == 0 && isLoopStable) this.isCoupled = false
+  }
+
+  /** A pure note can be cancelled if it is steady, and gives a peak if it has vibrato, but not both. */
+  private computeEvidenceDb(cancellationDb: f32, purity: f32): f32 {
+    if (this.coherence == 0) return (1 - purity) * cancellationDb
+    return Mathf.max(
+      cancellationDb - purity * Mathf.min(cancellationDb, Config.maxNoteDb),
+      (1 - 2 * purity) * Config.dbPerCoherence * this.coherence
+    )
   }
 
   private computePowers(

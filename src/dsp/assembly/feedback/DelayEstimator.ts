@@ -45,6 +45,8 @@ const RANGE_COUNT: i32 = MAX_DELAY_SAMPLES / HOP_SAMPLES
 /** Lags are resolved in cells of 1 ms. */
 const CELL_SAMPLES: i32 = 16
 const CELLS_PER_RANGE: i32 = HOP_SAMPLES / CELL_SAMPLES
+/** No loop is shorter, and near 0 the output matches the mic that it came from. */
+const MIN_CELL: i32 = 6
 
 /** By this step, the host has pushed the output that is as new as the mic's window. */
 const FIRST_STEP: i32 = 5
@@ -90,11 +92,6 @@ export class DelayEstimator {
     private readonly output: SampleHistory
   ) {}
 
-  /** In the latest hop. */
-  get hasPeak(): bool {
-    return this.isPeakPresent
-  }
-
   /** Only strong feedback shows this soon after it can first have arrived. */
   get isPeakImmediate(): bool {
     const ageHops = this.activeRangeCount - this.peakCell / CELLS_PER_RANGE
@@ -105,6 +102,7 @@ export class DelayEstimator {
     )
   }
 
+  /** Of the peak in the latest hop, or 0 if there is none. */
   get coherence(): f32 {
     return this.isPeakPresent ? this.peakCoherence : 0
   }
@@ -241,7 +239,11 @@ export class DelayEstimator {
     const firstCell = (range - 1) * CELLS_PER_RANGE
     if (this.peakCell / CELLS_PER_RANGE == range)
       this.peakCoherence = coherences[this.peakCell - firstCell]
-    for (let index = CELLS_PER_RANGE; index < coherences.length; index++) {
+    for (
+      let index = max(CELLS_PER_RANGE, MIN_CELL - firstCell);
+      index < coherences.length;
+      index++
+    ) {
       let threshold = Config.minCoherence
       for (let distance = 3; distance < CELLS_PER_RANGE; distance++)
         threshold = Mathf.max(

@@ -3,7 +3,6 @@ import { Ramp } from '../primitives/Ramp'
 import {
   BLOCK_SAMPLES,
   getDecimationFactor,
-  HOP_SAMPLES,
   STEP_SAMPLES,
   WINDOW_SAMPLES,
 } from './dimensions'
@@ -159,7 +158,7 @@ export class FeedbackCanceller {
     this.mic.setSample(micIndex, this.decimator.computeSample())
     if ((sampleIndex & (STEP_SAMPLES - 1)) != 0 || !this.advancePrediction())
       return
-    if ((sampleIndex & (HOP_SAMPLES - 1)) == 0)
+    if (this.tracker.getHopOffset(sampleIndex) == 0)
       this.tracker.startHop(micIndex + 1)
     this.tracker.runStep()
     this.depth.setTarget(this.tracker.hasCoupling ? 1 : 0)

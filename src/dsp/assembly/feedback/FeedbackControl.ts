@@ -11,7 +11,7 @@ class Config {
   /** A saturated mic with this much uncertainty in the loop (9 dB) holds a howl and no voice. */
   static readonly overloadVariance: f32 = 8
   /** Tuned. Near the limit, the canceller needs some noise to follow the phone between words. */
-  static readonly lowMarginDepth: f32 = 0.5
+  static readonly lowMarginDepth: f32 = 0.15
   /** Long enough for the user to read the hint. */
   static readonly howlHoldSeconds: f32 = 2
 }
@@ -81,7 +81,9 @@ export class FeedbackControl {
 
   /** The linear gain that a leveller may add to the loop. */
   get maxBoost(): f32 {
-    return convertDbToGain(this.marginEstimator.headroomDb)
+    const isProtected =
+      this.canceller.hasCoupling || this.margin != FeedbackMarginId.Unknown
+    return isProtected ? convertDbToGain(this.marginEstimator.headroomDb) : 1
   }
 
   /** Until the path is known, room noise in the loop is what the canceller learns it from. */

@@ -1,25 +1,24 @@
 import { FeedbackMarginId } from '../../src/abi'
 import { convertGainToDb } from '../primitives/math'
-import { convertDbToPower, LOW_EDGE_BIN } from './dimensions'
+import { convertDbToPower, LOW_EDGE_BIN, VOICE_END_BIN } from './dimensions'
 import { ResidualModel } from './ResidualModel'
 
 /** Calibrated on the scenarios of the benchmark. */
 class Config {
   /** The margin is low from this loop power before the canceller, or this one after it. */
-  static readonly lowPathDb: f32 = 8.5
-  static readonly lowResidualDb: f32 = -8
+  static readonly lowPathDb: f32 = 8
+  static readonly lowResidualDb: f32 = -9
+  /** In a weak loop, a larger residual is only the voice's noise in the estimate. */
+  static readonly maxResidualRatio: f32 = 0.2
   /** From there to the point where the voice is audibly lowered. */
   static readonly exceededDb: f32 = 8
-  static readonly averagingSeconds: f32 = 0.7
+  static readonly averagingSeconds: f32 = 1.5
   static readonly hysteresisDb: f32 = 1
   /** Until then, the residual shows how little the filter has learnt, and not what it can hold. */
   static readonly learningSeconds: f32 = 5
   /** With no sign of feedback, a residual below this shows that there is none. */
   static readonly noFeedbackDb: f32 = -3
 }
-
-/** Up to 1.25 kHz, where a voice has most of its power. */
-const VOICE_END_BIN: i32 = 80
 
 /** Rates the loop gain against the most that feedback control can hold in this room. */
 export class MarginEstimator {
@@ -52,7 +51,7 @@ export class MarginEstimator {
       this.residual.computeResidualPower(LOW_EDGE_BIN, VOICE_END_BIN)
     const load =
       pathPower / convertDbToPower(Config.lowPathDb) +
-      Mathf.min(residualPower, pathPower / 2) /
+      Mathf.min(residualPower, Config.maxResidualRatio * pathPower) /
         convertDbToPower(Config.lowResidualDb)
     this.loadDb +=
       (this.stepSeconds / Config.averagingSeconds) *
@@ -80,6 +79,7 @@ export class MarginEstimator {
   }
 
   private exceedsBoundary(boundaryDb: f32, ratingAbove: i32): bool {
+    if (this.rating == FeedbackMarginId.Unknown) return this.loadDb > boundaryDb
     return (
       this.loadDb >
       boundaryDb +

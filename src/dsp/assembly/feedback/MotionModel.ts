@@ -19,25 +19,25 @@ import { Regression, Regressor } from './Regression'
 /** Displacements are in radians of phase at 4 kHz (1.4 cm), and rates in those per hop. */
 class Config {
   /** Tuned. Prior deviation of a hop's correction, and the part of it that goes into the rate. */
-  static readonly axisDeviation: f32 = 0.1
-  static readonly axisRateGain: f32 = 0.38
+  static readonly axisDeviation: f32 = 0.085
+  static readonly axisRateGain: f32 = 0.33
   static readonly directDeviation: f32 = 0.2
   static readonly directRateGain: f32 = 0.75
   /** Clock drift is constant, so it is followed over several seconds. */
-  static readonly driftDeviation: f32 = 0.018
+  static readonly driftDeviation: f32 = 0.022
   static readonly driftDamping: f32 = 4
   static readonly driftRateGain: f32 = 0.04
   /** Tuned. A hand keeps its velocity for about this long. */
-  static readonly rateDecayMs: f32 = 200
+  static readonly rateDecayMs: f32 = 180
   /** 34 cm/s. The second-order delay below is inaccurate beyond it. */
   static readonly maxRate: f32 = 0.4
   /** Tuned. Rates and gradients are each learnt from the other, so a dither starts them. */
-  static readonly ditherPerHop: f32 = 0.00025
+  static readonly ditherPerHop: f32 = 0.0004
   /** Each axis has its own dither frequency, of the order of a hand's motion. */
   static readonly ditherHz: f32 = 0.19
   static readonly ditherSpacingHz: f32 = 0.17
   /** The direct sound, with the loudspeaker's own ringing, lasts this long. */
-  static readonly directTaps: f32 = 40
+  static readonly directTaps: f32 = 48
 }
 
 /** Three for a position in space, and one for what is not linear in it. */

@@ -1,17 +1,16 @@
-import { addScaledValues } from '../primitives/arrays'
+import { addScaledValues, shiftValues } from '../primitives/arrays'
 import { Spectrum } from '../primitives/Spectrum'
-import { computeDotProduct } from '../primitives/vector'
 import { CorrectionTrend } from './CorrectionTrend'
 import {
   EARLY_PARTITION_COUNT,
   EARLY_SEGMENT_COUNT,
   EARLY_TAPS,
-  HOP_SAMPLES,
 } from './dimensions'
 import { AXIS_COUNT, MotionModel } from './MotionModel'
 import { Observation } from './Observation'
+import { OnsetDetector } from './OnsetDetector'
 import { Partition } from './Partition'
-import { PathFilter, shiftTaps } from './PathFilter'
+import { PathFilter } from './PathFilter'
 import { ProcessNoise } from './ProcessNoise'
 import { Regression, Regressor } from './Regression'
 import { WindowConvolver } from './WindowConvolver'
@@ -19,15 +18,8 @@ import { WindowTransform } from './WindowTransform'
 
 class Config {
   /** A version is fully in use four hops after its window's centre. Less, because rates decay. */
-  static readonly extrapolationHops: f32 = 3.5
-  /** Tuned. The direct sound is the first tap within 10 dB of the largest, which can be a reflection. */
-  static readonly directRatio: f32 = 0.3
-  /** Tuned. The response starts in the first window with this part of the strongest one's energy. */
-  static readonly onsetRatio: f32 = 0.7
+  static readonly extrapolationHops: f32 = 3.6
 }
-
-/** 8 ms, over which the noise of the taps averages out. */
-const ONSET_TAPS: i32 = 128
 
 function createEarlyPartitions(): Partition[] {
   const partitions: Partition[] = []
@@ -40,6 +32,7 @@ function createEarlyPartitions(): Partition[] {
 export class MovingPathFilter extends PathFilter {
   private readonly motion: MotionModel = new MotionModel()
   private readonly trend: CorrectionTrend = new CorrectionTrend()
+  private readonly onsetDetector: OnsetDetector = new OnsetDetector()
   private readonly correction: StaticArray<f32> = new StaticArray<f32>(
     EARLY_TAPS
   )
@@ -55,6 +48,10 @@ export class MovingPathFilter extends PathFilter {
     super(segmentCount, createEarlyPartitions(), transform, convolver)
   }
 
+  get directTap(): i32 {
+    return this.onsetDetector.onsetTap
+  }
+
   listRegressors(): Regressor[] {
     return this.motion.listRegressors()
   }
@@ -62,27 +59,18 @@ export class MovingPathFilter extends PathFilter {
   reset(variance: f32): void {
     super.reset(variance)
     this.motion.reset()
+    this.onsetDetector.reset()
     this.trend.reset()
     this.correction.fill(0)
   }
 
   shiftPath(tapCount: i32): void {
     super.shiftPath(tapCount)
+    this.onsetDetector.shiftPath(tapCount)
     this.trend.reset()
     const gradients = this.motion.gradients
     for (let index = 0; index < gradients.length; index++)
-      shiftTaps(gradients[index], tapCount)
-  }
-
-  findDirectTap(): i32 {
-    const taps = this.taps
-    const startTap = max(0, this.findOnsetTap() - ONSET_TAPS)
-    let peak: f32 = 0
-    for (let tap = startTap; tap < startTap + 2 * HOP_SAMPLES; tap++)
-      if (Mathf.abs(taps[tap]) > peak) peak = Mathf.abs(taps[tap])
-    let directTap = startTap
-    while (Mathf.abs(taps[directTap]) < Config.directRatio * peak) directTap++
-    return directTap
+      shiftValues(gradients[index], tapCount)
   }
 
   /** Moves the taps to the centre of the new analysis window. */
@@ -135,7 +123,8 @@ export class MovingPathFilter extends PathFilter {
     addScaledValues(this.taps, this.correction, 1)
     this.trend.pushCorrection(this.correction)
     this.correction.fill(0)
-    this.motion.updateDerivatives(this.taps, this.findDirectTap())
+    this.onsetDetector.analyzeTaps(this.taps)
+    this.motion.updateDerivatives(this.taps, this.directTap)
     this.motion.extrapolateTaps(
       this.taps,
       Config.extrapolationHops,
@@ -149,26 +138,5 @@ export class MovingPathFilter extends PathFilter {
     this.convolver.addFilter(taps, this.reference.convolverInputs)
     this.convolver.takeSum(this.response)
     this.transform.computeSpectrum(this.response, spectrum)
-  }
-
-  /** Far from the loudspeaker, no single tap stands out, but the energy still rises in a step. */
-  private findOnsetTap(): i32 {
-    let maxEnergy: f32 = 0
-    for (let tap = 0; tap < EARLY_TAPS; tap += ONSET_TAPS)
-      maxEnergy = Mathf.max(maxEnergy, this.computeWindowEnergy(tap))
-    let onsetTap = 0
-    while (this.computeWindowEnergy(onsetTap) < Config.onsetRatio * maxEnergy)
-      onsetTap += ONSET_TAPS
-    return onsetTap
-  }
-
-  private computeWindowEnergy(startTap: i32): f32 {
-    return computeDotProduct(
-      this.taps,
-      startTap,
-      this.taps,
-      startTap,
-      ONSET_TAPS
-    )
   }
 }

@@ -31,7 +31,7 @@ import { WindowTransform } from './WindowTransform'
 class Config {
   /** Observation noise, relative to the error's power. */
   static readonly noiseRatio: f32 = 0.68
-  static readonly noiseReleaseMs: f32 = 12
+  static readonly noiseReleaseMs: f32 = 9
   /** More noise for a steady partial, per unit of its prediction gain. */
   static readonly tonalNoiseRatio: f32 = 0.56
   /** And more again in a held note. */
@@ -51,6 +51,8 @@ class Config {
   /** A tone of this age that has outgrown that part by this ratio is a howl. */
   static readonly minToneAgeSeconds: f32 = 0.15
   static readonly howlGrowthRatio: f32 = 4
+  /** An error that is this much stronger than the mic is the filter's own output. */
+  static readonly divergenceRatio: f32 = 2
 }
 
 /**
@@ -61,6 +63,7 @@ class Config {
  * last two hops predict it. A howl is as predictable, but grows smoothly and gets no discount.
  */
 export class Observation {
+  readonly mic: Spectrum = new Spectrum(WINDOW_SAMPLES)
   readonly error: Spectrum = new Spectrum(WINDOW_SAMPLES)
   /** The part of the error's power that the filter's own variances explain. */
   readonly residualPowers: StaticArray<f32> = new StaticArray<f32>(BIN_COUNT)
@@ -80,6 +83,9 @@ export class Observation {
   private readonly meanPowers: StaticArray<f32> = new StaticArray<f32>(
     BIN_COUNT
   )
+  private readonly meanMicPowers: StaticArray<f32> = new StaticArray<f32>(
+    BIN_COUNT
+  )
   private readonly unpredictedPowers: StaticArray<f32> = new StaticArray<f32>(
     BIN_COUNT
   )
@@ -94,9 +100,8 @@ export class Observation {
     this.harmonicity = new Harmonicity(transform)
   }
 
-  /** Call once `error` and `residualPowers` are set. @param voice The best estimate of it. */
-  updateWeights(voice: Spectrum): void {
-    this.harmonicity.analyzeSpectrum(voice)
+  /** Call once `mic`, `error`, `residualPowers` and `harmonicity` are up to date. */
+  updateWeights(): void {
     const residualPowers = this.residualPowers
     const powers = this.powers
     const noisePowers = this.noisePowers
@@ -108,8 +113,7 @@ export class Observation {
         Config.noteSwellDbPerSecond * this.harmonicity.present) *
         HOP_SECONDS
     )
-    this.error.computePowers(powers)
-    this.updatePrediction()
+    this.updatePowers()
     const minOnsetRatio = interpolateLinear(
       Config.minOnsetRatio,
       Config.minHarmonicOnsetRatio,
@@ -166,10 +170,11 @@ export class Observation {
     )
   }
 
-  /** Whether `bin` holds a tone that has grown smoothly, and that the variances do not explain. */
-  hasGrowingTone(bin: i32): bool {
+  /** The variances do not explain the error in `bin`, although no voice can have caused it. */
+  isVarianceUnderestimated(bin: i32): bool {
     return (
-      this.isGrowing(bin) && this.meanPowers[bin] > this.residualPowers[bin]
+      this.meanPowers[bin] > this.residualPowers[bin] &&
+      (this.isGrowing(bin) || this.isDiverging(bin))
     )
   }
 
@@ -247,6 +252,15 @@ export class Observation {
     )
   }
 
+  /** Not for a steady partial, which its own feedback can cancel in the mic. */
+  private isDiverging(bin: i32): bool {
+    return (
+      this.steadySeconds[bin] < Config.minToneAgeSeconds &&
+      (1 - this.harmonicity.sustained) * this.meanPowers[bin] >
+        Config.divergenceRatio * this.meanMicPowers[bin]
+    )
+  }
+
   @inline
   private multiplyWeighted(first: Spectrum, second: Spectrum, bin: i32): v128 {
     return f32x4.mul(
@@ -260,8 +274,11 @@ export class Observation {
     )
   }
 
-  private updatePrediction(): void {
+  private updatePowers(): void {
     const coefficient = computeHopCoefficient(Config.predictionMs)
+    this.mic.computePowers(this.powers)
+    smoothValues(this.meanMicPowers, this.powers, coefficient)
+    this.error.computePowers(this.powers)
     this.predictor.computeMissedPowers(this.error, this.missedPowers)
     smoothValues(this.unpredictedPowers, this.missedPowers, coefficient)
     smoothValues(this.meanPowers, this.powers, coefficient)

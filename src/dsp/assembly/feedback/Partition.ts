@@ -13,18 +13,26 @@ import {
   loadVector,
   storeVector,
 } from '../primitives/vector'
-import { BIN_COUNT, BLOCK_SAMPLES, computeHopCoefficient } from './dimensions'
+import {
+  BIN_COUNT,
+  BIN_HZ,
+  BLOCK_SAMPLES,
+  computeHopCoefficient,
+} from './dimensions'
 
 class Config {
   /** Tuned. The path's power per bin rises and falls with these time constants. */
-  static readonly powerAttackMs: f32 = 180
+  static readonly powerAttackMs: f32 = 130
   static readonly powerReleaseMs: f32 = 380
   /** Tuned. Process noise stops at this variance, relative to the path's power; a lost path gives 2. */
-  static readonly maxRelativeVariance: f32 = 1.2
+  static readonly maxRelativeVariance: f32 = 1.55
   /** Tuned. Prior variance of a gradient at 4 kHz, relative to the path's power. */
   static readonly gradientVariance: f32 = 2
   /** Tuned. The part of that prior that returns per hop, since the phone does not stay in one place. */
-  static readonly gradientNoise: f32 = 0.0005
+  static readonly gradientNoise: f32 = 0.0003
+  /** Tuned. A room's modes stand far above its mean response, so the bass starts with more variance. */
+  static readonly bassPriorRatio: f32 = 3
+  static readonly bassCornerHz: f32 = 140
   /** One observation lowers a variance by at most 10 dB, which also keeps it positive. */
   static readonly maxVarianceReduction: f32 = 0.9
 }
@@ -37,6 +45,12 @@ const BINS_PER_BAND: i32 = BIN_COUNT / BLOCK_SAMPLES
 export const SQUARED_FREQUENCIES = new StaticArray<f32>(BIN_COUNT)
 for (let bin = 0; bin < BIN_COUNT; bin++)
   SQUARED_FREQUENCIES[bin] = Mathf.pow(f32(bin) / f32(BIN_COUNT / 2), 2)
+
+const BASS_PRIORS = new StaticArray<f32>(BIN_COUNT)
+for (let bin = 0; bin < BIN_COUNT; bin++)
+  BASS_PRIORS[bin] =
+    Config.bassPriorRatio /
+    (1 + Mathf.pow((f32(bin) * BIN_HZ) / Config.bassCornerHz, 2))
 
 /**
  * The Kalman covariances of one partition of the filter, per bin: of its response, and of that
@@ -65,7 +79,7 @@ export class Partition {
 
   reset(variance: f32): void {
     this.powers.fill(0)
-    this.variances.fill(variance)
+    addScaledValues(this.variances.fill(variance), BASS_PRIORS, variance)
     this.priorVariances.fill(variance)
     for (let axis = 0; axis < this.axisCount; axis++) {
       this.gradientVariances[axis].fill(1)

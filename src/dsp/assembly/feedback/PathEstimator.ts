@@ -1,4 +1,3 @@
-import { clampValue } from '../primitives/math'
 import { Spectrum } from '../primitives/Spectrum'
 import { computeDotProduct } from '../primitives/vector'
 import { CouplingDetector } from './CouplingDetector'
@@ -10,8 +9,11 @@ import {
   EARLY_SEGMENT_COUNT,
   HOP_SAMPLES,
   HOP_SECONDS,
+  LOW_EDGE_BIN,
+  VOICE_END_BIN,
   WINDOW_SAMPLES,
 } from './dimensions'
+import { GainTracker } from './GainTracker'
 import { Harmonicity } from './Harmonicity'
 import { LoudspeakerLimiter } from './LoudspeakerLimiter'
 import { MOTION_TERM_COUNT } from './MotionModel'
@@ -19,7 +21,7 @@ import { MovingPathFilter } from './MovingPathFilter'
 import { Observation } from './Observation'
 import { PathFilter } from './PathFilter'
 import { ProcessNoise } from './ProcessNoise'
-import { computeExcessSquare, Regression, Regressor } from './Regression'
+import { Regression } from './Regression'
 import { ResidualModel } from './ResidualModel'
 import { WindowConvolver } from './WindowConvolver'
 import { WindowTransform } from './WindowTransform'
@@ -31,17 +33,10 @@ class Config {
   /** Even a room with strong resonances is stable below this. */
   static readonly maxStableLoopDb: f32 = -18
   /** Tuned. Lets the filter find a loudspeaker that is turned up from silence. */
-  static readonly loopNoiseDbPerSecond: f32 = -26
-  /** Tuned. Prior change of the loudspeaker's gain per hop, and the standard score of a volume step. */
-  static readonly gainDeviation: f32 = 0.03
-  static readonly volumeStepScore: f32 = 6.4
-  /** Tuned. A gain error beyond this standard score counts as residual feedback, with this weight. */
-  static readonly mismatchScore: f32 = 1.6
-  static readonly mismatchWeight: f32 = 2
-  /** Tuned. A step up scales the variance too, but not beyond this multiple of the path's power. */
-  static readonly maxStepVariance: f32 = 4
+  static readonly loopNoiseDbPerSecond: f32 = -15
+  static readonly maxLoopNoiseDb: f32 = -8
   /** Tuned. */
-  static readonly howlInflationDbPerSecond: f32 = 40
+  static readonly howlInflationDbPerSecond: f32 = 50
 }
 
 /** 512 ms, for a hall. What is only in the side channel does not go round the loop, so less serves. */
@@ -76,7 +71,7 @@ export class PathEstimator {
   private readonly side: PathFilter
   private readonly limiter: LoudspeakerLimiter
   private readonly convolver: WindowConvolver
-  private readonly gainRegressor: Regressor
+  private readonly gain: GainTracker
   private readonly regression: Regression
   private readonly observation: Observation
   private readonly processNoise: ProcessNoise = new ProcessNoise()
@@ -87,7 +82,6 @@ export class PathEstimator {
     WINDOW_SAMPLES
   )
   private readonly trend: Spectrum = new Spectrum(WINDOW_SAMPLES)
-  private readonly micSpectrum: Spectrum = new Spectrum(WINDOW_SAMPLES)
   private forwardPower: f32 = 1
   private remainingSideSamples: i32 = 0
   private segmentParity: i32 = 0
@@ -101,20 +95,17 @@ export class PathEstimator {
     const mid = new MovingPathFilter(MID_SEGMENT_COUNT, transform, convolver)
     const side = new PathFilter(SIDE_SEGMENT_COUNT, [], transform, convolver)
     const limiter = new LoudspeakerLimiter(convolver)
-    const gainRegressor = new Regressor(
-      Config.gainDeviation,
-      0,
-      Config.volumeStepScore
-    )
-    this.residual = new ResidualModel(mid, side)
+    const residual = new ResidualModel(mid, side)
+    const gain = new GainTracker([mid, side], residual)
+    this.residual = residual
     this.observation = new Observation(transform)
     this.mid = mid
     this.side = side
     this.limiter = limiter
     this.convolver = convolver
-    this.gainRegressor = gainRegressor
+    this.gain = gain
     this.regression = new Regression(
-      [gainRegressor]
+      [gain.regressor]
         .concat(mid.listRegressors())
         .concat(limiter.listRegressors())
     )
@@ -122,6 +113,10 @@ export class PathEstimator {
 
   get harmonicity(): Harmonicity {
     return this.observation.harmonicity
+  }
+
+  get directTap(): i32 {
+    return this.mid.directTap
   }
 
   private get hasSide(): bool {
@@ -150,7 +145,8 @@ export class PathEstimator {
 
   /** Keeps the path, but allows for one that differs from it by at least `variance`. */
   raiseVariance(variance: f32): void {
-    this.mid.addVariance(Mathf.max(0, variance - this.residual.filterVariance))
+    if (variance <= this.residual.filterVariance) return
+    this.mid.addVariance(variance - this.residual.filterVariance)
     this.residual.updateResponses()
   }
 
@@ -163,10 +159,6 @@ export class PathEstimator {
     this.mid.shiftPath(tapCount)
     this.side.shiftPath(tapCount)
     this.hasNewTaps = false
-  }
-
-  findDirectTap(): i32 {
-    return this.mid.findDirectTap()
   }
 
   /** Takes the next block of the output after the bulk delay, and overwrites it. */
@@ -224,13 +216,7 @@ export class PathEstimator {
     } else if (step == Step.ErrorSpectrum) {
       this.computeError(mic)
     } else if (step == Step.Weights) {
-      if (!hasCoupling) this.transform.computeSpectrum(mic, this.micSpectrum)
-      mid.addWindowResidualTo(this.observation.residualPowers.fill(0))
-      if (this.hasSide)
-        this.side.addWindowResidualTo(this.observation.residualPowers)
-      this.observation.updateWeights(
-        hasCoupling ? this.observation.error : this.micSpectrum
-      )
+      this.weighError(mic)
       if (!isMicValid) this.observation.clearWeights()
     } else if (step == Step.Fit) {
       if (isMicValid) this.fitParameters(mic)
@@ -256,10 +242,7 @@ export class PathEstimator {
         mid.raisePriors(mid, pathPower)
         this.side.raisePriors(mid, pathPower)
       }
-      mid.addVariance(
-        (convertDbToPower(Config.loopNoiseDbPerSecond) * HOP_SECONDS) /
-          this.forwardPower
-      )
+      if (!hasCoupling) this.addLoopNoise()
       this.residual.updateResponses()
     }
   }
@@ -278,7 +261,7 @@ export class PathEstimator {
     this.mid.convolveWindow()
     if (this.hasSide) this.side.convolveWindow()
     this.convolver.takeSum(samples)
-    this.transform.computeSpectrum(samples, this.gainRegressor.spectrum)
+    this.transform.computeSpectrum(samples, this.gain.regressor.spectrum)
     for (let index = 0; index < WINDOW_SAMPLES; index++) {
       const hopsFromCenter = f32(index - WINDOW_SAMPLES / 2) / f32(HOP_SAMPLES)
       samples[index] =
@@ -287,17 +270,22 @@ export class PathEstimator {
     this.transform.computeSpectrum(samples, this.observation.error)
   }
 
+  private weighError(mic: StaticArray<f32>): void {
+    const observation = this.observation
+    this.transform.computeSpectrum(mic, observation.mic)
+    this.mid.addWindowResidualTo(observation.residualPowers.fill(0))
+    if (this.hasSide) this.side.addWindowResidualTo(observation.residualPowers)
+    this.harmonicity.analyzeSpectrum(
+      this.detector.hasCoupling ? observation.error : observation.mic,
+      this.forwardPower *
+        this.residual.computeResidualPower(LOW_EDGE_BIN, VOICE_END_BIN)
+    )
+    observation.updateWeights()
+  }
+
   private fitParameters(mic: StaticArray<f32>): void {
     const observation = this.observation
-    const prediction = this.gainRegressor.spectrum
-    const gainErrorSquare = computeExcessSquare(
-      observation.computeInnerProduct(prediction, observation.error),
-      observation.computeInnerProduct(prediction, prediction),
-      Config.mismatchScore
-    )
-    this.residual.reportMismatch(
-      Config.mismatchWeight * Mathf.min(1, gainErrorSquare)
-    )
+    this.gain.reportMismatch(observation)
     // Until there is feedback, the taps are noise and only their gain can be fitted.
     if (this.detector.hasCoupling) {
       this.regression.fitError(observation)
@@ -306,9 +294,8 @@ export class PathEstimator {
     } else {
       this.regression.fitError(observation, 1)
     }
-    this.scalePath(
-      clampValue(1 + this.regression.getEstimate(this.gainRegressor), 0.3, 4)
-    )
+    this.gain.applyFit(this.regression)
+    if (this.detector.hasCoupling) this.raiseVariance(this.gain.minVariance)
     this.processNoise.updateEstimate(observation, this.trend)
     const loopPower =
       this.forwardPower *
@@ -321,7 +308,16 @@ export class PathEstimator {
     )
   }
 
-  /** A growing tone proves that its bin's variance is too low, whatever the filter believes. */
+  private addLoopNoise(): void {
+    const loopVariance =
+      this.forwardPower * this.residual.filterVariance +
+      convertDbToPower(Config.loopNoiseDbPerSecond) * HOP_SECONDS
+    this.raiseVariance(
+      Mathf.min(loopVariance, convertDbToPower(Config.maxLoopNoiseDb)) /
+        this.forwardPower
+    )
+  }
+
   private inflateHowlingBins(): void {
     const factor = convertDbToPower(
       Config.howlInflationDbPerSecond * HOP_SECONDS
@@ -329,26 +325,9 @@ export class PathEstimator {
     const maxVariance = this.priorPower
     for (let bin = 0; bin < BAND_EDGE_BIN; bin++)
       if (
-        this.observation.hasGrowingTone(bin) &&
+        this.observation.isVarianceUnderestimated(bin) &&
         this.residual.getResidualPower(bin) < maxVariance
       )
         this.mid.scaleVariances(bin, factor)
-  }
-
-  private scalePath(gain: f32): void {
-    this.mid.scaleTaps(gain)
-    this.side.scaleTaps(gain)
-    // The partitions follow smaller changes by themselves.
-    if (gain < 1.2) return
-    const powerFactor = gain * gain
-    const maxVariance =
-      Config.maxStepVariance * powerFactor * this.residual.computePathPower()
-    const varianceFactor = clampValue(
-      maxVariance / this.residual.filterVariance,
-      1,
-      powerFactor
-    )
-    this.mid.scalePartitions(powerFactor, varianceFactor)
-    this.side.scalePartitions(powerFactor, varianceFactor)
   }
 }

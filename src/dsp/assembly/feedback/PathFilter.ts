@@ -1,4 +1,4 @@
-import { copyValues, scaleValues } from '../primitives/arrays'
+import { scaleValues, shiftValues } from '../primitives/arrays'
 import { createSpectra, Spectrum } from '../primitives/Spectrum'
 import { BAND_COUNT, BlockPredictor } from './BlockPredictor'
 import {
@@ -26,28 +26,20 @@ class Config {
   static readonly stepSize: f32 = 2.5
   static readonly informationScale: f32 = 1.8
   /** Tuned. Late partitions see every second window, and those share less of their noise. */
-  static readonly lateStepSize: f32 = 2.6
-  static readonly lateInformationScale: f32 = 2.2
+  static readonly lateStepSize: f32 = 2.4
+  static readonly lateInformationScale: f32 = 2.8
   /** The prior decays like the direct sound and first reflections of a living room. */
-  static readonly priorDecayDbPerSecond: f32 = 94
+  static readonly priorDecayDbPerSecond: f32 = 125
   /** Tuned. Later partitions are learnt later, so their measured decay is too steep by this factor. */
   static readonly decayBias: f32 = 1.1
   /** Tuned. The prior of a partition, relative to the power that its predecessor has reached. */
   static readonly earlyPriorRatio: f32 = 0.8
-  static readonly latePriorRatio: f32 = 1.2
+  static readonly latePriorRatio: f32 = 1
   /** Tuned. The most that a late partition inherits of the pessimistic start, relative to the whole path. */
-  static readonly maxPriorRatio: f32 = 0.12
+  static readonly maxPriorRatio: f32 = 0.065
 }
 
 const FIRST_DIFFUSE_INDEX: i32 = 2
-
-/** Moves `taps` toward the start by `tapCount`, or toward the end if it is negative. */
-export function shiftTaps(taps: StaticArray<f32>, tapCount: i32): void {
-  const keptCount = taps.length - abs(tapCount)
-  copyValues(taps, max(tapCount, 0), taps, max(-tapCount, 0), keptCount)
-  if (tapCount > 0) taps.fill(0, keptCount)
-  else taps.fill(0, 0, -tapCount)
-}
 
 /**
  * The estimated response from one reference channel to the mic: a partitioned frequency-domain
@@ -109,7 +101,7 @@ export class PathFilter {
 
   /** Keeps the path in place when the bulk delay grows by `tapCount`. */
   shiftPath(tapCount: i32): void {
-    shiftTaps(this.taps, tapCount)
+    shiftValues(this.taps, tapCount)
     this.publishTaps()
   }
 
@@ -189,7 +181,7 @@ export class PathFilter {
 
   /** Allows for an unknown path of power `variance` in addition to the known one. */
   addVariance(variance: f32): void {
-    for (let index = 0; index < EARLY_PARTITION_COUNT; index++)
+    for (let index = 0; index < this.partitions.length; index++)
       this.partitions[index].addVariance(variance * computePriorWeight(index))
   }
 

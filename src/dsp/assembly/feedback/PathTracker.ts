@@ -21,7 +21,7 @@ class Config {
   /** A loudspeaker that has been turned on gives the mic this coherence with the output. */
   static readonly strongCoherence: f32 = 0.07
   /** Above it, a peak may be the voice's own. */
-  static readonly maxPeakHarmonicity: f32 = 0.5
+  static readonly maxPeakPurity: f32 = 0.5
   /** A saturated mic that has this coherence with the output is saturated by the loudspeaker. */
   static readonly howlCoherence: f32 = 0.03
   /** Through a weaker loop (−4 dB), even a saturated mic cannot saturate itself. */
@@ -34,7 +34,6 @@ class Config {
 
 /** Catching up after a jump is spread out, so that no block of the host pays for all of it. */
 const MAX_BLOCKS_PER_CALL: i32 = 4
-const MAX_WINDOWS_PER_STEP: i32 = 2
 
 /** Aligns the `PathEstimator` with the two streams, runs its hops, and restarts it when it is lost. */
 export class PathTracker {
@@ -122,6 +121,11 @@ export class PathTracker {
     this.estimator.assumeMotion()
   }
 
+  /** Hops keep to a grid in the output, so that its analysed windows outlast a small change of delay. */
+  getHopOffset(micIndex: i32): i32 {
+    return (micIndex - this.delay.lagSamples) & (HOP_SAMPLES - 1)
+  }
+
   /** Writes the feedback in the mic's block from `micIndex`. Returns false if it must be called again. */
   predictBlock(micIndex: i32, prediction: StaticArray<f32>): bool {
     if (this.delay.isInvalid) {
@@ -143,7 +147,7 @@ export class PathTracker {
         this.blockEndIndex - BLOCK_SAMPLES
       )
     }
-    this.estimator.predictBlock(micIndex & (HOP_SAMPLES - 1), prediction)
+    this.estimator.predictBlock(this.getHopOffset(micIndex), prediction)
     return true
   }
 
@@ -163,7 +167,7 @@ export class PathTracker {
     const step = this.step
     if (step == STEP_COUNT) return
     if (step == 0) {
-      if (this.analyzeWindows()) this.step++
+      if (this.analyzeNextWindow()) this.step++
       return
     }
     this.estimator.runStep(
@@ -188,21 +192,22 @@ export class PathTracker {
     return this.detector.isCancelling && !this.saturation.isSaturated
   }
 
+  /** 0 with no peak. */
+  private get peakCoherence(): f32 {
+    return this.harmonicity.purity < Config.maxPeakPurity
+      ? this.delayEstimator.coherence
+      : 0
+  }
+
   /** Returns whether it has reached this hop's window, after any that a jump has skipped. */
-  private analyzeWindows(): bool {
+  private analyzeNextWindow(): bool {
     const endIndex = this.micEndIndex - this.delay.lagSamples
     const distance = endIndex - this.windowEndIndex
     const maxDistance = REFERENCE_SPAN_SAMPLES - WINDOW_SAMPLES
-    if (distance <= 0 || distance > maxDistance || distance % HOP_SAMPLES != 0)
+    if (distance <= 0 || distance > maxDistance)
       this.windowEndIndex = endIndex - maxDistance
-    for (
-      let count = 0;
-      count < MAX_WINDOWS_PER_STEP && this.windowEndIndex != endIndex;
-      count++
-    ) {
-      this.windowEndIndex += HOP_SAMPLES
-      this.estimator.analyzeWindow(this.windowEndIndex)
-    }
+    this.windowEndIndex += HOP_SAMPLES
+    this.estimator.analyzeWindow(this.windowEndIndex)
     return this.windowEndIndex == endIndex
   }
 
@@ -223,8 +228,8 @@ export class PathTracker {
     const delay = this.delay
     const previousLag = delay.lagSamples
     let hasJumped: bool = false
-    if (this.isCancelling) delay.followDirectTap(this.estimator.findDirectTap())
-    else if (this.delayEstimator.hasPeak)
+    if (this.isCancelling) delay.followDirectTap(this.estimator.directTap)
+    else if (this.peakCoherence > 0)
       hasJumped = delay.followPeak(this.delayEstimator.delaySamples)
     else if (!this.hasCoupling) hasJumped = delay.advanceTimeout()
     if (hasJumped) this.restartEstimator(this.hasCoupling)
@@ -235,12 +240,8 @@ export class PathTracker {
   /** Raises the variance on signs of feedback that do not depend on the filter's own estimate. */
   private allowForUnknownPath(): void {
     const estimator = this.estimator
-    // A voice that starts or clips can pass the delay estimator's own test.
-    const coherence: f32 =
-      Mathf.max(this.harmonicity.present, this.harmonicity.sustained) <
-      Config.maxPeakHarmonicity
-        ? this.delayEstimator.coherence
-        : 0
+    const coherence = this.peakCoherence
+    this.detector.setCoherence(this.delayEstimator.coherence)
     const isImmediate =
       coherence > 0 &&
       this.delayEstimator.isPeakImmediate &&

@@ -14,19 +14,21 @@ import { Partition, SQUARED_FREQUENCIES } from './Partition'
 /** The level is the change of the path per hop at 4 kHz, relative to its power. All tuned. */
 class Config {
   /** A phone in the hand. */
-  static readonly initialLevelDb: f32 = -16
+  static readonly initialLevelDb: f32 = -17
   /** A phone on a stand, and one whose path cannot be followed at 4 kHz. */
   static readonly minLevelDb: f32 = -38
   static readonly maxLevelDb: f32 = 0
-  static readonly dbPerSecondPerScore: f32 = 8
+  static readonly dbPerSecondPerScore: f32 = 9.5
   /** The level settles where the filter lags by this standard score. */
   static readonly targetScore: f32 = 0.4
+  /** A new filter's taps are mostly noise, so it scores far lower even while the phone moves. */
+  static readonly minScore: f32 = 0
   /** The part of the change that does not depend on frequency. */
   static readonly broadbandRatio: f32 = 0.0014
   /** A band that lags by more than `maxBandScore` has its variances multiplied. */
   static readonly maxBandScore: f32 = 0.95
   static readonly bandScoreMs: f32 = 67
-  static readonly growthPerHopPerScore: f32 = 0.24
+  static readonly growthPerHopPerScore: f32 = 0.28
 }
 
 /** Octaves from 625 Hz, each with enough bins for a score of its own. */
@@ -77,8 +79,10 @@ export class ProcessNoise {
   /** @param trend The reference through the filter's recent corrections. */
   updateEstimate(observation: Observation, trend: Spectrum): void {
     const excessScore =
-      observation.computeStandardScore(trend, 0, BAND_EDGE_BIN) -
-      Config.targetScore
+      Mathf.max(
+        Config.minScore,
+        observation.computeStandardScore(trend, 0, BAND_EDGE_BIN)
+      ) - Config.targetScore
     this.levelDb = clampValue(
       this.levelDb + Config.dbPerSecondPerScore * HOP_SECONDS * excessScore,
       Config.minLevelDb,

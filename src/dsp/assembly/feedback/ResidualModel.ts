@@ -16,7 +16,7 @@ import { PathFilter } from './PathFilter'
 
 class Config {
   /** Tuned. */
-  static readonly tailWeight: f32 = 0.9
+  static readonly tailWeight: f32 = 0.65
   /** Tuned. About as long as the filter takes to follow a change of gain. */
   static readonly mismatchReleaseMs: f32 = 144
 }

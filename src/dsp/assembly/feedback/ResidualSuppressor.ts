@@ -1,5 +1,3 @@
-import { scaleValues } from '../primitives/arrays'
-import { interpolateLinear } from '../primitives/math'
 import { SpectralGrid } from '../spectral/SpectralGrid'
 import {
   BAND_EDGE_BIN,
@@ -13,9 +11,6 @@ import { ResidualModel } from './ResidualModel'
 class Config {
   /** Tuned. The limit holds the power of the residual loop near the reciprocal of this weight. */
   static readonly limitWeight: f32 = 0.7
-  /** Tuned. The estimate of a strong loop is poor, so it gets more margin from about this power. */
-  static readonly extraMarginDb: f32 = 3.5
-  static readonly extraMarginPower: f32 = 20
   /** Tuned. Spectral subtraction of the residual that is predicted for the present. */
   static readonly subtractionWeight: f32 = 1.5
   static readonly maxSubtractionDb: f32 = 15
@@ -23,9 +18,6 @@ class Config {
   static readonly maxResidualFraction: f32 = 0.35
   /** Nothing is cancelled above the band edge, and a room's peaks are this far above its mean. */
   static readonly treblePeakDb: f32 = 6
-  /** Louder feedback would clip the mic. */
-  static readonly maxFeedbackDbfs: f32 = -5
-  static readonly ceilingReleaseMs: f32 = 200
 }
 
 /** From 5 kHz: the part of the cancelled band that stands for everything above it. */
@@ -44,23 +36,16 @@ export function computeTrebleBin(grid: SpectralGrid): i32 {
   return i32(f32(BAND_EDGE_BIN) / computeBinRatio(grid))
 }
 
-/** A power gain of 1 for a weak loop. The stronger the loop, the further below 1 it is brought. */
-function limitLoop(loopPower: f32, maxMargin: f32): f32 {
-  const margin = interpolateLinear(
-    1,
-    maxMargin * maxMargin,
-    loopPower / (loopPower + Config.extraMarginPower)
-  )
-  return 1 / Mathf.sqrt(1 + loopPower * loopPower * margin)
+/** The power gain that leaves a weak loop alone, and brings a strong one to 1. */
+function limitLoop(loopPower: f32): f32 {
+  return 1 / Mathf.sqrt(1 + loopPower * loopPower)
 }
 
 /** Lowers each bin as far as the feedback that the canceller leaves in it requires. */
 export class ResidualSuppressor {
   private readonly binRatio: f32
   private readonly trebleBin: i32
-  private readonly releaseCoefficient: f32
   private residualFraction: f32 = 0
-  private ceilingPower: f32 = 1
 
   constructor(
     grid: SpectralGrid,
@@ -68,8 +53,6 @@ export class ResidualSuppressor {
   ) {
     this.binRatio = computeBinRatio(grid)
     this.trebleBin = computeTrebleBin(grid)
-    this.releaseCoefficient =
-      1000 / (Config.ceilingReleaseMs * grid.hopsPerSecond)
   }
 
   /** The part of the latest spectrum's power that is not residual feedback, or 0 if that is uncertain. */
@@ -91,10 +74,8 @@ export class ResidualSuppressor {
   ): void {
     const residual = this.residual
     const minPowerGain = convertDbToPower(-Config.maxSubtractionDb)
-    const maxMargin = convertDbToPower(Config.extraMarginDb)
     let totalPower: f32 = 0
     let explainedPower: f32 = 0
-    let feedbackPower: f32 = 1e-20
     for (let bin = 0; bin < this.trebleBin; bin++) {
       const lowBin = i32(f32(bin) * this.binRatio + 0.25)
       const highBin = i32(f32(bin) * this.binRatio + 0.75)
@@ -113,19 +94,11 @@ export class ResidualSuppressor {
       const subtractionWeight =
         Config.subtractionWeight * (1 - harmonicity.getSustainedAt(lowBin))
       const powerGain =
-        limitLoop(
-          Config.limitWeight * residualPower * forwardPowers[bin],
-          maxMargin
-        ) *
+        limitLoop(Config.limitWeight * residualPower * forwardPowers[bin]) *
         Mathf.max(minPowerGain, 1 - (subtractionWeight * arrivingPower) / power)
       gains[bin] *= Mathf.sqrt(powerGain)
       totalPower += power
       explainedPower += Mathf.min(power, arrivingPower)
-      feedbackPower +=
-        powerGain *
-        powers[bin] *
-        forwardPowers[bin] *
-        (residual.getPathPower(lowBin) + residualPower)
     }
     this.residualFraction = explainedPower / totalPower
 
@@ -134,15 +107,9 @@ export class ResidualSuppressor {
         residual.computePathPower(TREBLE_SAMPLE_BIN) +
       Config.limitWeight * residual.computeResidualPower(TREBLE_SAMPLE_BIN)
     const trebleGain = Mathf.sqrt(
-      limitLoop(treblePower * forwardPowers[this.trebleBin], maxMargin)
+      limitLoop(treblePower * forwardPowers[this.trebleBin])
     )
     for (let bin = this.trebleBin; bin < gains.length; bin++)
       gains[bin] *= trebleGain
-
-    this.ceilingPower = Mathf.min(
-      this.ceilingPower + this.releaseCoefficient * (1 - this.ceilingPower),
-      convertDbToPower(Config.maxFeedbackDbfs) / feedbackPower
-    )
-    scaleValues(gains, Mathf.sqrt(this.ceilingPower))
   }
 }

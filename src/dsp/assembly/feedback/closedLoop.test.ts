@@ -8,7 +8,10 @@ import {
   measureFidelity,
   type LoopOptions,
 } from '../../../../tests/support/room'
-import { simulateLoop } from '../../../../tests/dsp-probes/simulateLoop'
+import {
+  renderOpenLoop,
+  simulateLoop,
+} from '../../../../tests/dsp-probes/simulateLoop'
 import { createOfflineMixer } from '../../../../dev/offline/createOfflineProcessor'
 import {
   applyGainDb,
@@ -203,11 +206,11 @@ test("the app's music is 15 dB weaker in the voice than in the mic", async () =>
     cutoffHz: 1000,
     seed: 7,
   })
-  const [musicOutput] = (
-    await createOfflineMixer({ sampleRate, effectId: 'none' })
-  ).processSignal(new Float32Array(music.length), {
+  const musicOutput = await renderOpenLoop({
+    voice: new Float32Array(music.length),
     music: [music, music],
-  }).output
+    loopDelayMs: 200,
+  })
   const [positive, negative] = await Promise.all(
     [music, music.map((sample) => -sample)].map((channel) =>
       runLoop({

@@ -14,9 +14,12 @@ export const BLOCK_SAMPLES: i32 = 64
 /** The analysis window (64 ms) resolves the harmonics of a low voice. */
 export const WINDOW_SAMPLES: i32 = 1024
 export const BIN_COUNT: i32 = WINDOW_SAMPLES / 2
+export const BIN_HZ: f32 = NOMINAL_RATE / f32(WINDOW_SAMPLES)
 
 /** Broadband statistics start here (250 Hz), above hum and handling noise. */
 export const LOW_EDGE_BIN: i32 = 16
+/** A voice has most of its power below this (1.25 kHz). */
+export const VOICE_END_BIN: i32 = 80
 /** End of the cancelled band (6.75 kHz). */
 export const BAND_EDGE_BIN: i32 = 432
 
@@ -27,7 +30,8 @@ export const BLOCKS_PER_HOP: i32 = HOP_SAMPLES / BLOCK_SAMPLES
 
 /** The work of one hop is divided into steps of this length, which evens out the CPU load. */
 export const STEP_SAMPLES: i32 = 8
-export const STEP_COUNT: i32 = HOP_SAMPLES / STEP_SAMPLES
+/** One step is spare, for the window of a skipped hop. */
+export const STEP_COUNT: i32 = HOP_SAMPLES / STEP_SAMPLES - 1
 
 /** The analysis window is convolved with the filter in segments that are one window long. */
 export const PARTITIONS_PER_SEGMENT: i32 = WINDOW_SAMPLES / HOP_SAMPLES

@@ -39,18 +39,33 @@ test.each([
   }
 )
 
-test('the round trip is measured where reflections hide the direct sound', async () => {
-  const { statuses } = await simulateLoop({
-    voice,
-    room: { distanceMs: DISTANCE_MS, directToReverberantDb: -30 },
-    getGainDb: () => 15,
-    loopDelayMs: 200,
-    roundTripLatencyMs: 180,
-  })
-  expect(
-    Math.abs(statuses.at(-1).measuredRoundTripMs - 200 - DISTANCE_MS)
-  ).toBeLessThan(MAX_ROUND_TRIP_ERROR_MS)
-})
+test.each([
+  ['where reflections hide the direct sound', -30, { getGainDb: () => 15 }],
+  [
+    'in a diffuse room while walking',
+    -20,
+    { swayMetres: 0.1, getGainDb: () => 8 },
+  ],
+  [
+    'through an effect with no treble',
+    0,
+    { effectId: 'fighter-pilot', swayMetres: 0.03, getGainDb: () => 12 },
+  ],
+])(
+  'the round trip is measured %s',
+  async (_, directToReverberantDb, options) => {
+    const { statuses } = await simulateLoop({
+      voice: createTestVoice(6),
+      room: { distanceMs: DISTANCE_MS, directToReverberantDb },
+      loopDelayMs: 200,
+      roundTripLatencyMs: 180,
+      ...options,
+    })
+    expect(
+      Math.abs(statuses.at(-1).measuredRoundTripMs - 200 - DISTANCE_MS)
+    ).toBeLessThan(MAX_ROUND_TRIP_ERROR_MS)
+  }
+)
 
 test('on headphones, the round trip stays unknown and the margin becomes ample', async () => {
   const { statuses } = await simulateLoop({

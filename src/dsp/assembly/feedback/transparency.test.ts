@@ -51,6 +51,10 @@ test.each([
     () => overdriveMic(createSinging({ ...clip, f0Hz: 300 })),
   ],
   [
+    'a long song with a regular vibrato that overdrives the mic by 15 dB',
+    () => overdriveMic(createSinging({ ...clip, durationSeconds: 8 })),
+  ],
+  [
     'a high note that overdrives the mic by 15 dB',
     () => overdriveMic(createVowel({ ...clip, f0Hz: 880 })),
   ],

@@ -27,6 +27,14 @@ export function copyValues(
   )
 }
 
+/** Moves `values` toward the start by `count`, or toward the end if it is negative, and fills with zeros. */
+export function shiftValues(values: StaticArray<f32>, count: i32): void {
+  const keptCount = values.length - abs(count)
+  copyValues(values, max(count, 0), values, max(-count, 0), keptCount)
+  if (count > 0) values.fill(0, keptCount)
+  else values.fill(0, 0, -count)
+}
+
 export function createArrays(
   arrayCount: i32,
   length: i32
