@@ -7,8 +7,17 @@ export default defineConfig({
   testDir: 'tests/e2e',
   outputDir: `test-results/${port}`,
   reporter: 'list',
-  // Audio renders in real time, and a second browser would make it miss its deadline.
-  workers: 1,
+  workers: 2,
+  projects: [
+    { name: 'interface', testIgnore: 'audio/**', fullyParallel: true },
+    // These measure audio in real time, and a second browser would make it miss its deadline.
+    {
+      name: 'audio',
+      testDir: 'tests/e2e/audio',
+      workers: 1,
+      dependencies: ['interface'],
+    },
+  ],
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
