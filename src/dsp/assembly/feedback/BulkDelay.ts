@@ -88,9 +88,8 @@ export class BulkDelay {
   }
 
   reset(): void {
-    this.lag = this.computeReportedLag()
+    this.jumpToLag(this.computeReportedLag())
     this.isReportNew = false
-    this.isMeasured = false
     this.candidateSeconds = 0
   }
 
@@ -123,7 +122,7 @@ export class BulkDelay {
       lag != this.lag &&
       (tap < Config.minDirectTap || tap > Config.maxDirectTap)
     this.followDirectTap(tap)
-    if (isJump) this.lag = lag
+    if (isJump) this.jumpToLag(lag)
     return isJump
   }
 
@@ -137,8 +136,13 @@ export class BulkDelay {
       abs(lag - this.lag) <= BLOCK_SAMPLES
     )
       return false
-    this.lag = lag
+    this.jumpToLag(lag)
     return true
+  }
+
+  private jumpToLag(lag: i32): void {
+    this.lag = lag
+    this.isMeasured = false
   }
 
   private computeTargetLag(directTap: i32): i32 {

@@ -9,7 +9,7 @@ import { ResidualModel } from './ResidualModel'
 class Config {
   /** Prior change of the loudspeaker's gain per hop, and the standard score of a volume step. */
   static readonly gainDeviation: f32 = 0.02
-  static readonly volumeStepScore: f32 = 7.2
+  static readonly volumeStepScore: f32 = 6.8
   /** A gain error beyond this standard score counts as residual feedback, with this weight. */
   static readonly mismatchScore: f32 = 1.6
   static readonly mismatchWeight: f32 = 1.6

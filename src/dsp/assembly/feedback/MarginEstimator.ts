@@ -67,7 +67,9 @@ export class MarginEstimator {
         this.coupledSeconds == Config.learningSeconds ||
         pathPower > convertDbToPower(Config.lowPathDb + Config.exceededDb)
       : residualPower < convertDbToPower(Config.noFeedbackDb)
-    this.rating = isKnown ? this.rateLoad() : FeedbackMarginId.Unknown
+    if (!isKnown) this.rating = FeedbackMarginId.Unknown
+    // With no coupling, the load is only the noise of new taps.
+    else this.rating = hasCoupling ? this.rateLoad() : FeedbackMarginId.Ample
   }
 
   private rateLoad(): i32 {

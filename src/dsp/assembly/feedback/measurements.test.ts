@@ -67,17 +67,58 @@ test.each([
   }
 )
 
-test('on headphones, the round trip stays unknown and the margin becomes ample', async () => {
+test('a loudspeaker that changes its buffering is measured again', async () => {
   const { statuses } = await simulateLoop({
     ...LOOP,
+    voice: createTestVoice(5),
     loopDelayMs: 200,
-    getGainDb: () => -Infinity,
+    events: [
+      {
+        atSeconds: 2.5,
+        slipFrames: -0.06 * LOOP_SAMPLE_RATE,
+        isUnreported: true,
+      },
+    ],
   })
-  expect(statuses.every((status) => status.measuredRoundTripMs === null)).toBe(
-    true
-  )
-  expect(statuses.at(-1).feedbackMargin).toBe('ample')
+  const valuesMs = statuses
+    .map((status) => status.measuredRoundTripMs)
+    .filter((valueMs, index, values) => valueMs !== values[index - 1])
+  expect(valuesMs).toEqual([
+    null,
+    expect.closeTo(200 + DISTANCE_MS, -1),
+    null,
+    expect.closeTo(260 + DISTANCE_MS, -1),
+  ])
 })
+
+test.each([
+  ['speech', voice],
+  [
+    'a quiet room',
+    createNoise({
+      sampleRate: LOOP_SAMPLE_RATE,
+      durationSeconds: 2,
+      rmsDb: -65,
+    }),
+  ],
+])(
+  'on headphones with %s, the round trip stays unknown and the margin becomes ample',
+  async (_, sound) => {
+    const { statuses } = await simulateLoop({
+      voice: sound,
+      voiceCleanupEnabled: true,
+      loopDelayMs: 24,
+      getGainDb: () => -Infinity,
+    })
+    expect(
+      statuses.every((status) => status.measuredRoundTripMs === null)
+    ).toBe(true)
+    expect([
+      ...new Set(statuses.map((status) => status.feedbackMargin)),
+    ]).toEqual(['unknown', 'ample'])
+    expect(statuses.at(-1).feedbackMargin).toBe('ample')
+  }
+)
 
 test('the recording delays the music by the measured round trip, not the reported one', async () => {
   const framesPerMs = LOOP_SAMPLE_RATE / 1000
