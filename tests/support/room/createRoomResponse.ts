@@ -14,6 +14,8 @@ export interface RoomOptions {
   directToReverberantDb?: number
   /** Travel time of the direct sound. */
   distanceMs?: number
+  /** Time in which the reflections rise from a third of their level, as through a doorway. */
+  buildUpMs?: number
   /** The loudspeaker and mic fall 12 dB per octave outside this band. */
   lowHz?: number
   highHz?: number
@@ -74,6 +76,7 @@ export function createRoomArrivals(
     reverberationSeconds = 0.4,
     directToReverberantDb = 0,
     distanceMs = 5,
+    buildUpMs = 0,
     lowHz = 140,
     highHz = 6500,
   }: RoomOptions = {}
@@ -81,6 +84,7 @@ export function createRoomArrivals(
   const getRandom = createRandom(seed)
   const reverberationFrames = reverberationSeconds * sampleRate
   const directIndex = Math.round((distanceMs * sampleRate) / 1000)
+  const buildUpFrames = (buildUpMs * sampleRate) / 1000
   const direct = new Float32Array(
     directIndex +
       Math.round(LENGTH_PER_REVERBERATION_TIME * reverberationFrames)
@@ -89,6 +93,7 @@ export function createRoomArrivals(
     direct.map((_, index) =>
       index > directIndex
         ? (getRandom() - getRandom()) *
+          Math.min(1, (1 + (2 * (index - directIndex)) / buildUpFrames) / 3) *
           convertDbToGain((-60 * index) / reverberationFrames)
         : 0
     )

@@ -1,4 +1,5 @@
 import { computeMean, shiftValues } from '../primitives/arrays'
+import { clampValue } from '../primitives/math'
 import {
   addProduct,
   LANE_COUNT,
@@ -10,8 +11,10 @@ import { computeHopCoefficient, EARLY_TAPS } from './dimensions'
 class Config {
   /** Tuned. Motion makes single taps come and go, but leaves their mean energy. */
   static readonly averagingMs: f32 = 300
-  /** Tuned. Relative to the strongest span: above the taps' noise, and below the first reflections. */
-  static readonly thresholdRatio: f32 = 0.45
+  /** Tuned. The threshold is this multiple of the taps' noise, within these parts of the strongest span. */
+  static readonly noiseMargin: f32 = 2.5
+  static readonly minThresholdRatio: f32 = 0.08
+  static readonly maxThresholdRatio: f32 = 0.45
 }
 
 /** 1 ms. */
@@ -72,13 +75,21 @@ export class OnsetDetector {
       maxEnergy = energy
       endCell = cell
     }
+    let noiseEnergy = maxEnergy
+    for (let cell = 0; cell + 1 < endCell; cell++)
+      noiseEnergy = Mathf.min(
+        noiseEnergy,
+        (energies[cell] + energies[cell + 1]) / 2
+      )
+    const threshold = clampValue(
+      Config.noiseMargin * noiseEnergy,
+      Config.minThresholdRatio * maxEnergy,
+      Config.maxThresholdRatio * maxEnergy
+    )
     let excess: f32 = 0
     for (let cell = 0; cell < endCell; cell++) {
       if (excess == 0) this.onsetCell = cell
-      excess = Mathf.max(
-        0,
-        excess + energies[cell] - Config.thresholdRatio * maxEnergy
-      )
+      excess = Mathf.max(0, excess + energies[cell] - threshold)
     }
   }
 }

@@ -40,32 +40,38 @@ test.each([
 )
 
 test.each([
-  ['where reflections hide the direct sound', -30, { getGainDb: () => 15 }],
+  [
+    'where reflections hide the direct sound',
+    { directToReverberantDb: -30 },
+    { getGainDb: () => 15 },
+  ],
   [
     'in a diffuse room while walking',
-    -20,
+    { directToReverberantDb: -20 },
     { swayMetres: 0.1, getGainDb: () => 8 },
   ],
   [
+    'to the next room',
+    { directToReverberantDb: -30, reverberationSeconds: 1.2, buildUpMs: 70 },
+    { getGainDb: () => 15 },
+  ],
+  [
     'through an effect with no treble',
-    0,
+    {},
     { effectId: 'fighter-pilot', swayMetres: 0.03, getGainDb: () => 12 },
   ],
-])(
-  'the round trip is measured %s',
-  async (_, directToReverberantDb, options) => {
-    const { statuses } = await simulateLoop({
-      voice: createTestVoice(6),
-      room: { distanceMs: DISTANCE_MS, directToReverberantDb },
-      loopDelayMs: 200,
-      roundTripLatencyMs: 180,
-      ...options,
-    })
-    expect(
-      Math.abs(statuses.at(-1).measuredRoundTripMs - 200 - DISTANCE_MS)
-    ).toBeLessThan(MAX_ROUND_TRIP_ERROR_MS)
-  }
-)
+])('the round trip is measured %s', async (_, room, options) => {
+  const { statuses } = await simulateLoop({
+    voice: createTestVoice(6),
+    room: { distanceMs: DISTANCE_MS, ...room },
+    loopDelayMs: 200,
+    roundTripLatencyMs: 180,
+    ...options,
+  })
+  expect(
+    Math.abs(statuses.at(-1).measuredRoundTripMs - 200 - DISTANCE_MS)
+  ).toBeLessThan(MAX_ROUND_TRIP_ERROR_MS)
+})
 
 test('a loudspeaker that changes its buffering is measured again', async () => {
   const { statuses } = await simulateLoop({
