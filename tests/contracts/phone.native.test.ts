@@ -1,6 +1,6 @@
-import { writeFile } from 'node:fs/promises'
+import { stat, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { beforeAll } from 'vitest'
+import { beforeAll, expect, onTestFinished, test } from 'vitest'
 import { buildPhoneHost, startPhoneHost } from '../phone-engine/startPhoneHost'
 import type { TestDevice } from './createContractTest'
 import { describeContracts } from './describeContracts'
@@ -47,3 +47,16 @@ async function openDevice(): Promise<TestDevice> {
 }
 
 describeContracts({ openDevice, hasSamples: true })
+
+test("an output file that is opened late keeps to the device's frame count", async () => {
+  const phone = await startPhoneHost()
+  onTestFinished(() => phone.stop())
+  await phone.launchApp()
+  const path = join(phone.storageDirectory, 'late.f32')
+  await phone.waitForAudio(1000)
+  await phone.runDeviceCommands(['set-output-file', path])
+  const { endFrame } = await phone.waitForAudio(20)
+  expect((await stat(path)).size).toBeGreaterThanOrEqual(
+    2 * Float32Array.BYTES_PER_ELEMENT * endFrame
+  )
+})

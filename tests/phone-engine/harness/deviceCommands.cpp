@@ -32,7 +32,9 @@ void addDeviceCommands() {
             device.micSamples.size() * sizeof(float));
   };
   commands["set-output-file"] = [](Arguments& arguments) {
-    harness.outputFile.open(arguments.readString(), std::ios::binary);
+    harness.outputFile = std::ofstream(arguments.readString(), std::ios::binary);
+    // A real-time host has already rendered some frames, and readers address the file by frame.
+    harness.outputFile.seekp(2 * sizeof(float) * harness.outputFrameCount);
   };
   commands["set-burst-range"] = [](Arguments& arguments) {
     device.minBurstFrames = arguments.readInteger();
