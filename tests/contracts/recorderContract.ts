@@ -77,8 +77,11 @@ export function defineRecorderContract(implementation: Implementation) {
     const { mixRecorder, fileSystem } = device
     await expect(mixRecorder.start(PATH)).rejects.toThrow()
     await fileSystem.createDirectory(DIRECTORY)
-    await mixRecorder.start(PATH)
-    await mixRecorder.stop()
+    // Only some of these stop before the first block of audio.
+    for (let index = 0; index < 12; index++) {
+      await mixRecorder.start(`${DIRECTORY}/${index}.m4a`)
+      await mixRecorder.stop()
+    }
     for (const path of await fileSystem.listFiles(DIRECTORY)) {
       expect(await device.audioCodec.probeFile(path)).toMatchObject({
         status: 'ok',

@@ -44,6 +44,18 @@ export function createMixRecorder(
     events.emit('aborted', isDiskFull ? 'storage-full' : 'write-failed')
   }
 
+  /** Keeps the complete audio of a file, and deletes one that has none. */
+  async function recoverFile(path: string) {
+    try {
+      const worker = await loadWorker()
+      if ((await worker.truncatePartialFragment(path)) > 0) return true
+    } catch (error) {
+      if (!hasErrorName(error, 'NotFoundError')) throw error
+    }
+    await fileSystem.deleteFile(path)
+    return false
+  }
+
   return {
     events,
 
@@ -71,6 +83,7 @@ export function createMixRecorder(
         device.releaseGraph('recorder')
         await session.enqueueSegment(null)
         await fileClosed
+        await recoverFile(path)
       }
     },
 
@@ -79,15 +92,6 @@ export function createMixRecorder(
       stopRecording = null
     },
 
-    async recover(path) {
-      try {
-        const worker = await loadWorker()
-        if ((await worker.truncatePartialFragment(path)) > 0) return true
-      } catch (error) {
-        if (!hasErrorName(error, 'NotFoundError')) throw error
-      }
-      await fileSystem.deleteFile(path)
-      return false
-    },
+    recover: recoverFile,
   }
 }
